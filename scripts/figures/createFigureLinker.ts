@@ -1,0 +1,49 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { ContentError } from '../ContentError';
+import { listFiles } from '../listFiles';
+import { readYamlFile } from '../readYamlFile';
+import { drawStack, stackSchema } from './drawStack';
+import { applyPalette, linkDrawing, parseSvgFile, type Drawing } from './svg';
+
+/** A part's id includes its directory (`pictograms/cow`); a figure's id is its file name alone. */
+function indexSourceFiles(figuresDirectory: string): Map<string, string> {
+  const pathsById = new Map<string, string>();
+  for (const filePath of listFiles(figuresDirectory, 'parts/*/*.svg')) {
+    pathsById.set(`${path.basename(path.dirname(filePath))}/${path.parse(filePath).name}`, filePath);
+  }
+  for (const filePath of listFiles(figuresDirectory, ['drawings/*/*.svg'])) {
+    pathsById.set(path.parse(filePath).name, filePath);
+  }
+  return pathsById;
+}
+
+/** Returns a function from a figure id to its self-contained drawing. */
+export function createFigureLinker(figuresDirectory: string): (figureId: string) => Drawing {
+  const palette = readYamlFile(path.join(figuresDirectory, 'palette.yaml'), z.record(z.string(), z.string()));
+  const stacks = readYamlFile(path.join(figuresDirectory, 'stacks.yaml'), z.record(z.string(), stackSchema));
+  const pathsById = indexSourceFiles(figuresDirectory);
+  const drawingsById = new Map<string, Drawing>();
+
+  function loadDrawing(id: string): Drawing {
+    const stack = stacks[id];
+    if (stack) return drawStack(stack, resolveDrawing);
+    const filePath = pathsById.get(id);
+    if (!filePath) throw new ContentError(`No drawing has the id "${id}".`);
+    return parseSvgFile(readFileSync(filePath, 'utf8'), path.relative(figuresDirectory, filePath));
+  }
+
+  function resolveDrawing(id: string): Drawing {
+    const drawing = drawingsById.get(id) ?? loadDrawing(id);
+    drawingsById.set(id, drawing);
+    return drawing;
+  }
+
+  return (figureId) => {
+    const drawing = linkDrawing(figureId, resolveDrawing);
+    return { ...drawing, markup: applyPalette(drawing.markup, palette) };
+  };
+}

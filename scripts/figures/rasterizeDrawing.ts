@@ -1,0 +1,42 @@
+import { renderAsync } from '@resvg/resvg-js';
+import sharp, { type Sharp } from 'sharp';
+
+import type { Drawing } from './svg';
+
+const FONT_FILES = [
+  require.resolve('@expo-google-fonts/overpass/700Bold/Overpass_700Bold.ttf'),
+  require.resolve('@expo-google-fonts/barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf'),
+];
+
+/** White border around a drawing, as a fraction of its long side. */
+const MARGIN_RATIO = 0.02;
+
+/** Returns the pixel size of the image that `rasterizeDrawing` produces, and the area that it shows. */
+export function measureImage(
+  drawing: Drawing,
+  longSide: number,
+): { width: number; height: number; viewBox: string } {
+  const margin = Math.max(drawing.width, drawing.height) * MARGIN_RATIO;
+  const outerWidth = drawing.width + 2 * margin;
+  const outerHeight = drawing.height + 2 * margin;
+  const scale = longSide / Math.max(outerWidth, outerHeight);
+  return {
+    width: Math.round(outerWidth * scale),
+    height: Math.round(outerHeight * scale),
+    viewBox: `${-margin} ${-margin} ${outerWidth} ${outerHeight}`,
+  };
+}
+
+/** Renders a linked drawing on white, `longSide` pixels on its long side. */
+export async function rasterizeDrawing(drawing: Drawing, longSide: number): Promise<Sharp> {
+  const { width, height, viewBox } = measureImage(drawing, longSide);
+  const attributes = `width="${width}" height="${height}" viewBox="${viewBox}" font-family="Overpass" font-weight="700"`;
+  const image = await renderAsync(
+    `<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${drawing.markup}</svg>`,
+    {
+      background: 'white',
+      font: { fontFiles: FONT_FILES, loadSystemFonts: false },
+    },
+  );
+  return sharp(image.pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
+}
