@@ -7,6 +7,8 @@ import { ContentError } from '../ContentError';
 import { listFiles } from '../listFiles';
 import { readYamlFile } from '../readYamlFile';
 import { drawStack, stackSchema } from './drawStack';
+import { drawIntersection } from './intersection/drawIntersection';
+import { intersectionSchema } from './intersection/schema';
 import { applyPalette, linkDrawing, parseSvgFile, type Drawing } from './svg';
 
 /** A part's id includes its directory (`pictograms/cow`); a figure's id is its file name alone. */
@@ -15,7 +17,7 @@ function indexSourceFiles(figuresDirectory: string): Map<string, string> {
   for (const filePath of listFiles(figuresDirectory, 'parts/*/*.svg')) {
     pathsById.set(`${path.basename(path.dirname(filePath))}/${path.parse(filePath).name}`, filePath);
   }
-  for (const filePath of listFiles(figuresDirectory, ['drawings/*/*.svg'])) {
+  for (const filePath of listFiles(figuresDirectory, ['drawings/*/*.svg', 'intersections/*.yaml'])) {
     pathsById.set(path.parse(filePath).name, filePath);
   }
   return pathsById;
@@ -33,6 +35,9 @@ export function createFigureLinker(figuresDirectory: string): (figureId: string)
     if (stack) return drawStack(stack, resolveDrawing);
     const filePath = pathsById.get(id);
     if (!filePath) throw new ContentError(`No drawing has the id "${id}".`);
+    if (path.extname(filePath) === '.yaml') {
+      return drawIntersection(readYamlFile(filePath, intersectionSchema), resolveDrawing);
+    }
     return parseSvgFile(readFileSync(filePath, 'utf8'), path.relative(figuresDirectory, filePath));
   }
 

@@ -1,0 +1,13 @@
+arms:
+  north: { angle: 0, width: 220 }
+  east: { angle: 90, width: 330 }
+  south: { angle: 180, width: 220 }
+  west: { angle: 270, width: 330 }
+tracks:
+  - { from: east, to: west }
+  - { from: west, to: east }
+vehicles:
+  - { letter: T, kind: tram, color: green, from: east, to: west, caption: TRAM, letterSide: left }
+  - { letter: B, color: yellow, from: west, to: east, lane: outer }
+  - { letter: A, color: black, from: north, to: south }
+  - { letter: C, kind: truck-with-trailer, color: red, from: east, to: west, lane: outer }

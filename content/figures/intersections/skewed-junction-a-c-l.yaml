@@ -1,0 +1,9 @@
+arms:
+  north: { angle: 15, width: 190, offset: -25 }
+  south-east: { angle: 135, width: 190, offset: 75, chamfer: [110, 110] }
+  south-west: { angle: 225, width: 190, offset: -25 }
+  north-west: { angle: 315, width: 190, offset: 45 }
+vehicles:
+  - { letter: A, color: yellow, from: south-west, to: south-east }
+  - { letter: C, kind: truck, color: red, from: north-west, to: south-east, turnDepth: 0.35 }
+  - { letter: L, color: vehicle-blue, from: south-east, to: south-west, turnDepth: 0.45 }
