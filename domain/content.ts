@@ -96,3 +96,19 @@ export interface ContentTables {
   examBlueprint: BlueprintRow[];
   glossary: GlossaryEntry[];
 }
+
+/** What displaying a question's figure requires. */
+export type QuestionFigure = Pick<Figure, 'id' | 'assetName' | 'description'>;
+
+/** What a list of figures requires. */
+export type FigureSummary = Pick<Figure, 'id' | 'assetName' | 'name' | 'family'>;
+
+export interface QuestionDetail extends Pick<Question, 'id' | 'text' | 'answer' | 'correction'> {
+  figure: QuestionFigure | null;
+  rule: Pick<QuestionGroup, 'title' | 'explanation' | 'lawReference'>;
+}
+
+/** Returns why the answer is what it is: the correction of a false statement, the rule behind a true one. */
+export function getAnswerReason(question: QuestionDetail): string {
+  return question.correction ?? question.rule.explanation;
+}

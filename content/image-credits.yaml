@@ -1,0 +1,5 @@
+drawings: "Tutte le figure sono disegni vettoriali originali, realizzati per Trenta da un modello di intelligenza artificiale. Anche l’icona dell’app è originale."
+sources: "I disegni si basano sulle figure del listato del Ministero delle Infrastrutture e dei Trasporti e sui segnali del Regolamento del Codice della strada (D.P.R. 495/1992). All’esame colori e dettagli possono essere un po’ diversi."
+sign-typefaces: "Le scritte dei segnali usano i caratteri Overpass (The Overpass Project Authors) e Barlow Condensed (The Barlow Project Authors), con licenza SIL Open Font License 1.1."
+interface-typeface: "I testi dell’app usano il carattere Poppins (The Poppins Project Authors), con licenza SIL Open Font License 1.1."
+icons: "Le icone dell’interfaccia sono Ionicons (Ionic), con licenza MIT."

@@ -1,0 +1,45 @@
+export const MAX_QUERY_LENGTH = 400;
+
+export interface HighlightSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/**
+ * Removes case and accents, and turns apostrophes into spaces, so that "velocita'" finds "velocità".
+ * For composed (NFC) Italian text the result has the same length, so offsets apply to both.
+ */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/['‘’ʼ`´]/g, ' ')
+    .replace(/[“”«»]/g, '"');
+}
+
+/** Returns the distinct folded words of `query`, longest (most selective) first. */
+export function parseSearchTerms(query: string): string[] {
+  if (query.length > MAX_QUERY_LENGTH) {
+    throw new RangeError(`query has ${query.length} characters, expected at most ${MAX_QUERY_LENGTH}.`);
+  }
+  return [...new Set(foldText(query).match(/\S+/g))].sort((a, b) => b.length - a.length);
+}
+
+export function highlightTerms(text: string, terms: string[]): HighlightSegment[] {
+  const foldedText = foldText(text);
+  const matchFlags = new Array<boolean>(text.length).fill(false);
+  for (const term of terms) {
+    for (let start = foldedText.indexOf(term); start !== -1; start = foldedText.indexOf(term, start + 1)) {
+      matchFlags.fill(true, start, start + term.length);
+    }
+  }
+
+  const segments: HighlightSegment[] = [];
+  matchFlags.forEach((isMatch, index) => {
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += text.charAt(index);
+    else segments.push({ text: text.charAt(index), isMatch });
+  });
+  return segments;
+}

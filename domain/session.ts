@@ -1,0 +1,90 @@
+export type StudyMode = 'topic' | 'review' | 'targeted' | 'saved' | 'figure';
+export type SessionMode = 'exam' | StudyMode;
+export type SessionOrder = 'random' | 'unseen';
+export type SessionState = 'active' | 'submitted' | 'abandoned';
+
+/** Times are milliseconds since the Unix epoch. */
+export interface Session {
+  id: string;
+  mode: SessionMode;
+  topicId: string | null;
+  figureId: string | null;
+  size: number;
+  order: SessionOrder;
+  state: SessionState;
+  startedAt: number;
+  endedAt: number | null;
+  deadlineAt: number | null;
+  errorCount: number | null;
+  passed: boolean | null;
+}
+
+export interface SessionItem {
+  /** Zero-based index in the session. */
+  position: number;
+  questionId: string;
+  givenAnswer: boolean | null;
+  /** Null for a blank item, and for every item of an exam until it is submitted. */
+  isCorrect: boolean | null;
+}
+
+export interface SessionWithItems extends Session {
+  items: SessionItem[];
+}
+
+/** The active study session, as the "Continua" card shows it. */
+export interface StudySessionSummary extends Pick<Session, 'id' | 'mode' | 'size'> {
+  answeredCount: number;
+  /** The title of the session's topic or the name of its figure. */
+  subject: string | null;
+  thumbnailAssetName: string | null;
+}
+
+export interface AnswerInput {
+  sessionId: string;
+  position: number;
+  givenAnswer: boolean;
+}
+
+export function createSession(
+  fields: Pick<Session, 'id' | 'mode' | 'startedAt'> & Partial<Session>,
+  questionIds: string[],
+): SessionWithItems {
+  return {
+    topicId: null,
+    figureId: null,
+    size: questionIds.length,
+    order: 'random',
+    state: 'active',
+    endedAt: null,
+    deadlineAt: null,
+    errorCount: null,
+    passed: null,
+    ...fields,
+    items: questionIds.map((questionId, position) => ({
+      position,
+      questionId,
+      givenAnswer: null,
+      isCorrect: null,
+    })),
+  };
+}
+
+export function isBlank(item: SessionItem): boolean {
+  return item.givenAnswer === null;
+}
+
+/** Whether a graded item is an error: a wrong answer or a blank. */
+export function isMissed(item: SessionItem): boolean {
+  return item.isCorrect !== true;
+}
+
+/** Returns the position of the first blank item after `position`, wrapping around; null if there is none. */
+export function findNextBlankPosition(items: SessionItem[], position: number): number | null {
+  return [...items.slice(position + 1), ...items.slice(0, position)].find(isBlank)?.position ?? null;
+}
+
+export function replaceItem(session: SessionWithItems, replacement: SessionItem): SessionWithItems {
+  const items = session.items.map((item) => (item.position === replacement.position ? replacement : item));
+  return { ...session, items };
+}
