@@ -6,8 +6,8 @@ left-turn-before-center-a-n:
 roundabout-h-s:
   picture: "cc714a88977e"
   name: "Svolta a sinistra con rotatoria"
-  description: "Incrocio a quattro strade visto dall’alto, con un punto bianco al centro e una striscia bianca trasversale a ogni ingresso. L’auto nera H arriva da destra e va verso il basso; l’auto rossa S arriva dal basso e va verso sinistra. Accanto a ognuna c’è un disco blu con tre frecce bianche in cerchio. Le due traiettorie girano attorno al punto bianco."
-  meaning: "Qui c’è il segnale di rotatoria. Per andare a sinistra passi oltre il centro e gli giri attorno, tenendolo alla tua sinistra, come fa l’auto H."
+  description: "Incrocio a quattro strade visto dall’alto, con un punto bianco al centro e una striscia bianca trasversale a ogni ingresso. L’auto nera H arriva da destra e va verso il basso; l’auto rossa S arriva dal basso e va verso sinistra. Accanto a ognuna c’è un disco blu con tre frecce bianche in cerchio. H curva dopo il punto bianco, che resta alla sua sinistra; S curva prima, e il punto resta alla sua destra."
+  meaning: "Qui c’è il segnale di rotatoria. Per andare a sinistra passi oltre il centro e gli giri attorno, tenendolo alla tua sinistra, come fa l’auto H. L’auto S sbaglia, perché gira prima del centro."
 left-turn-around-center-a-g:
   picture: "fdc06d47ef3d"
   name: "Svolta a sinistra attorno al centro"
@@ -16,7 +16,7 @@ left-turn-around-center-a-g:
 crossroads-tram-a-m-o-t:
   picture: "d60703b3b2fc"
   name: "Incrocio con tram: A, M, O, T"
-  description: "Pianta di quattro strade che si incontrano, senza segnali. L’auto gialla A arriva da sinistra e svolta alla sua sinistra, nella strada in alto. La moto nera M arriva da destra, accanto a T, e va diritto. L’auto nera O arriva dall’alto e va diritto. Il tram verde T, sui binari, arriva da destra, accanto a M, e va diritto."
+  description: "Pianta di quattro strade che si incontrano, senza segnali. L’auto gialla A arriva da sinistra e svolta alla sua sinistra, nella strada in alto. La bicicletta M, mostrata anche di lato in un riquadro, arriva da destra, accanto a T, e va diritto. L’auto nera O arriva dall’alto e va diritto. Il tram verde T, sui binari, arriva da destra, accanto a M, e va diritto."
   meaning: "Il tram T passa per primo. Gli altri hanno tutti qualcuno a destra, perciò A avanza fino al centro e aspetta. Passano poi O e M; infine A completa la svolta."
 t-junction-b-c-h:
   picture: "6148cff10898"
@@ -52,12 +52,12 @@ skewed-junction-b-d-n-p:
   picture: "ee1e50e1330f"
   name: "Incrocio obliquo: B, D, N, P"
   description: "Pianta di quattro strade che si incontrano, senza segnali: una a destra, una in basso a sinistra, una a sinistra e una in alto a sinistra. L’auto nera B arriva dall’alto a sinistra e svolta alla sua destra, nella strada in basso a sinistra. L’auto blu D arriva dal basso a sinistra e piega alla sua destra, nella strada di destra. L’auto rossa N arriva da destra e va diritto. L’auto gialla P arriva da sinistra e va diritto."
-  meaning: "D ha la destra libera e passa per primo. Seguono P, B e infine N: ognuno aspetta il veicolo che arriva dalla sua destra."
+  meaning: "D piega a destra senza incontrare N e passa per primo. Seguono P, B e infine N: ognuno aspetta il veicolo che arriva dalla sua destra."
 crossroads-a-c-d-h:
   picture: "a0f1ab8d60f1"
   name: "Incrocio con spartitraffico: A, C, D, H"
   description: "Pianta di quattro strade che si incontrano, senza segnali. La strada verticale ha un’aiuola al centro. L’auto gialla A arriva da destra e va diritto. L’autocarro rosso C arriva dall’alto e va diritto. L’auto blu D arriva da sinistra e svolta alla sua destra, nella strada in basso. L’auto bianca H arriva dal basso e va diritto."
-  meaning: "D ha la destra libera e passa per primo. Seguono C, A e infine H: ognuno aspetta il veicolo che arriva dalla sua destra."
+  meaning: "D gira a destra senza incontrare H e passa per primo. Seguono C, A e infine H: ognuno aspetta il veicolo che arriva dalla sua destra."
 crossroads-a-c-d-l:
   picture: "b850df06b1cc"
   name: "Incrocio: A, C, D, L"
@@ -67,7 +67,7 @@ crossroads-b-d-h-l:
   picture: "b60bc92f02f9"
   name: "Incrocio: B, D, H, L"
   description: "Pianta di quattro strade che si incontrano, senza segnali. L’auto verde B arriva dal basso e svolta alla sua sinistra, nella strada di sinistra. L’auto blu D arriva da destra e va diritto. L’auto rossa H arriva dall’alto e svolta alla sua destra, nella strada di sinistra. L’auto gialla L arriva da sinistra e va diritto."
-  meaning: "H ha la destra libera e passa per primo. Seguono D, B e infine L: ognuno aspetta il veicolo che arriva dalla sua destra."
+  meaning: "H gira a destra senza incontrare L e passa per primo. Seguono D, B e infine L: ognuno aspetta il veicolo che arriva dalla sua destra."
 crossroads-b-d-n-r:
   picture: "e00af55eb946"
   name: "Incrocio: B, D, N, R"
@@ -92,7 +92,7 @@ six-way-a-c-e-l-r:
   picture: "8aa2aadf2f8d"
   name: "Incrocio a sei strade: A, C, E, L, R"
   description: "Pianta di sei strade che si incontrano, senza segnali: una in alto a destra, una a destra, una in basso a destra, una in basso a sinistra, una a sinistra e una in alto a sinistra. L’auto rossa A arriva dal basso a sinistra e svolta alla sua destra, nella strada di destra. L’auto blu C arriva dal basso a destra e svolta alla sua sinistra, nella strada in basso a sinistra. L’auto verde E arriva da destra e va diritto. L’auto nera L arriva dall’alto a sinistra e piega alla sua sinistra, nella strada di destra. L’autocarro giallo R arriva dall’alto a destra e piega alla sua destra, nella strada di sinistra."
-  meaning: "C ha la destra libera e passa per primo. Seguono A, L, R e infine E: ognuno aspetta il veicolo che arriva dalla sua destra."
+  meaning: "C passa per primo, perché non incontra E, che arriva dalla sua destra. Seguono A, L, R e infine E: ognuno aspetta il veicolo che arriva dalla sua destra."
 five-way-a-c-e-h-v:
   picture: "cd0bf177c0df"
   name: "Incrocio a cinque strade: A, C, E, H, V"

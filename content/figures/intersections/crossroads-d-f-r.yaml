@@ -6,4 +6,4 @@ arms:
 vehicles:
   - { letter: R, color: yellow, from: west, to: east }
   - { letter: D, kind: truck, color: red, from: north, to: south, caption: AUTOCARRO }
-  - { letter: F, kind: trolleybus, color: vehicle-blue, from: east, to: south, caption: FILOBUS }
+  - { letter: F, kind: trolleybus, color: vehicle-blue, from: east, to: south, caption: FILOBUS, turnDepth: 0.3 }

@@ -7,4 +7,4 @@ vehicles:
   - { letter: L, color: yellow, from: south, to: east }
   - { letter: E, color: white, from: west, to: east }
   - { letter: N, kind: truck, color: red, from: north, to: south, caption: AUTOCARRO }
-  - { letter: R, kind: trolleybus, color: vehicle-blue, from: east, to: south, caption: FILOBUS }
+  - { letter: R, kind: trolleybus, color: vehicle-blue, from: east, to: south, caption: FILOBUS, turnDepth: 0.3 }

@@ -10,7 +10,7 @@ vehicles:
   - { letter: T, kind: tram, color: green, from: east, to: west, caption: TRAM, letterSide: left }
   - { letter: O, color: black, from: north, to: south }
   - letter: M
-    kind: motorcycle
+    kind: bicycle
     color: black
     from: east
     to: west

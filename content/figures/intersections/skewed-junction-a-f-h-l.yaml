@@ -13,5 +13,5 @@ vehicles:
     to: south-west
     caption: AUTOBUS
     letterSide: left
-    turnDepth: 0.3
-  - { letter: L, color: vehicle-blue, from: south-east, to: south-west, turnDepth: 0.45 }
+    turnDepth: 0.75
+  - { letter: L, color: vehicle-blue, from: south-east, to: south-west, turnDepth: 0.55 }

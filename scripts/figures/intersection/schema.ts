@@ -28,9 +28,7 @@ const vehicleSchema = routeSchema.extend({
   /** Side of the vehicle on which the letter is drawn. */
   letterSide: z.enum(['right', 'left', 'rear']).default('right'),
   /** File name in parts/vehicles. A tram ignores `lane` and follows the track of its route. */
-  kind: z
-    .enum(['car', 'motorcycle', 'bus', 'trolleybus', 'tram', 'truck', 'truck-with-trailer'])
-    .default('car'),
+  kind: z.enum(['car', 'bicycle', 'bus', 'trolleybus', 'tram', 'truck', 'truck-with-trailer']).default('car'),
   /** Palette name of the body colour. */
   color: z.string(),
   /** Palette name of a truck's cab colour, if it differs from `color`. */
