@@ -61,14 +61,14 @@ dashed-line-beside-vehicle:
 yellow-black-curb:
   picture: "1003b8841508"
   name: "Bordo del marciapiede giallo e nero"
-  description: "Marciapiede con la faccia verticale del bordo dipinta a tratti alternati neri e gialli."
+  description: "Marciapiede visto dalla strada, con il fianco del bordo dipinto a tratti alternati neri e gialli."
   meaning: "Lungo questo tratto di marciapiede la sosta è vietata a tutti i veicoli. Puoi fare solo una breve fermata."
 
 bus-stop-marking:
   picture: "bab4021ab394"
   name: "Strisce gialle della fermata dell’autobus"
   description: "Strada vista dall’alto. Lungo il marciapiede c’è uno spazio con una striscia gialla tratteggiata e la scritta gialla BUS; prima e dopo c’è una striscia gialla a zig zag."
-  meaning: "Segnano dove si fermano autobus e filobus di linea; lo zig zag lascia loro lo spazio per accostare e ripartire. Puoi passarci sopra, ma non puoi sostare."
+  meaning: "Segnano dove si fermano autobus e filobus di linea; lo zig zag lascia loro lo spazio per accostare e ripartire. Puoi passarci sopra e fare una breve fermata, ma non puoi sostare."
 
 junction-guide-lines:
   picture: "9fca8f297048"
@@ -151,7 +151,7 @@ driveway-edge-line:
 side-road-edge-line:
   picture: "2cc45ff4f475"
   name: "Margine della strada principale"
-  description: "Vista dall’alto di una strada a doppio senso che curva, mentre un’altra, senza striscia di mezzo, se ne stacca diritta. Tra le due, la striscia bianca di margine segue la curva a piccoli tratti."
+  description: "Vista dall’alto di una strada che curva, con due frecce in direzioni opposte, mentre un’altra, senza striscia di mezzo, se ne stacca diritta. Tra le due, la striscia bianca di margine segue la curva a piccoli tratti."
   meaning: "La striscia a piccoli tratti mostra dove continua il margine della strada principale e dove comincia la strada secondaria."
 
 lay-by-edge-line:
