@@ -82,7 +82,7 @@ no-overtaking-and-continuation:
   picture: "fd0594ffc6cf"
   name: "Divieto di sorpasso ripetuto"
   description: "In alto, con la lettera A: disco bianco con bordo rosso, con due auto affiancate, rossa a sinistra e nera a destra. In basso, con la lettera B: pannello bianco stretto e verticale con due frecce nere, una verso l’alto e una verso il basso."
-  meaning: "Dopo un incrocio il divieto di sorpasso (A) può tornare con il pannello (B). Significa che ancora non puoi sorpassare."
+  meaning: "Dopo un incrocio puoi ritrovare il divieto di sorpasso (A) insieme al pannello (B). Significa che il divieto vale ancora."
 no-parking-start:
   picture: "d09b91110d99"
   name: "Inizio del divieto di sosta"
@@ -136,8 +136,8 @@ stop-advance-warning:
 priority-road-and-main-road-course:
   picture: "16db2ff5c7f9"
   name: "Diritto di precedenza con andamento"
-  description: "In alto, con la lettera A: quadrato giallo con largo bordo bianco, appoggiato su un vertice. In basso, con la lettera B: pannello quadrato bianco con una linea nera larga verticale e due linee sottili ai lati, a diversa altezza."
-  meaning: "Lungo la strada con precedenza, il segnale (A) può tornare più piccolo, insieme al pannello (B). La linea larga mostra dove continua la strada principale."
+  description: "In alto, con la lettera A: rombo bianco con al centro un rombo giallo ambra bordato di nero. In basso, con la lettera B: pannello quadrato bianco con una linea nera larga verticale e due linee sottili ai lati, a diversa altezza."
+  meaning: "Lungo la strada con precedenza puoi ritrovare il segnale (A), più piccolo, insieme al pannello (B). La linea larga mostra dove continua la strada principale."
 double-curve-extent-metres:
   picture: "058c9b90bdda"
   name: "Serie di curve per 380 m"
@@ -221,17 +221,17 @@ no-parking-working-days:
 no-vehicles-articulated-trucks:
   picture: "1c0e3fa223f4"
   name: "Divieto di transito agli autoarticolati"
-  description: "Disco bianco con bordo rosso, vuoto all’interno. Sotto, un pannello rettangolare bianco con un autoarticolato nero visto di lato."
+  description: "Disco bianco con bordo rosso, vuoto all’interno. Sotto, un pannello rettangolare bianco con la sagoma nera di una motrice con semirimorchio, vista di lato."
   meaning: "La strada è chiusa soltanto agli autoarticolati. Gli altri veicoli possono passare."
 no-parking-articulated-trucks:
   picture: "a1ad82cba959"
   name: "Divieto di sosta agli autoarticolati"
-  description: "Disco blu con bordo rosso e una barra rossa obliqua. Sotto, un pannello rettangolare bianco con un autoarticolato nero visto di lato."
+  description: "Disco blu con bordo rosso e una barra rossa obliqua. Sotto, un pannello rettangolare bianco con la sagoma nera di una motrice con semirimorchio, vista di lato."
   meaning: "Gli autoarticolati non possono parcheggiare qui. Il divieto non riguarda gli altri veicoli."
 no-stopping-articulated-trucks:
   picture: "c7115e391f0d"
   name: "Divieto di fermata agli autoarticolati"
-  description: "Disco blu con bordo rosso e due barre rosse incrociate a X. Sotto, un pannello rettangolare bianco con un autoarticolato nero visto di lato."
+  description: "Disco blu con bordo rosso e due barre rosse incrociate a X. Sotto, un pannello rettangolare bianco con la sagoma nera di una motrice con semirimorchio, vista di lato."
   meaning: "Gli autoarticolati qui non possono né fermarsi né parcheggiare. Il divieto non riguarda gli altri veicoli."
 pedestrian-path-start:
   picture: "125a50930ebb"

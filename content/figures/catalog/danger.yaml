@@ -162,7 +162,7 @@ crosswind:
   picture: "654edd31a86f"
   name: "Forte vento laterale"
   description: "Triangolo bianco con bordo rosso e punta in alto. C’è un palo nero con un cono di stoffa a fasce bianche e nere, teso verso destra."
-  meaning: "Più avanti puoi trovare forti colpi di vento di lato, per esempio su un viadotto o dopo una galleria. Rallenta e tieni bene il volante. Rischiano di più le due ruote, i veicoli con fianchi grandi e chi traina un rimorchio."
+  meaning: "Più avanti puoi trovare forti colpi di vento di lato, per esempio su un viadotto o dopo una galleria. Rallenta e tieni bene il volante. Rischiano di più i veicoli a due ruote, quelli con fiancate ampie e chi traina un rimorchio."
 fire-hazard:
   picture: "ffbf7bded6b3"
   name: "Pericolo di incendio"

@@ -81,7 +81,7 @@ urban-roundabout-advance:
 urban-junction-advance-with-truck-ban:
   picture: "35b968e61981"
   name: "Preavviso di incrocio con divieto"
-  description: "Rettangolo bianco. La freccia verso l’alto, per PESCARA, AVEZZANO e centro, porta un disco con bordo rosso e un autocarro nero. Un ramo a sinistra punta a un riquadro verde con A24 ROMA - L’AQUILA."
+  description: "Rettangolo bianco. La freccia verso l’alto, per PESCARA su blu, AVEZZANO e centro, porta un disco con bordo rosso e un autocarro nero. Un ramo a sinistra punta a un riquadro verde con A24 ROMA - L’AQUILA."
   meaning: "Al prossimo incrocio urbano gli autocarri oltre 3,5 tonnellate non possono andare diritto; auto e autobus sì. Per l’autostrada gira a sinistra."
 rural-junction-advance:
   picture: "34a875b7bc54"
@@ -181,13 +181,13 @@ hotel-information-advance:
 pedestrian-crossing-location:
   picture: "59e546aa3666"
   name: "Attraversamento pedonale (indicazione)"
-  description: "Quadrato blu con un triangolo bianco. Dentro, una persona nera cammina su strisce nere."
+  description: "Quadrato blu con un triangolo bianco. Dentro, la sagoma nera di una persona che cammina su cinque strisce."
   meaning: "Si trova proprio sulle strisce pedonali non regolate. Fermati per far passare chi attraversa e non sorpassare chi si è già fermato."
 school-bus:
   picture: "42cd8816f512"
   name: "Scuolabus"
   description: "Quadrato arancione con le sagome nere di due bambini che corrono con la cartella."
-  meaning: "Sul marciapiede segna la fermata dello scuolabus; su un autobus dice che a bordo ci sono scolari. Stai attento: un bambino può attraversare di colpo."
+  meaning: "Sul marciapiede segna la fermata dello scuolabus; su un autobus dice che a bordo ci sono scolari. Fai attenzione: un bambino può attraversare di colpo."
 emergency-call-point:
   picture: "3505121bd006"
   name: "SOS"
@@ -226,7 +226,7 @@ bridge:
 cycle-crossing-location:
   picture: "91f2a16cb472"
   name: "Attraversamento ciclabile (indicazione)"
-  description: "Quadrato blu con una persona bianca in bicicletta, rivolta a sinistra."
+  description: "Quadrato blu con la sagoma bianca di una persona in bicicletta, rivolta a sinistra."
   meaning: "Si trova proprio sulle strisce dove attraversano le biciclette. Avvicinati con prudenza e lascia passare i ciclisti."
 indirect-left-turn:
   picture: "1e19c68473f9"
@@ -262,7 +262,7 @@ lane-count-increase:
   picture: "7705570556bc"
   name: "Aumento delle corsie"
   description: "Quadrato blu con due frecce bianche verso l’alto. Quella di sinistra è diritta; l’altra nasce accanto alla sua base, si sposta a destra e poi sale parallela."
-  meaning: "Su questa strada extraurbana le corsie passano da una a due. Un pannello può dirti tra quanti metri."
+  meaning: "Su questa strada extraurbana le corsie passano da una a due. Un pannello può dirti quanto manca alla nuova corsia."
 lane-count-decrease:
   picture: "cfbbce5b573e"
   name: "Riduzione delle corsie"
@@ -271,7 +271,7 @@ lane-count-decrease:
 advisory-truck-detour-advance:
   picture: "25f5e9404c8f"
   name: "Preavviso di deviazione consigliata"
-  description: "Rettangolo verticale bianco con una freccia nera che sale e curva a destra. Sotto, le sagome nere di un autotreno e di un autoarticolato."
+  description: "Rettangolo verticale bianco con una freccia nera che sale e curva a destra. Sotto, le sagome nere di un autocarro con rimorchio e di una motrice con semirimorchio."
   meaning: "Suggerisce ad autotreni e autoarticolati di girare a destra più avanti, per evitare il centro abitato. È un consiglio, non un obbligo."
 intercity-bus-stop:
   picture: "4edcc3593762"
@@ -311,5 +311,5 @@ eu-border-advance:
 mandatory-truck-direction-advance:
   picture: "5618b78c412d"
   name: "Preavviso di obbligo per mezzi pesanti"
-  description: "Rettangolo verticale giallo. In alto un disco blu con una freccia bianca verso l’alto; sotto, le sagome nere di un autotreno e di un autoarticolato."
+  description: "Rettangolo verticale giallo. In alto un disco blu con una freccia bianca verso l’alto; sotto, le sagome nere di un autocarro con rimorchio e di una motrice con semirimorchio."
   meaning: "Vicino a un cantiere avvisa che autotreni e autoarticolati dovranno andare diritto. Vale solo per loro e finché durano i lavori."

@@ -101,7 +101,7 @@ segregated-pedestrian-cycle-path:
 shared-pedestrian-cycle-path:
   picture: "0ada16a1f7dc"
   name: "Percorso pedonale e ciclabile"
-  description: "Disco blu con una persona che cammina in alto e una bicicletta in basso, bianche, senza linee tra loro."
+  description: "Disco blu con due sagome bianche, senza linee tra loro: in alto una persona che cammina, in basso una bicicletta."
   meaning: "Qui comincia un percorso che pedoni e ciclisti usano insieme. Non puoi entrarci con altri veicoli."
 end-of-segregated-pedestrian-cycle-path:
   picture: "a339b328ad74"
@@ -111,7 +111,7 @@ end-of-segregated-pedestrian-cycle-path:
 end-of-shared-pedestrian-cycle-path:
   picture: "61f641b38b47"
   name: "Fine del percorso pedonale e ciclabile"
-  description: "Disco blu con una persona che cammina in alto e una bicicletta in basso, bianche. Una barra diagonale rossa attraversa il disco."
+  description: "Disco blu con due sagome bianche: in alto una persona che cammina, in basso una bicicletta. Una barra diagonale rossa attraversa il disco."
   meaning: "Qui finisce il percorso che pedoni e ciclisti usano insieme. Più avanti puoi incontrare altri veicoli."
 bridle-path:
   picture: "9df3233c68d4"

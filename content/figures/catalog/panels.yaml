@@ -26,7 +26,7 @@ working-day-hours-panel:
 articulated-trucks-panel:
   picture: "1e8037e3d9f8"
   name: "Pannello di limitazione"
-  description: "Pannello rettangolare bianco con un autoarticolato nero visto di lato."
+  description: "Pannello rettangolare bianco con la sagoma nera di una motrice con semirimorchio, vista di lato."
   meaning: "Il segnale sopra il pannello riguarda soltanto il tipo di veicolo disegnato: qui gli autoarticolati. Lo trovi sia con gli obblighi sia con i divieti."
 start-panels:
   picture: "c395e8b59a8c"
@@ -112,7 +112,7 @@ street-cleaning-panel:
   picture: "e02ec5b547f8"
   name: "Pulizia meccanica della strada"
   description: "Pannello quadrato bianco con le scritte «lun - ven» e «21,00 - 4,00». Sotto, un automezzo nero con un lampeggiante e una spazzola."
-  meaning: "Mostra quando passa la macchina che pulisce la strada. Sotto un divieto di sosta, non puoi parcheggiare solo in quei giorni e in quelle ore."
+  meaning: "Mostra quando passa la macchina che pulisce la strada. Se sta sotto un divieto di sosta, il divieto vale soltanto in quei giorni e in quelle ore."
 main-road-course-panels:
   picture: "a024586fad7b"
   name: "Andamento della strada principale"

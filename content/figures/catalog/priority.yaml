@@ -55,6 +55,6 @@ priority-road:
   meaning: "Da qui la tua strada ha la precedenza agli incroci. Rallenta comunque e controlla che gli altri ti lascino passare. I veicoli con sirena e lampeggiante blu accesi passano sempre prima di te."
 priority-over-oncoming-traffic:
   picture: "b0fdafd6f02a"
-  name: "Diritto di precedenza nei sensi alternati"
+  name: "Diritto di precedenza nei sensi unici alternati"
   description: "Quadrato blu. A sinistra c’è una freccia rossa che punta in basso, a destra una freccia bianca che punta in alto."
   meaning: "Nella strettoia si passa in un solo senso alla volta, e tocca prima a te: il tuo senso è la freccia bianca. Entra solo quando sei sicuro che chi arriva di fronte ti lascia passare."

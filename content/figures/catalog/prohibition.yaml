@@ -52,7 +52,7 @@ no-motorcycles:
   picture: "248eba2b4f31"
   name: "Transito vietato ai motocicli"
   description: "Disco bianco con bordo rosso. Dentro c’è la figura nera di una persona con il casco, in sella a una moto."
-  meaning: "Non puoi passare con un motociclo, qualunque sia la cilindrata. Auto, biciclette, tricicli e quadricicli possono passare."
+  meaning: "Non puoi passare con un motociclo, qualunque sia la cilindrata. Auto, biciclette, ciclomotori, tricicli e quadricicli possono passare."
 no-handcarts:
   picture: "c63c8a6fc7e8"
   name: "Transito vietato ai veicoli a braccia"
@@ -188,8 +188,3 @@ no-truck-combinations:
   name: "Divieto per autotreni e autoarticolati"
   description: "Cartello bianco con un disco bianco dal bordo rosso. Sotto ci sono due veicoli neri: un autocarro con rimorchio e una motrice con semirimorchio."
   meaning: "Non puoi passare se guidi uno dei veicoli disegnati: un autotreno o un autoarticolato. Tutti gli altri possono passare."
-vehicle-speed-limit-stickers:
-  picture: "f9420078d536"
-  name: "Contrassegni dei limiti di velocità"
-  description: "Tre dischi bianchi con bordo rosso e un numero nero: 60 in alto a destra, 80 in basso a sinistra, 100 in basso a destra."
-  meaning: "Vedi questi dischi sul retro di certi veicoli, come autocarri pesanti e alcuni autobus. Ti dicono quali velocità quel veicolo non può superare."

@@ -63,3 +63,8 @@ seat-belt-symbol:
   name: "Spia delle cinture di sicurezza"
   description: "Simbolo nero: una persona seduta vista di fronte, con una fascia obliqua sul petto e una sul bacino."
   meaning: "Questa spia rossa avvisa che tu o un passeggero non avete allacciato la cintura. Di solito, mentre il veicolo si muove, senti anche un suono."
+vehicle-speed-limit-stickers:
+  picture: "f9420078d536"
+  name: "Contrassegni dei limiti di velocità"
+  description: "Tre dischi bianchi con bordo rosso e un numero nero: 60 in alto a destra, 80 in basso a sinistra, 100 in basso a destra."
+  meaning: "Vedi questi dischi sul retro di certi veicoli, come autocarri pesanti e alcuni autobus. Ti dicono quali velocità quel veicolo non può superare."
