@@ -5,8 +5,8 @@ import { parseArgs } from 'node:util';
 
 import sharp from 'sharp';
 
-import { splitIntoChunks } from '../domain/collections';
 import { ContentError } from './ContentError';
+import { splitIntoChunks } from '../domain/collections';
 import { measureDifference, trimPicture } from './figures/comparePictures';
 import { createFigureLinker } from './figures/createFigureLinker';
 import { rasterizeDrawing } from './figures/rasterizeDrawing';

@@ -18,9 +18,8 @@ export function obtainOfficialPdf(): Promise<Uint8Array> {
   return obtainListPdf(readListManifest(), locations, console.log);
 }
 
-/** Returns the parsed official list. The result is cached until the PDF or the parser changes. */
-export async function loadOfficialList(): Promise<QuestionList> {
-  const pdfBytes = await obtainOfficialPdf();
+/** Parses a question list. The result is cached until the PDF or the parser changes. */
+export async function parseWithCache(pdfBytes: Uint8Array): Promise<QuestionList> {
   const parserSources = listFiles(__dirname, '*.ts').map((filePath) => readFileSync(filePath, 'utf8'));
   const cacheKey = [computeSha256(pdfBytes), ...parserSources].join();
   const serializedList = await readThroughCache('question-list', cacheKey, async () => {
@@ -29,4 +28,8 @@ export async function loadOfficialList(): Promise<QuestionList> {
     return serialize(await parseQuestionList(pdfBytes));
   });
   return deserialize(serializedList) as QuestionList;
+}
+
+export async function loadOfficialList(): Promise<QuestionList> {
+  return parseWithCache(await obtainOfficialPdf());
 }

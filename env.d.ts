@@ -1,0 +1,8 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    /** A path or a URL of the Ministry's PDF, for the content build. */
+    QUESTION_LIST_SOURCE?: string;
+    /** The scenario that the dev entry point opens without asking. */
+    EXPO_PUBLIC_SCENARIO?: string;
+  }
+}

@@ -1,0 +1,4 @@
+import { buildOfficialContent } from './content/buildOfficialContent';
+import { runCommand } from './runCommand';
+
+runCommand(buildOfficialContent);

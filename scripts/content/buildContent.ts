@@ -1,0 +1,72 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { computeSha256 } from '../computeSha256';
+import { createFigureLinker } from '../figures/createFigureLinker';
+import { measureImage } from '../figures/rasterizeDrawing';
+import { listFiles } from '../listFiles';
+import { PROJECT_DIRECTORY } from '../paths';
+import { joinContent, type SourceQuestion } from './joinContent';
+import { readAuthoredContent, type AuthoredContent } from './readAuthoredContent';
+import { validateContent } from './validateContent';
+import { writeContentModules } from './writeContentModules';
+import { FULL_IMAGE_SIZE, writeFigureImages } from './writeFigureImages';
+
+export interface QuestionSource {
+  /** Null for questions that are not the official ones. */
+  listVersion: string | null;
+  /** Files outside the content directory that determine the questions. */
+  inputFiles: string[];
+  loadQuestions: (authored: AuthoredContent) => Promise<SourceQuestion[]> | SourceQuestion[];
+}
+
+export interface BuildOptions {
+  source: QuestionSource;
+  contentDirectory: string;
+  outputDirectory: string;
+  log: (message: string) => void;
+}
+
+const INPUT_HASH_FILE_NAME = 'input-hash.txt';
+
+function hashInputs({ source, contentDirectory }: BuildOptions): string {
+  const inputFiles = [
+    ...source.inputFiles,
+    ...listFiles(contentDirectory, '**'),
+    ...listFiles(PROJECT_DIRECTORY, ['scripts/**', 'domain/*', 'package-lock.json']),
+  ];
+  const entries = inputFiles.map(
+    (filePath) => `${path.basename(filePath)} ${computeSha256(readFileSync(filePath))}`,
+  );
+  return computeSha256(entries.join('\n'));
+}
+
+/** Rebuilds `outputDirectory` if an input changed. A failed build leaves the previous output unmodified. */
+export async function buildContent(options: BuildOptions): Promise<void> {
+  const { source, contentDirectory, outputDirectory, log } = options;
+  const inputHash = hashInputs(options);
+  const inputHashPath = path.join(outputDirectory, INPUT_HASH_FILE_NAME);
+  if (existsSync(inputHashPath) && readFileSync(inputHashPath, 'utf8') === inputHash) {
+    log('Content is up to date');
+    return;
+  }
+
+  const authored = readAuthoredContent(contentDirectory);
+  const linkFigure = createFigureLinker(path.join(contentDirectory, 'figures'));
+  const questions = await source.loadQuestions(authored);
+  const tables = joinContent(authored, questions, (figureId) =>
+    measureImage(linkFigure(figureId), FULL_IMAGE_SIZE),
+  );
+  validateContent(tables);
+
+  const stagingDirectory = `${outputDirectory}.partial`;
+  await rm(stagingDirectory, { recursive: true, force: true });
+  await mkdir(stagingDirectory, { recursive: true });
+  await writeFigureImages(stagingDirectory, tables.figures, linkFigure, log);
+  await writeContentModules(stagingDirectory, tables, source.listVersion);
+  await writeFile(path.join(stagingDirectory, INPUT_HASH_FILE_NAME), inputHash);
+  await rm(outputDirectory, { recursive: true, force: true });
+  await rename(stagingDirectory, outputDirectory);
+  log(`Built ${tables.questions.length} questions and ${tables.figures.length} figures`);
+}
