@@ -88,3 +88,8 @@ export function replaceItem(session: SessionWithItems, replacement: SessionItem)
   const items = session.items.map((item) => (item.position === replacement.position ? replacement : item));
   return { ...session, items };
 }
+
+/** Whether `item` was graded against a different official answer than `currentAnswer`. */
+export function isGradeOutdated(item: SessionItem, currentAnswer: boolean): boolean {
+  return item.isCorrect !== null && item.isCorrect !== (item.givenAnswer === currentAnswer);
+}

@@ -1,0 +1,67 @@
+import { and, count, desc, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm/sql';
+
+import { figures, topics } from './contentSchema';
+import type { Executor } from './createDatabase';
+import { sessionItems, sessions } from './progressSchema';
+import { isActiveStudySession } from './sessionRepository';
+import type { ExamRecord, ExamTotals } from '../../domain/exam';
+import type { StudySessionSummary } from '../../domain/session';
+
+const isSubmittedExam = and(eq(sessions.state, 'submitted'), eq(sessions.mode, 'exam'));
+
+/** Returns up to `limit` submitted exams, newest first, that precede `beforeSequence`. */
+export async function selectExamRecords(
+  executor: Executor,
+  limit: number,
+  beforeSequence: number = Number.MAX_SAFE_INTEGER,
+): Promise<ExamRecord[]> {
+  const { sequence, id, startedAt, deadlineAt, errorCount, passed } = sessions;
+  const rows = await executor
+    .select({ sequence, id, startedAt, deadlineAt, errorCount, passed })
+    .from(sessions)
+    .where(and(isSubmittedExam, lt(sequence, beforeSequence)))
+    .orderBy(desc(sequence))
+    .limit(limit);
+  // A submitted exam has a value in each nullable column.
+  return rows as ExamRecord[];
+}
+
+export async function selectExamTotals(executor: Executor): Promise<ExamTotals> {
+  const [totals] = await executor
+    .select({ examCount: count(), passedCount: sql<number>`total(${sessions.passed})` })
+    .from(sessions)
+    .where(isSubmittedExam);
+  return totals ?? { examCount: 0, passedCount: 0 };
+}
+
+export async function selectLastExamQuestionIds(executor: Executor): Promise<Set<string>> {
+  const lastExamId = executor
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(isSubmittedExam)
+    .orderBy(desc(sessions.sequence))
+    .limit(1);
+  const rows = await executor
+    .select({ questionId: sessionItems.questionId })
+    .from(sessionItems)
+    .where(inArray(sessionItems.sessionId, lastExamId));
+  return new Set(rows.map((row) => row.questionId));
+}
+
+export async function selectActiveStudySession(executor: Executor): Promise<StudySessionSummary | null> {
+  const isAnsweredItem = and(eq(sessionItems.sessionId, sessions.id), isNotNull(sessionItems.givenAnswer));
+  const [summary] = await executor
+    .select({
+      id: sessions.id,
+      mode: sessions.mode,
+      size: sessions.size,
+      answeredCount: executor.$count(sessionItems, isAnsweredItem),
+      subject: sql<string | null>`coalesce(${topics.title}, ${figures.name})`,
+      thumbnailAssetName: figures.assetName,
+    })
+    .from(sessions)
+    .leftJoin(topics, eq(topics.id, sessions.topicId))
+    .leftJoin(figures, eq(figures.id, sql`coalesce(${sessions.figureId}, ${topics.thumbnailFigureId})`))
+    .where(isActiveStudySession);
+  return summary ?? null;
+}

@@ -1,0 +1,33 @@
+import * as Speech from 'expo-speech';
+
+import type { SpeechSynthesizer } from '../dependencies';
+
+const VOICE_LIST_RETRY_DELAY_MS = 500;
+
+/** Android can return an empty list while its speech engine starts, so an empty list is requested again. */
+async function listVoices(): Promise<Speech.Voice[]> {
+  const voices = await Speech.getAvailableVoicesAsync();
+  if (voices.length > 0) return voices;
+  await new Promise((resolve) => setTimeout(resolve, VOICE_LIST_RETRY_DELAY_MS));
+  return Speech.getAvailableVoicesAsync();
+}
+
+export const expoSpeech: SpeechSynthesizer = {
+  async hasItalianVoice() {
+    // Android rejects when the engine has no voice data.
+    const voices = await listVoices().catch(() => []);
+    return voices.some((voice) => /^it([-_]|$)/i.test(voice.language));
+  },
+  speak(text, onEnd) {
+    Speech.speak(text, {
+      // Android reads the whole tag as a language code, so "it-IT" would select the default language.
+      language: 'it',
+      // iOS: a system-managed audio session, because the app's own is muted in silent mode.
+      useApplicationAudioSession: false,
+      onDone: onEnd,
+      onStopped: onEnd,
+      onError: onEnd,
+    });
+  },
+  stop: () => void Speech.stop(),
+};

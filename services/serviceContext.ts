@@ -1,0 +1,29 @@
+import type { QuestionIndex } from '../domain/questionIndex';
+import type { Database } from './database/createDatabase';
+import { selectQuestionIndex } from './database/questionRepository';
+import type { AppDependencies } from './dependencies';
+
+type ServiceDependencies = Pick<AppDependencies, 'getCurrentTime' | 'random' | 'generateId'>;
+
+/** The first parameter of every use case. */
+export interface ServiceContext extends ServiceDependencies {
+  database: Database;
+  /** Reads the database on first use, so it must not be called inside a transaction. */
+  getQuestionIndex: () => Promise<QuestionIndex>;
+}
+
+/** Call after the content import: the context caches the question index. */
+export function createServiceContext(
+  database: Database,
+  { getCurrentTime, random, generateId }: ServiceDependencies,
+): ServiceContext {
+  let questionIndex: QuestionIndex | undefined;
+  return {
+    database,
+    getCurrentTime,
+    random,
+    generateId,
+    getQuestionIndex: () =>
+      database.read(async (executor) => (questionIndex ??= await selectQuestionIndex(executor))),
+  };
+}
