@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { Heading } from './Heading';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { spacing, type Tone } from '../constants/theme';
+import { ScrollColumn } from './layout/Column';
+import { useIsCompactHeight } from './layout/useIsCompactHeight';
+import { ThemedText } from './ThemedText';
+
+interface MessagePanelProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+/** An empty or error state that fills the screen's content area. */
+export function MessagePanel({ icon, tone, title, message, action }: MessagePanelProps): ReactNode {
+  return (
+    <ScrollColumn keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <IconTile icon={icon} tone={tone} size={useIsCompactHeight() ? 80 : 128} isRound />
+      <Heading variant="heading" isCentered style={styles.title}>
+        {title}
+      </Heading>
+      <ThemedText color="secondaryText" isCentered style={styles.message}>
+        {message}
+      </ThemedText>
+      {action && <Button {...action} style={styles.action} />}
+    </ScrollColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center' },
+  title: { marginTop: spacing.sm },
+  message: { maxWidth: 340 },
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
+});

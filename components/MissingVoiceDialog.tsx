@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Dialog } from './Dialog';
+
+export function MissingVoiceDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      icon="volume-mute-outline"
+      tone="warning"
+      title={t('speech.noVoiceTitle')}
+      message={t(Platform.OS === 'ios' ? 'speech.noVoiceIos' : 'speech.noVoiceAndroid')}
+      primary={{ label: t('common.understood'), onPress: onDismiss }}
+      onDismiss={onDismiss}
+    />
+  );
+}

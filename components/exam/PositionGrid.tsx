@@ -1,0 +1,91 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { maxFontScale, radius, spacing, tones } from '../../constants/theme';
+import { useColors } from '../../context/ThemeContext';
+import { splitIntoChunks } from '../../domain/collections';
+import { isBlank, type SessionItem } from '../../domain/session';
+import { ThemedText } from '../ThemedText';
+import { Touchable } from '../Touchable';
+
+const CHIPS_PER_ROW = 10;
+
+const CHIP_COLORS = {
+  current: { foreground: 'onFill', background: 'button', border: 'button' },
+  answered: { ...tones.accent, border: 'accent' },
+  blank: { foreground: 'tertiaryText', background: 'surface', border: 'divider' },
+} as const;
+
+interface PositionChipProps {
+  position: number;
+  isAnswered: boolean;
+  isCurrent: boolean;
+  onSelect: (position: number) => void;
+}
+
+const PositionChip = memo(function PositionChip({
+  position,
+  isAnswered,
+  isCurrent,
+  onSelect,
+}: PositionChipProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const answerState = isAnswered ? 'answered' : 'blank';
+  const { foreground, background, border } = CHIP_COLORS[isCurrent ? 'current' : answerState];
+  return (
+    <Touchable
+      label={t(isAnswered ? 'exam.chipAnswered' : 'exam.chipBlank', { value: position + 1 })}
+      accessibilityState={{ selected: isCurrent }}
+      onPress={() => onSelect(position)}
+      style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[border] }]}
+    >
+      <ThemedText
+        variant={isAnswered || isCurrent ? 'control' : 'caption'}
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale.fixed}
+      >
+        {position + 1}
+      </ThemedText>
+    </Touchable>
+  );
+});
+
+interface PositionGridProps extends Pick<PositionChipProps, 'onSelect'> {
+  items: SessionItem[];
+  currentPosition: number;
+}
+
+export function PositionGrid({ items, currentPosition, onSelect }: PositionGridProps): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {splitIntoChunks(items, CHIPS_PER_ROW).map((rowItems, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {rowItems.map((item) => (
+            <PositionChip
+              key={item.position}
+              position={item.position}
+              isAnswered={!isBlank(item)}
+              isCurrent={item.position === currentPosition}
+              onSelect={onSelect}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  chip: {
+    flex: 1,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.chip,
+  },
+});

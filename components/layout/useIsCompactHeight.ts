@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../../constants/theme';
+
+/** Whether the window is short for the current text size. */
+export function useIsCompactHeight(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < sizes.compactHeight;
+}

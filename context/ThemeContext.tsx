@@ -1,0 +1,36 @@
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+
+import { darkColors, lightColors, MOTION_DURATION_MS, type Colors } from '../constants/theme';
+
+const ColorsContext = createContext(lightColors);
+const MotionDurationContext = createContext(MOTION_DURATION_MS);
+
+/** Follows the system's colour scheme and reduced-motion setting. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ColorsContext value={colors}>
+      <MotionDurationContext value={isMotionReduced ? 0 : MOTION_DURATION_MS}>
+        {children}
+      </MotionDurationContext>
+    </ColorsContext>
+  );
+}
+
+export function useColors(): Colors {
+  return use(ColorsContext);
+}
+
+/** Returns the duration of an animation in milliseconds: 0 when the user asks for reduced motion. */
+export function useMotionDuration(): number {
+  return use(MotionDurationContext);
+}
