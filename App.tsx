@@ -1,0 +1,62 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DependencyContext } from './context/DependencyContext';
+import { LaunchContext } from './context/LaunchContext';
+import { QueryProvider } from './context/QueryProvider';
+import { ThemeProvider } from './context/ThemeContext';
+import { useAppFonts } from './hooks/useAppFonts';
+import { useLaunch } from './hooks/useLaunch';
+import { i18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { FailureScreen } from './screens/FailureScreen';
+import { ImportScreen } from './screens/ImportScreen';
+import type { AppDependencies } from './services/dependencies';
+
+void SplashScreen.preventAutoHideAsync();
+
+function LaunchGate(): ReactNode {
+  const launch = useLaunch();
+  const isVisible = useAppFonts() && launch.status !== 'opening';
+  useEffect(() => {
+    if (isVisible) SplashScreen.hide();
+  }, [isVisible]);
+
+  if (!isVisible) return null;
+  if (launch.status === 'importing') return <ImportScreen importedCount={launch.importedCount} />;
+  if (launch.status === 'failed') return <FailureScreen kind={launch.failure} onRetry={launch.retry} />;
+  return (
+    <LaunchContext value={launch.result}>
+      <QueryProvider>
+        <RootNavigator />
+      </QueryProvider>
+    </LaunchContext>
+  );
+}
+
+export function App({ dependencies }: { dependencies: AppDependencies }): ReactNode {
+  return (
+    <DependencyContext value={dependencies}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            {/* Recovery launches again, which resumes a running exam. */}
+            <ErrorBoundary
+              onError={SplashScreen.hide}
+              fallbackRender={({ resetErrorBoundary }) => (
+                <FailureScreen kind="render" onRetry={resetErrorBoundary} />
+              )}
+            >
+              <LaunchGate />
+            </ErrorBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </DependencyContext>
+  );
+}

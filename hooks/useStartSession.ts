@@ -1,0 +1,49 @@
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useSessionCache } from './sessionQueries';
+import { usePreferences } from './usePreferences';
+import { useServiceContext } from '../context/LaunchContext';
+import { getExamMinutes } from '../domain/examTime';
+import type { SessionWithItems } from '../domain/session';
+import { startExam } from '../services/examService';
+import { startStudySession, type StudyRequest } from '../services/studyService';
+
+const MUTATION_KEY = ['startSession'];
+/** A new session takes the place of the screen that shows the outcome of the previous one. */
+const REPLACED_SCREEN_NAMES = ['ExamResult', 'Quiz'];
+
+/** The returned function ignores the second press of a double tap, both during the start and after it. */
+function useSessionStarter<Request>(
+  createSession: (request: Request) => Promise<SessionWithItems>,
+  screenName: 'Exam' | 'Quiz',
+): (request: Request) => void {
+  const navigation = useNavigation();
+  const actionName = REPLACED_SCREEN_NAMES.includes(useRoute().name) ? 'replace' : 'push';
+  const queryClient = useQueryClient();
+  const cache = useSessionCache();
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: createSession,
+    onSuccess: async (session) => {
+      await cache.storeNewSession(session);
+      navigation.dispatch(StackActions[actionName](screenName, { sessionId: session.id }));
+    },
+  });
+  return (request) => {
+    if (navigation.isFocused() && queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0)
+      mutate(request);
+  };
+}
+
+export function useStartExam(): () => void {
+  const context = useServiceContext();
+  const { hasExtraTime } = usePreferences();
+  const startSession = useSessionStarter((minutes: number) => startExam(context, minutes), 'Exam');
+  return () => startSession(getExamMinutes(hasExtraTime));
+}
+
+export function useStartStudySession(): (request: StudyRequest) => void {
+  const context = useServiceContext();
+  return useSessionStarter((request: StudyRequest) => startStudySession(context, request), 'Quiz');
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../components/Card';
+import { Heading } from '../components/Heading';
+import { IconTile } from '../components/IconTile';
+import { ScrollColumn } from '../components/layout/Column';
+import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { ListRow } from '../components/ListRow';
+import { Note } from '../components/Note';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { ThemedText } from '../components/ThemedText';
+import { useDependencies } from '../context/DependencyContext';
+import { STUDY_CATEGORIES } from '../domain/preferences';
+import { useContentMeta } from '../hooks/contentQueries';
+import { usePreferences, useSavePreferences } from '../hooks/usePreferences';
+import { formatIsoDate } from '../i18n/format';
+import type { TabScreenProps } from '../navigation/routes';
+import { AutoReadRow } from './parts/AutoReadRow';
+import { ExamDurationRow } from './parts/ExamDurationRow';
+import { ResetProgressButton } from './parts/ResetProgressButton';
+
+const CATEGORY_OPTIONS = STUDY_CATEGORIES.map((category) => ({ value: category, label: category }));
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const { appVersion } = useDependencies();
+  const { listVersion } = useContentMeta();
+  const preferences = usePreferences();
+  const { mutate: savePreferences } = useSavePreferences();
+
+  return (
+    <ScreenFrame title={t('tabs.Settings')}>
+      <ScrollColumn>
+        <Card>
+          <Heading variant="label">{t('settings.category')}</Heading>
+          <SegmentedControl
+            label={t('settings.category')}
+            options={CATEGORY_OPTIONS}
+            value={preferences.studyCategory}
+            onChange={(studyCategory) => savePreferences({ studyCategory })}
+          />
+          <ThemedText variant="caption" color="tertiaryText">
+            {t('settings.categoryNote')}
+          </ThemedText>
+        </Card>
+        <View>
+          <ExamDurationRow isFirst />
+          <AutoReadRow />
+          <ListRow
+            leading={<IconTile icon="document-text-outline" />}
+            title={t('settings.source')}
+            subtitle={
+              listVersion
+                ? t('settings.officialSource', { date: formatIsoDate(listVersion), version: listVersion })
+                : t('common.unofficialQuestions')
+            }
+            onPress={() => navigation.navigate('ContentSource')}
+          />
+          <ListRow
+            isLast
+            leading={<IconTile icon="images-outline" />}
+            title={t('settings.credits')}
+            subtitle={t('settings.creditsHint')}
+            onPress={() => navigation.navigate('ImageCredits')}
+          />
+        </View>
+        <Note text={`${t('common.disclaimer')} ${t('settings.explanationNote')}`} />
+        <ResetProgressButton />
+        <ThemedText variant="caption" color="tertiaryText" isCentered>
+          {t('settings.version', { version: appVersion })}
+        </ThemedText>
+      </ScrollColumn>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccuracyChart } from '../components/chart/AccuracyChart';
+import { ExamErrorChart } from '../components/chart/ExamErrorChart';
+import { ExamHistoryRow } from '../components/exam/ExamHistoryRow';
+import { RowListColumn } from '../components/layout/Column';
+import { ScreenFrame } from '../components/layout/ScreenFrame';
+import { getRowPlacement } from '../components/ListRow';
+import { MessagePanel } from '../components/MessagePanel';
+import { Note } from '../components/Note';
+import { QueryFallback } from '../components/QueryFallback';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { OverallMetrics } from '../components/topic/OverallMetrics';
+import { TopicStatRow } from '../components/topic/TopicStatRow';
+import type { ExamRecord } from '../domain/exam';
+import { rankTopics, sumProgress, type TopicProgress } from '../domain/topicProgress';
+import { useExamHistory, useProgressOverview } from '../hooks/progressQueries';
+import type { TabScreenProps } from '../navigation/routes';
+import type { ProgressOverview } from '../services/progressService';
+
+function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOverview }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Stats'>['navigation']>();
+  const [section, setSection] = useState<'topics' | 'history'>('topics');
+  const showsHistory = section === 'history';
+  const historyQuery = useExamHistory(showsHistory);
+  const totals = sumProgress(topics);
+
+  if (totals.answerCount === 0 && examTotals.examCount === 0) {
+    return (
+      <MessagePanel
+        icon="stats-chart-outline"
+        title={t('stats.emptyTitle')}
+        message={t('stats.emptyMessage')}
+        action={{
+          label: t('review.emptyAction'),
+          onPress: () => navigation.navigate('Topics', { section: 'topics' }),
+        }}
+      />
+    );
+  }
+
+  const exams = historyQuery.data ?? [];
+  const rows: (TopicProgress | ExamRecord)[] = showsHistory ? exams : rankTopics(topics);
+  return (
+    <RowListColumn
+      data={rows}
+      initialNumToRender={4}
+      onEndReached={
+        showsHistory ? () => void historyQuery.fetchNextPage({ cancelRefetch: false }) : undefined
+      }
+      renderItem={({ item, index }) =>
+        'passed' in item ? (
+          <ExamHistoryRow
+            {...getRowPlacement(index, rows.length)}
+            exam={item}
+            onPress={() => navigation.navigate('ExamResult', { sessionId: item.id })}
+          />
+        ) : (
+          <TopicStatRow
+            {...getRowPlacement(index, rows.length)}
+            topic={item}
+            onPress={() => navigation.navigate('TopicDetail', { topicId: item.id })}
+          />
+        )
+      }
+      ListEmptyComponent={
+        historyQuery.data ? <Note text={t('stats.noExams')} /> : <QueryFallback query={historyQuery} />
+      }
+      ListHeaderComponent={
+        <>
+          <OverallMetrics totals={totals} examTotals={examTotals} />
+          {showsHistory && exams.length > 0 ? (
+            <ExamErrorChart exams={exams} />
+          ) : (
+            <AccuracyChart topics={topics} />
+          )}
+          <SegmentedControl
+            label={t('stats.view')}
+            options={[
+              { value: 'topics', label: t('stats.weakestFirst') },
+              { value: 'history', label: t('stats.history') },
+            ]}
+            value={section}
+            onChange={setSection}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function StatsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const overviewQuery = useProgressOverview();
+  return (
+    <ScreenFrame title={t('tabs.Stats')}>
+      {overviewQuery.data ? (
+        <Statistics overview={overviewQuery.data} />
+      ) : (
+        <QueryFallback query={overviewQuery} />
+      )}
+    </ScreenFrame>
+  );
+}

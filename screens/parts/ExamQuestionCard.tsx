@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { SpeakerButton } from './SpeakerButton';
+import { QuestionCard } from '../../components/question/QuestionCard';
+import { ThemedText } from '../../components/ThemedText';
+import type { QuestionDetail } from '../../domain/content';
+import { usePreferences } from '../../hooks/usePreferences';
+
+/** A question without aids. As in the real exam, audio comes with extra time; it also follows automatic reading. */
+export function ExamQuestionCard({
+  question,
+  isExtended,
+}: {
+  question: QuestionDetail;
+  isExtended: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { readsAutomatically } = usePreferences();
+  const hasAudio = isExtended || readsAutomatically;
+  return (
+    <QuestionCard
+      question={question}
+      onEnlargeFigure={(figureId) => navigation.navigate('FigureViewer', { figureId })}
+      accessory={hasAudio && <SpeakerButton text={question.text} startsAutomatically={readsAutomatically} />}
+    >
+      <ThemedText variant="question">{question.text}</ThemedText>
+    </QuestionCard>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QuestionListCard } from './QuestionListCard';
+import { StudyStartFooter } from './StudyStartFooter';
+import { ListColumn } from '../../components/layout/Column';
+import { MessagePanel } from '../../components/MessagePanel';
+import { QueryFallback } from '../../components/QueryFallback';
+import { SessionSizePicker } from '../../components/SessionSizePicker';
+import { countSessionQuestions, DEFAULT_SESSION_SIZE } from '../../domain/studySelection';
+import { useQuestions } from '../../hooks/contentQueries';
+
+export function SavedQuestions({ questionIds }: { questionIds: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [size, setSize] = useState(DEFAULT_SESSION_SIZE);
+  const questionsQuery = useQuestions(questionIds);
+
+  if (questionIds.length === 0) {
+    return (
+      <MessagePanel
+        icon="bookmark-outline"
+        title={t('review.savedEmptyTitle')}
+        message={t('review.savedEmptyMessage')}
+        action={{ label: t('review.savedEmptyAction'), onPress: () => navigation.navigate('Search') }}
+      />
+    );
+  }
+  if (!questionsQuery.data) return <QueryFallback query={questionsQuery} />;
+
+  return (
+    <>
+      <ListColumn
+        data={questionsQuery.data}
+        initialNumToRender={4}
+        renderItem={({ item }) => <QuestionListCard question={item} />}
+      />
+      <StudyStartFooter
+        isAboveTabBar
+        request={{ mode: 'saved', filter: { isSaved: true }, size }}
+        questionCount={countSessionQuestions(size, questionIds.length)}
+      >
+        <SessionSizePicker availableCount={questionIds.length} size={size} onChange={setSize} />
+      </StudyStartFooter>
+    </>
+  );
+}

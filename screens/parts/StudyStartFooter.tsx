@@ -1,0 +1,73 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Footer } from '../../components/layout/Footer';
+import { useIsCompactHeight } from '../../components/layout/useIsCompactHeight';
+import { ThemedText } from '../../components/ThemedText';
+import { sizes, spacing } from '../../constants/theme';
+import { useProgressOverview } from '../../hooks/progressQueries';
+import { useStartStudySession } from '../../hooks/useStartSession';
+import type { StudyRequest } from '../../services/studyService';
+
+interface StudyStartFooterProps extends PropsWithChildren {
+  request: StudyRequest;
+  questionCount: number;
+  isAboveTabBar?: boolean;
+}
+
+/** The start button below its options (`children`). On a short screen the options move into a sheet. */
+export function StudyStartFooter({
+  request,
+  questionCount,
+  isAboveTabBar,
+  children,
+}: StudyStartFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const startSession = useStartStudySession();
+  const hasActiveSession = Boolean(useProgressOverview().data?.activeStudySession);
+  const hasOptionsSheet = useIsCompactHeight() && Boolean(children);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Footer isAboveTabBar={isAboveTabBar}>
+      {!hasOptionsSheet && children}
+      {hasActiveSession && (
+        <ThemedText variant="caption" color="tertiaryText" isCentered>
+          {t('study.replacesActive')}
+        </ThemedText>
+      )}
+      <View style={styles.row}>
+        {hasOptionsSheet && (
+          <IconButton
+            label={t('study.options')}
+            icon="options-outline"
+            color="text"
+            background="surfaceVariant"
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.optionsButton}
+          />
+        )}
+        <Button
+          label={t('study.start', { count: questionCount })}
+          onPress={() => startSession(request)}
+          style={styles.startButton}
+        />
+      </View>
+      {isSheetOpen && (
+        <BottomSheet title={t('study.options')} onDismiss={() => setIsSheetOpen(false)}>
+          {children}
+        </BottomSheet>
+      )}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  optionsButton: { width: sizes.button },
+  startButton: { flex: 1, paddingHorizontal: spacing.sm },
+});
