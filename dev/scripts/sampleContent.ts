@@ -1,0 +1,49 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { buildContent } from '../../scripts/content/buildContent';
+import type { SourceQuestion } from '../../scripts/content/joinContent';
+import { listFiles } from '../../scripts/listFiles';
+import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/paths';
+import { readYamlFile } from '../../scripts/readYamlFile';
+
+export const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
+
+/** One question per group, keyed by group number. The file is named after the topic number. */
+const sampleFileSchema = z.record(
+  z.string(),
+  z.strictObject({
+    text: z.string().min(1).normalize(),
+    answer: z.boolean(),
+    figure: z.string().optional(),
+    correction: z.string().min(1).optional(),
+  }),
+);
+
+function listSampleFiles(): string[] {
+  return listFiles(DEV_DIRECTORY, 'sample-questions/*.yaml');
+}
+
+export function readSampleQuestions(): SourceQuestion[] {
+  return listSampleFiles().flatMap((filePath) =>
+    Object.entries(readYamlFile(filePath, sampleFileSchema)).map(([groupId, sample]) => ({
+      id: `E${groupId}`,
+      topicId: String(Number(path.parse(filePath).name)),
+      groupId,
+      text: sample.text,
+      answer: sample.answer,
+      figureId: sample.figure ?? null,
+      correction: sample.correction ?? null,
+    })),
+  );
+}
+
+export function buildSampleContent(): Promise<void> {
+  return buildContent({
+    source: { listVersion: null, inputFiles: listSampleFiles(), loadQuestions: readSampleQuestions },
+    contentDirectory: CONTENT_DIRECTORY,
+    outputDirectory: path.join(DEV_DIRECTORY, 'generated'),
+    log: console.log,
+  });
+}
