@@ -28,7 +28,7 @@
     18340: "Le carreggiate laterali sono a senso unico: dopo un’inversione ti troveresti contromano."
 4004:
   title: "Attraversamento pedonale"
-  explanation: "Sono le «strisce»: bande bianche parallele, dipinte dove i pedoni passano da un lato all’altro della strada. Fanno parte della carreggiata, quindi i veicoli ci passano sopra, ma devono dare la precedenza a chi attraversa. Sulle strisce non puoi fare né una sosta né una fermata."
+  explanation: "L’attraversamento pedonale è fatto di strisce bianche parallele, dipinte dove i pedoni passano da un lato all’altro della strada. Appartiene alla carreggiata, quindi i veicoli ci passano sopra, ma devono dare la precedenza a chi attraversa. Sulle strisce non puoi fare né una sosta né una fermata."
   law: [CdS 3, CdS 158, CdS 191]
   corrections:
     18346: "Nessuna striscia gialla lo separa: l’attraversamento è dipinto proprio sulla carreggiata, con strisce bianche parallele."
@@ -38,12 +38,12 @@
     18350: "Sulle strisce è vietata anche la fermata: non puoi usarle nemmeno per far scendere qualcuno."
 4005:
   title: "Strada extraurbana principale"
-  explanation: "Somiglia a un’autostrada: ha carreggiate separate, almeno due corsie per direzione e un cartello all’inizio e alla fine. Non ha incroci a raso: le altre strade passano sopra o sotto, a livelli sfalsati. Ci entri da una corsia di accelerazione e per sostare usi le aree apposite. È aperta soltanto ad alcuni tipi di veicoli a motore."
+  explanation: "L’extraurbana principale somiglia a un’autostrada: ha carreggiate separate, almeno due corsie per direzione e un cartello all’inizio e alla fine. Non ha incroci a raso: le altre strade passano sopra o sotto, a livelli sfalsati. Ci entri da una corsia di accelerazione e per sostare usi le aree apposite. È aperta soltanto ad alcuni tipi di veicoli a motore."
   law: [CdS 2, CdS 175, CdS 142]
   corrections:
     18358: "Qui il limite è 110 km/h. I 130 km/h valgono in autostrada."
     18359: "Su queste strade i cartelli hanno il fondo blu. Il verde è il colore delle autostrade."
-    18360: "Hanno sempre carreggiate separate, una per direzione. Con una carreggiata sola è fatta l’extraurbana secondaria."
+    18360: "Hanno sempre carreggiate separate, una per direzione. È l’extraurbana secondaria ad avere una carreggiata sola."
     18361: "I due limiti sono diversi: 110 km/h sulle extraurbane principali, 130 km/h in autostrada."
     18362: "I quadricicli leggeri seguono le regole dei ciclomotori: sono troppo lenti e su queste strade non possono entrare."
     18363: "Le corsie sono almeno due per ogni direzione, su carreggiate separate."
@@ -52,7 +52,7 @@
     18366: "I pannelli luminosi con i messaggi sul traffico possono esserci, ma non sono obbligatori."
 4006:
   title: "Isola di traffico"
-  explanation: "È una parte della strada che divide i flussi di veicoli e li guida nelle diverse direzioni. Può essere solo dipinta («a raso»), con strisce bianche oblique, le zebrature, chiuse da linee bianche continue. Può anche essere rialzata: in quel caso le zebrature la annunciano. Nessun veicolo può passarci sopra, nemmeno una moto."
+  explanation: "L’isola di traffico è una parte della strada che divide i flussi di veicoli e li guida nelle diverse direzioni. Può essere solo dipinta («a raso»), con strisce bianche oblique, le zebrature, chiuse da linee bianche continue. Può anche essere rialzata: in quel caso le zebrature la annunciano. Nessun veicolo può passarci sopra, nemmeno una moto."
   law: [CdS 3, Reg 150, Reg 177]
   corrections:
     18375: "Tra carreggiata e banchina c’è la striscia di margine. L’isola di traffico guida i veicoli nelle diverse direzioni."
@@ -70,7 +70,7 @@
     18387: "Il divieto di passare sull’isola vale per tutti i veicoli, compresi i ciclomotori."
 4007:
   title: "Incrocio a livelli sfalsati"
-  explanation: "Qui le strade si trovano ad altezze diverse: una passa sopra, l’altra sotto. Sono collegate con rampe, sovrappassi e sottopassi. I veicoli non si tagliano la strada, e così il traffico scorre meglio."
+  explanation: "«A livelli sfalsati» vuol dire che le strade si trovano ad altezze diverse: una passa sopra, l’altra sotto. Sono collegate con rampe, sovrappassi e sottopassi. I veicoli non si tagliano la strada, e così il traffico scorre meglio."
   law: [CdS 3]
   corrections:
     18392: "Strada e binari si incrociano a raso nel passaggio a livello. «Livelli sfalsati» vuol dire che le strade sono ad altezze diverse."
@@ -97,7 +97,7 @@
     18412: "I limiti della ZTL riguardano i veicoli. A piedi puoi passare sempre, anche di notte."
 4010:
   title: "Passaggio a livello"
-  explanation: "È il punto in cui la strada attraversa i binari, alla stessa altezza. Prima di arrivarci incontri i pannelli distanziometrici, con tre, due e una barra rossa. Può essere protetto da barriere o semibarriere, luci rosse e un segnale acustico. Dove le sbarre mancano trovi la croce di Sant’Andrea."
+  explanation: "Al passaggio a livello la strada attraversa i binari, alla stessa altezza. Prima di arrivarci incontri i pannelli distanziometrici, con tre, due e una barra rossa. Può essere protetto da barriere o semibarriere, luci rosse e un segnale acustico. Dove le sbarre mancano trovi la croce di Sant’Andrea."
   law: [CdS 3, CdS 44]
   corrections:
     18419: "Un cavalcavia è un ponte. Al passaggio a livello, invece, strada e binari si incrociano alla stessa altezza."
@@ -108,17 +108,17 @@
     18424: "Con un sottopassaggio la strada passerebbe sotto la ferrovia. «A livello» significa che passi proprio sui binari."
 4011:
   title: "Area pedonale"
-  explanation: "È una zona per chi va a piedi, chiusa ai veicoli. Fanno eccezione le biciclette, i veicoli al servizio di persone con disabilità e i mezzi in emergenza, come polizia e vigili del fuoco con sirena e lampeggiante blu accesi. I piccoli veicoli elettrici, a emissioni zero, entrano solo dove è permesso in modo esplicito."
+  explanation: "L’area pedonale è una zona per chi va a piedi, chiusa ai veicoli. Fanno eccezione le biciclette, i veicoli al servizio di persone con disabilità e i mezzi in emergenza, come polizia e vigili del fuoco con sirena e lampeggiante blu accesi. I piccoli veicoli elettrici, a emissioni zero, entrano solo dove è permesso in modo esplicito."
   law: [CdS 3]
   corrections:
     18431: "Dare la precedenza ai pedoni non basta: le moto devono restare fuori dall’area pedonale."
     18432: "I trattori stradali, cioè le motrici dei camion, non sono ammessi nelle aree pedonali, a nessuna velocità."
     18433: "Per i ciclomotori l’area pedonale è chiusa sia di giorno sia di notte."
     18434: "La prudenza non dà il diritto di entrare. Sono ammessi solo pochi autoveicoli, come quelli in emergenza o al servizio di persone con disabilità."
-    18435: "I quadricicli non rientrano tra le eccezioni: non possono entrare nell’area pedonale, nemmeno andando piano."
+    18435: "Restare sotto i 50 km/h non dà il diritto di entrare: di regola l’area pedonale è chiusa anche ai quadricicli."
 4012:
   title: "Strada"
-  explanation: "È tutta l’area a uso pubblico dove si muovono pedoni, veicoli e animali. Contiene una o più carreggiate e, dove ci sono, anche marciapiedi, banchine e piste ciclabili. Il traffico può andare in una sola direzione (senso unico) o in entrambe (doppio senso)."
+  explanation: "Si chiama strada tutta l’area a uso pubblico dove si muovono pedoni, veicoli e animali. Contiene una o più carreggiate e, dove ci sono, anche marciapiedi, banchine e piste ciclabili. Il traffico può andare in una sola direzione (senso unico) o in entrambe (doppio senso)."
   law: [CdS 2, CdS 3]
   corrections:
     18441: "Le banchine sono fuori dalla carreggiata, ma appartengono comunque alla strada."
@@ -128,18 +128,18 @@
     18445: "Conta l’uso pubblico, non l’asfalto: una strada può essere sterrata. Le strisce pedonali, poi, la attraversano e non ne segnano i bordi."
 4013:
   title: "Autostrada"
-  explanation: "Ha carreggiate separate, recinzioni ai lati e nessun incrocio a raso. Si entra dalle corsie di accelerazione e si esce da quelle di decelerazione. Alcuni veicoli sono esclusi, come biciclette, ciclomotori e macchine agricole. Le moto sono ammesse da 150 cm³ in su; la legge è cambiata e oggi ammette anche quelle da almeno 120 cm³, se guida un maggiorenne."
+  explanation: "L’autostrada ha carreggiate separate, recinzioni ai lati e nessun incrocio a raso. Si entra dalle corsie di accelerazione e si esce da quelle di decelerazione. Alcuni veicoli sono esclusi, come biciclette, ciclomotori e macchine agricole. Le moto sono ammesse da 150 cm³ in su; la legge è cambiata e oggi ammette anche quelle da almeno 120 cm³, se guida un maggiorenne."
   law: [CdS 2, CdS 175, CdS 176]
   corrections:
     18454: "Oltre alle auto sono ammessi autobus, autocarri, camper e moto di cilindrata sufficiente."
     18455: "Le moto più piccole sono escluse. Servono almeno 150 cm³; con la legge di oggi ne bastano 120 se guida un maggiorenne."
     18456: "Le biciclette non possono entrare in autostrada, quindi lì non esistono piste per loro."
-    18457: "I ciclomotori sono sempre esclusi. Per le moto la soglia è 150 cm³; oggi scende a 120 cm³, ma solo se guida un maggiorenne."
+    18457: "I ciclomotori non possono mai entrare in autostrada. Per i quiz le moto sono ammesse da 150 cm³; la legge di oggi le ammette da 120 cm³, se guida un maggiorenne."
     18458: "Entrano anche veicoli di altre categorie, per esempio i motocicli da 150 cm³ in su."
     18459: "Nessun ciclomotore può entrare in autostrada, e restano fuori anche le moto di piccola cilindrata."
 4014:
   title: "Carreggiata"
-  explanation: "È la fascia della strada dove normalmente scorrono i veicoli. Può avere una o più corsie ed essere a senso unico oppure a doppio senso. Marciapiedi e piste ciclabili appartengono alla strada, ma restano fuori dalla carreggiata."
+  explanation: "Si chiama carreggiata la fascia della strada dove normalmente scorrono i veicoli. Può avere una o più corsie ed essere a senso unico oppure a doppio senso. Marciapiedi e piste ciclabili appartengono alla strada, ma restano fuori dalla carreggiata."
   law: [CdS 3]
   corrections:
     18466: "Il nome ricorda i carri, ma sulla carreggiata viaggiano veicoli di ogni tipo: auto, moto, camion, biciclette."
@@ -157,7 +157,7 @@
     18477: "Il marciapiede è lo spazio dei pedoni: appartiene alla strada, ma è esterno alla carreggiata."
 4016:
   title: "Corsia"
-  explanation: "È una fascia larga quanto basta per una sola fila di veicoli, segnata da strisce continue o tratteggiate. Può servire per la marcia normale, il sorpasso, la svolta o la sosta di emergenza. Quella di accelerazione fa entrare in autostrada, quella di decelerazione fa rallentare per uscire. Una corsia può anche essere riservata ad alcuni veicoli, come bus e taxi, vietata ad altri, o avere una velocità minima fissata dal proprietario della strada."
+  explanation: "La carreggiata si divide in corsie: fasce larghe quanto basta per una sola fila di veicoli, segnate da strisce continue o tratteggiate. Servono per la marcia normale, il sorpasso o la svolta; a lato può esserci quella di emergenza, per guasti e malori. Quella di accelerazione fa entrare in autostrada, quella di decelerazione fa rallentare per uscire. Una corsia può anche essere riservata ad alcuni veicoli, come bus e taxi, vietata ad altri, o avere una velocità minima fissata dal proprietario della strada."
   law: [CdS 3, CdS 142]
   corrections:
     18490: "La corsia è fatta per una fila di veicoli. Ai pedoni è destinato il marciapiede."
@@ -170,7 +170,7 @@
     18497: "Anche se sono stretti, due ciclomotori non possono viaggiare fianco a fianco nella stessa corsia. Devono mettersi in fila."
 4017:
   title: "Corsia di accelerazione"
-  explanation: "Qui prendi velocità prima di inserirti nel traffico di un’autostrada o di un’extraurbana principale. La trovi agli ingressi e quando riparti da un’area di servizio. Chi è già sulla carreggiata ha la precedenza."
+  explanation: "Nella corsia di accelerazione prendi velocità prima di inserirti nel traffico di un’autostrada o di un’extraurbana principale. La trovi agli ingressi e quando riparti da un’area di servizio. Chi è già sulla carreggiata ha la precedenza."
   law: [CdS 3, CdS 176]
   corrections:
     18502: "Su questa corsia è vietato sorpassare: la usi solo per prendere velocità ed entrare nel traffico."
@@ -178,7 +178,7 @@
     18504: "Per lasciare la carreggiata devi rallentare, quindi usi la corsia di decelerazione."
 4018:
   title: "Corsia di decelerazione"
-  explanation: "Ti permette di rallentare senza ostacolare chi prosegue. La usi per lasciare un’autostrada o un’extraurbana principale, e anche per entrare in un’area di servizio. Prendila fin dal suo inizio e frena quando sei dentro."
+  explanation: "La corsia di decelerazione ti permette di rallentare senza ostacolare chi prosegue. La usi per lasciare un’autostrada o un’extraurbana principale, e anche per entrare in un’area di servizio. Prendila fin dal suo inizio e frena quando sei dentro."
   law: [CdS 3, CdS 176]
   corrections:
     18508: "Lì arrivano veicoli ancora veloci e sostare è vietato. La corsia serve solo a rallentare prima dell’uscita."
@@ -186,7 +186,7 @@
     18510: "Con la corsia di decelerazione si esce. Per entrare si usa quella di accelerazione."
 4019:
   title: "Banchina"
-  explanation: "È la fascia che comincia oltre la striscia bianca continua di margine. Appartiene alla strada, ma è esterna alla carreggiata. Per questo, di regola, i veicoli non possono viaggiarci."
+  explanation: "La banchina è la fascia che comincia oltre la striscia bianca continua di margine. Appartiene alla strada, ma è esterna alla carreggiata. Per questo, di regola, i veicoli non possono viaggiarci."
   law: [CdS 3, CdS 158]
   corrections:
     18514: "Per i veicoli lenti in salita può esserci una corsia apposita. Sulla banchina, di regola, non viaggia nessun veicolo."
@@ -195,7 +195,7 @@
     18517: "È esterna alla carreggiata e non è un parcheggio: puoi sostarci solo se lo dice un segnale."
 4020:
   title: "Marciapiede"
-  explanation: "È lo spazio della strada riservato a chi cammina. Sta fuori dalla carreggiata ed è rialzato, oppure separato e protetto in un altro modo. Puoi parcheggiarci solo dove sono disegnati gli appositi posti."
+  explanation: "Il marciapiede è lo spazio della strada riservato a chi cammina. Sta fuori dalla carreggiata ed è rialzato, oppure separato e protetto in un altro modo. Puoi parcheggiarci solo dove sono disegnati gli appositi posti."
   law: [CdS 3, CdS 158]
   corrections:
     18522: "Appartiene alla strada, ma sta fuori dalla carreggiata, che è lo spazio dei veicoli."
@@ -204,8 +204,8 @@
     18525: "Anche per i ciclomotori parcheggiare sul marciapiede è vietato, tranne negli spazi segnati."
 4021:
   title: "Salvagente"
-  explanation: "È una piattaforma rialzata o protetta, dove i pedoni possono aspettare al sicuro. Lo trovi a metà di un attraversamento oppure alle fermate di tram, filobus e autobus, dove aiuta a salire e scendere. Per farlo vedere meglio possono esserci colonnine con una luce gialla fissa."
-  law: [CdS 3]
+  explanation: "Il salvagente è una piattaforma rialzata o protetta, dove i pedoni possono aspettare al sicuro. Lo trovi a metà di un attraversamento oppure alle fermate di tram, filobus e autobus, dove aiuta a salire e scendere. Per farlo vedere meglio possono esserci colonnine con una luce gialla fissa."
+  law: [CdS 3, Reg 170]
   corrections:
     18529: "I sensi di marcia sono divisi dalle strisce o dallo spartitraffico. Il salvagente protegge i pedoni."
     18530: "A incanalare i veicoli pensa l’isola di traffico. Il salvagente è un riparo per chi è a piedi."
@@ -213,7 +213,7 @@
     18532: "L’itinerario ciclopedonale è un percorso per bici e pedoni. Il salvagente è solo un piccolo riparo, vicino alle strisce o a una fermata."
 4022:
   title: "Passo carrabile"
-  explanation: "È l’accesso che porta i veicoli dalla strada a un’area laterale dove possono sostare, come un garage o un cortile privato. Deve avere il suo cartello, con il nome dell’ente e il numero dell’autorizzazione. Lì davanti puoi fare una breve fermata, restando pronto a ripartire, ma non puoi parcheggiare."
+  explanation: "Il passo carrabile è l’accesso che porta i veicoli dalla strada a un’area laterale dove possono sostare, come un garage o un cortile privato. Deve avere il suo cartello, con il nome dell’ente e il numero dell’autorizzazione. Lì davanti puoi fare una breve fermata, restando pronto a ripartire, ma non puoi parcheggiare."
   law: [CdS 3, CdS 158, Reg 120]
   corrections:
     18538: "Nel parcheggio scambiatore lasci l’auto per prendere un mezzo pubblico. Il passo carrabile è l’ingresso di un garage o di un cortile."
@@ -238,13 +238,13 @@
   explanation: "Il triciclo a motore ha tre ruote simmetriche: una al centro e due ai lati. Va oltre i limiti del ciclomotore, cioè ha più di 50 cm³ o è costruito per superare i 45 km/h. Per guidarlo serve la patente. Fa la prima revisione a quattro anni dall’immatricolazione, poi una ogni due anni."
   law: [CdS 47]
   corrections:
-    18559: "Per un triciclo a motore la patente serve sempre, come per una moto."
+    18559: "Per guidare un triciclo a motore serve la patente, come per una moto."
     18560: "La moto con il sidecar ha tre ruote asimmetriche ed è un’altra categoria. Nel triciclo le ruote sono simmetriche."
     18561: "Un tre ruote che resta entro 50 cm³ e 45 km/h è un ciclomotore. Il triciclo a motore supera questi limiti."
     18562: "Anche i tricicli vanno revisionati: dopo quattro anni la prima volta, poi ogni due."
 4025:
   title: "Quadricicli"
-  explanation: "Sono piccoli mezzi a motore con quattro ruote, come le minicar e i quad. Quelli leggeri arrivano a 45 km/h, hanno al massimo 50 cm³ se vanno a benzina e seguono le regole dei ciclomotori. Quelli non leggeri sono più veloci, ma la loro potenza non supera i 15 kW. Tutti devono fare la revisione."
+  explanation: "I quadricicli sono piccoli mezzi a motore con quattro ruote, come le minicar e i quad. Quelli leggeri arrivano a 45 km/h, hanno al massimo 50 cm³ se vanno a benzina e seguono le regole dei ciclomotori. Quelli non leggeri sono più veloci, ma la loro potenza non supera i 15 kW. Tutti devono fare la revisione."
   law: [CdS 47, CdS 171]
   corrections:
     18570: "Nessun quadriciclo si guida senza patente. Per quelli non leggeri serve almeno la B1."
@@ -300,7 +300,7 @@
     18625: "Il pannello a strisce oblique va sugli autocarri. Rimorchi e semirimorchi portano quello giallo con il bordo rosso."
 4030:
   title: "Motocicli"
-  explanation: "Il motociclo ha due ruote e supera i 50 cm³ di cilindrata o i 45 km/h. Chi resta entro questi limiti è un ciclomotore, che è una categoria diversa. Il cambio può essere manuale oppure automatico, come negli scooter. La revisione si fa a quattro anni dalla prima immatricolazione e poi ogni due."
+  explanation: "Il motociclo ha due ruote e supera i 50 cm³ di cilindrata o i 45 km/h. Un mezzo che resta entro tutti e due i limiti appartiene a un’altra categoria: è un ciclomotore. Il cambio può essere manuale oppure automatico, come negli scooter. La revisione si fa a quattro anni dalla prima immatricolazione e poi ogni due."
   law: [CdS 53, CdS 47]
   corrections:
     18631: "Il motociclo ha due ruote. Con tre ruote si parla, per esempio, di triciclo a motore o di ciclomotore."
@@ -322,7 +322,7 @@
     18647: "Non conta che cosa trasporta, ma che abbia il motore e almeno quattro ruote. Un rimorchio porta merci, eppure non è un autoveicolo."
 4032:
   title: "Autovetture"
-  explanation: "È la comune automobile: un autoveicolo a quattro ruote per il trasporto di persone. Ha al massimo nove posti, contando anche chi guida; con più posti si tratta di un autobus. Il motore può essere di qualsiasi tipo, anche elettrico. La revisione è obbligatoria: dopo quattro anni, poi ogni due."
+  explanation: "L’autovettura è la comune automobile: un autoveicolo a quattro ruote per il trasporto di persone. Ha al massimo nove posti, contando anche chi guida; con più posti si tratta di un autobus. Il motore può essere di qualsiasi tipo, anche elettrico. La revisione è obbligatoria: dopo quattro anni, poi ogni due."
   law: [CdS 54, CdS 80]
   corrections:
     18654: "La trazione può essere anteriore, posteriore o integrale. Un’autovettura si riconosce perché porta persone e ha al massimo nove posti."
@@ -357,7 +357,7 @@
   explanation: "Anche in fila tieni la distanza di sicurezza e non stare attaccato a chi hai davanti. Guarda anche lontano, oltre il primo veicolo, per capire in anticipo che cosa fa il traffico. Se la fila rallenta, non chiudere gli sbocchi delle strade laterali."
   law: [CdS 149, Reg 351]
   corrections:
-    18683: "Le quattro frecce avvisano di un rallentamento improvviso. Non vanno tenute accese per tutta la marcia in fila."
+    18683: "Le quattro frecce servono per un pericolo, come un rallentamento improvviso o un guasto. Non vanno tenute accese per tutta la marcia in fila."
     18684: "Anche a passo d’uomo basta un attimo di distrazione per tamponare o urtare un pedone. Resta sempre attento."
     18685: "Anche in fila tieni la destra. Spostandoti a sinistra ti avvicini al traffico opposto e inviti gli altri a passarti dal lato sbagliato."
     18686: "Al centro rischi di urtare chi arriva di fronte. Per vedere meglio, resta a destra e aumenta la distanza."
@@ -389,7 +389,7 @@
     18709: "Il divieto è uguale per moto e auto: senza autorizzazione non si gareggia."
 4039:
   title: "Non sporcare la strada"
-  explanation: "Non gettare nulla dal finestrino: un mozzicone acceso può colpire chi è su due ruote o incendiare un bosco. Uscendo da un cantiere o da un sentiero pulisci le ruote, perché spargere fango o terra è vietato e costa una multa. Se perdi olio o carburante, elimina il pericolo e avvisa subito la polizia o il proprietario della strada. Sulle pozzanghere vai piano. Su due ruote puoi portare un animale in una gabbia che non sporga più di 50 cm."
+  explanation: "Non gettare nulla dal finestrino: un mozzicone acceso può colpire chi è su due ruote o incendiare un bosco. Uscendo da un cantiere o da un sentiero pulisci le ruote, perché spargere fango o terra è vietato e costa una multa. Se perdi olio o carburante, elimina il pericolo e avvisa subito la polizia o il proprietario della strada. Sulle pozzanghere vai piano, per non sbandare e non bagnare i passanti. Su due ruote puoi portare un animale in una gabbia che non sporga più di 50 cm."
   law: [CdS 15, CdS 161, CdS 170]
   corrections:
     18721: "I cartelli temporanei valgono come quelli fissi: non puoi spostarli per farti posto."
@@ -465,7 +465,7 @@
 4046:
   title: "Bambini al semaforo"
   explanation: "I bambini non sempre aspettano il loro verde. Possono partire appena per le auto scatta il giallo, passare con il rosso perché sono stanchi di attendere, oppure spingersi e finire giù dal marciapiede. Passa quindi con prudenza. Anche quando hai il verde, prima di partire lascia che i pedoni finiscano di attraversare."
-  law: [CdS 191]
+  law: [CdS 191, CdS 41]
   corrections:
     18806: "I bambini possono attraversare anche da soli. Non pensare che restino fermi perché non c’è un adulto."
     18807: "A dare il via libera è il verde del semaforo pedonale, non un gesto di chi guida."
@@ -486,7 +486,7 @@
 4048:
   title: "Posteggio dei taxi"
   explanation: "Intorno ai taxi ci sono persone che salgono, scendono o attraversano di fretta senza guardare. Fai attenzione, rallenta e se serve fermati. I posti segnati sono solo per i taxi: con un altro veicolo non puoi parcheggiarci."
-  law: [CdS 158, CdS 141]
+  law: [CdS 158, CdS 141, CdS 154]
   corrections:
     18827: "Il taxi che lascia il posteggio si immette nel traffico, quindi è lui a dover dare la precedenza a te."
     18828: "Che parta da destra o da sinistra, il taxi deve lasciar passare chi è già in marcia."

@@ -37,11 +37,11 @@
     18891: "La forma nera non è l’entrata di un tunnel: è la strada che sale e poi scende, cioè un dosso."
 4054:
   title: "Come guidare su un dosso"
-  explanation: "Questo segnale di pericolo annuncia un dosso, anche artificiale come quelli che fanno rallentare in città. Oltre la cima non vedi, quindi riduci la velocità. Inversione di marcia, fermata e sosta sono vietate su tutto il dosso, in salita e in discesa. Il sorpasso è vietato nella parte in salita, quando la strada è a doppio senso e ha solo due corsie."
+  explanation: "Questo segnale di pericolo annuncia un dosso, anche artificiale come quelli che fanno rallentare in città. Quando la salita ti nasconde la strada, riduci la velocità in base a quanto vedi. Inversione di marcia, fermata e sosta sono vietate su tutto il dosso, in salita e in discesa. Il sorpasso è vietato nella parte in salita, quando la strada è a doppio senso e ha solo due corsie."
   law: [CdS 148, CdS 154, CdS 158]
   corrections:
     18898: "Il triangolo avvisa di un dosso e non esclude nessun veicolo: passano anche gli autobus."
-    18899: "Dopo la cima torni a vedere la strada, quindi in discesa puoi sorpassare. Il divieto riguarda la salita, su strade a doppio senso con due corsie."
+    18899: "Dopo la cima torni a vedere la strada: in discesa puoi sorpassare, se strisce e segnali lo permettono. Il divieto riguarda la salita, su strade a doppio senso con due corsie."
     18900: "I segnali di obbligo sono rotondi e di solito blu. Questo triangolo con il bordo rosso è un segnale di pericolo."
     18901: "L’inversione è vietata su tutto il dosso, discesa compresa: chi supera la cima ti vedrebbe troppo tardi."
     18902: "Il dosso è un segnale di pericolo: avvisa che vedrai poco, senza stabilire chi passa per primo."
@@ -103,7 +103,7 @@
     18961: "Avvicinarti al centro per tagliare la curva ti porta verso chi arriva di fronte. Rimani sulla destra."
     18962: "La rotatoria è rappresentata da tre frecce in cerchio. Una sola linea piegata indica una curva."
     18963: "Il segnale di curva a sinistra dà un avviso, non un ordine: appartiene ai segnali di pericolo."
-    18964: "Le deviazioni per lavori hanno segnali a fondo giallo. Questo è bianco e annuncia una curva permanente a sinistra."
+    18964: "Le deviazioni per lavori hanno segnali a fondo giallo. Questo è bianco e annuncia una curva pericolosa a sinistra."
 4060:
   title: "Come affrontare una curva a sinistra"
   explanation: "Scegli la velocità in base a quanto vedi e al raggio della curva, cioè a quanto è stretta. Vai ancora più piano se l’asfalto è bagnato o se hai montato il ruotino, che tiene meno la strada. Con due sole corsie a doppio senso non puoi sorpassare e devi restare più che puoi vicino al margine destro."
@@ -177,7 +177,7 @@
 4066:
   title: "Come attraversare con le barriere"
   explanation: "Avvicinati piano, pronto a fermarti se le barriere sono chiuse. Devi fermarti anche appena si accendono le luci rosse o parte il segnale acustico. Se c’è coda e non puoi uscire subito dall’altra parte, non entrare sui binari. Se il veicolo si guasta lì sopra, cerca di spostarlo e fai tutto il possibile per dare l’allarme ed evitare un incidente."
-  law: [CdS 147, CdS 158]
+  law: [CdS 147, CdS 158, Reg 184]
   corrections:
     19050: "La sosta è vietata sul passaggio a livello e nelle sue vicinanze: quello spazio deve restare libero."
     19051: "Devi rallentare sempre, anche con ottima visibilità: le barriere possono chiudersi mentre arrivi."
@@ -204,7 +204,7 @@
     19074: "L’obbligo di fermarti scatta quando luci o suoneria sono in funzione, se arriva un treno o se c’è lo STOP. Altrimenti controlli e passi."
     19075: "Se i cavalletti bianchi e rossi sbarrano la strada, il passaggio è chiuso: aspetta che vengano tolti."
     19076: "Suonare non serve, perché il treno non può fermarsi per te. Devi guardare e ascoltare prima di attraversare."
-    19077: "Vicino a un passaggio a livello senza barriere il sorpasso è vietato: resta nella tua corsia."
+    19077: "Vicino a un passaggio a livello senza barriere il sorpasso è vietato, tranne dove c’è un semaforo a regolare il traffico. Resta nella tua corsia."
 4069:
   title: "Croce di Sant’Andrea"
   explanation: "La croce di Sant’Andrea è un segnale di pericolo, anche se non è un triangolo. Sta subito prima del binario, nei passaggi a livello senza barriere, quindi la incontri dopo il segnale con la locomotiva. La croce semplice indica che il binario è uno solo. Può essere montata in orizzontale o, se manca spazio, in verticale."
@@ -254,7 +254,7 @@
 4073:
   title: "Come comportarsi con il tram"
   explanation: "Puoi viaggiare sui binari se non ostacoli il tram, ma lì le gomme tengono meno quando freni. Ricorda che il tram ha bisogno di più spazio di un’auto per fermarsi. Quando è in marcia lo sorpassi a destra, se c’è posto. Se è fermo in mezzo alla strada per i passeggeri, puoi superarlo a destra solo dove c’è il salvagente. Alle fermate fai sempre attenzione ai pedoni."
-  law: [CdS 148, Reg 88]
+  law: [CdS 148, CdS 143, Reg 88]
   corrections:
     19137: "Il segnale riguarda i tram. I filobus non viaggiano su rotaie e non hanno una precedenza speciale."
     19138: "Non c’è un divieto speciale per le moto: possono sorpassare il tram con le stesse regole delle auto."
@@ -339,7 +339,7 @@
     19216: "Il piano nero cresce verso destra: la pendenza indicata è quella di una salita."
 4081:
   title: "Strettoia simmetrica"
-  explanation: "Questo segnale di pericolo avvisa che la carreggiata si stringe da tutti e due i lati; ha il fondo giallo se la causa è un cantiere. Rallenta, perché può essere difficile passare insieme a chi arriva di fronte. Se c’è posto per un solo veicolo, dopo trovi il segnale che dice chi va per primo: con il disco dal bordo rosso aspetti, con il quadrato blu passi tu."
+  explanation: "Questo segnale di pericolo avvisa che la carreggiata si stringe da tutti e due i lati; ha il fondo giallo se la causa è un cantiere. Rallenta, perché può essere difficile passare insieme a chi arriva di fronte. Se c’è posto per un solo veicolo, dopo puoi trovare il segnale che dice chi va per primo: con il disco dal bordo rosso aspetti, con il quadrato blu passi tu."
   law: [Reg 90, Reg 110, Reg 114]
   corrections:
     19225: "Il triangolo avvisa solo della strettoia. L’obbligo di aspettare chi arriva di fronte è dato dal disco con le frecce rossa e nera."
@@ -369,7 +369,7 @@
   law: [Reg 90, Reg 42]
   corrections:
     19254: "La strada si stringe a destra, ma se era a doppio senso resta a doppio senso."
-    19255: "Il triangolo segnala la strettoia senza decidere chi passa prima. Per darti quell’obbligo si usa il disco con le due frecce."
+    19255: "Il triangolo avvisa della strettoia, ma non decide chi passa prima. L’obbligo di aspettare è dato dal disco con una freccia rossa e una nera."
     19256: "Il segnale non autorizza a viaggiare affiancati: avvisa anzi che lo spazio sta per diminuire."
     19257: "Le due linee sono i bordi della carreggiata, non due file di veicoli. Indicano una strettoia a destra."
     19258: "Nella confluenza un’altra strada si unisce alla tua. Qui invece è il margine destro che rientra."
@@ -377,7 +377,7 @@
 4084:
   title: "Ponte mobile"
   explanation: "Questo segnale di pericolo annuncia un ponte che si apre per far passare le barche. Sotto può avere il pannello con tre barre rosse e quello con gli orari in cui il ponte si muove. Vicino al ponte puoi trovare luci rosse lampeggianti: quando sono accese devi fermarti."
-  law: [Reg 91]
+  law: [Reg 91, Reg 166]
   corrections:
     19266: "Le onde sono l’acqua sotto un ponte mobile, che può trovarsi anche lontano da un porto."
     19267: "Non devi fermarti ogni volta, ma solo quando lampeggiano le luci rosse o il passaggio è chiuso."
@@ -394,7 +394,7 @@
     19279: "L’auto disegnata sbanda per il fondo scivoloso. Il vento laterale ha come simbolo una manica a vento."
     19280: "Su una strada sdrucciolevole l’aderenza diminuisce: le gomme scivolano più facilmente."
     19281: "Con poca aderenza l’auto impiega più metri a fermarsi: lo spazio di frenatura aumenta."
-    19282: "Sul fondo scivoloso freni peggio, quindi devi stare più lontano dal veicolo davanti."
+    19282: "Sul fondo scivoloso la frenata si allunga, quindi devi stare più lontano dal veicolo davanti."
     19283: "Le tracce a onda mostrano uno sbandamento, non delle curve. La strada può essere scivolosa anche in rettilineo."
     19284: "È un avviso di pericolo su una strada normale, che può diventare scivolosa. Non indica una pista di prova."
 4086:
@@ -436,7 +436,7 @@
   corrections:
     19322: "Il clacson spaventa gli animali e li rende imprevedibili. Rallenta e, se serve, fermati finché passano."
     19323: "I veicoli a motore possono transitare: il segnale avvisa soltanto che puoi trovare bestiame sulla strada."
-    19324: "La strada è aperta a tutti. Gli animali domestici sono un pericolo possibile, non i suoi unici utenti."
+    19324: "La strada resta aperta ai veicoli. Il segnale avvisa soltanto che degli animali domestici possono attraversarla."
     19325: "La mucca indica animali che girano liberi, non carri trainati da animali."
     19326: "Il segnale non indica un edificio: avvisa che mucche, pecore o altri animali domestici possono attraversare."
 4090:
@@ -511,7 +511,7 @@
     19405: "I punti neri sono pietre che si staccano dalla montagna, non chicchi di grandine."
 4096:
   title: "Preavviso di semaforo verticale"
-  explanation: "Questo segnale di pericolo annuncia un semaforo con le luci in verticale: rallenta, perché potresti doverti fermare. Sulle strade extraurbane deve esserci sempre prima di un semaforo. Al posto del disco giallo può avere una luce gialla lampeggiante. Prima di un cantiere ha il fondo giallo."
+  explanation: "Questo segnale di pericolo annuncia un semaforo con le luci in verticale: rallenta, perché potresti doverti fermare. Sulle strade extraurbane è obbligatorio prima di ogni semaforo, perché lì si arriva più veloci. Al posto del disco giallo può avere una luce gialla lampeggiante. Prima di un cantiere ha il fondo giallo."
   law: [Reg 99, Reg 42]
   corrections:
     19414: "L’unico disco che può diventare una luce lampeggiante è quello giallo. Il rosso resta solo disegnato."
@@ -603,7 +603,7 @@
     19504: "Il ponte mobile è disegnato sollevato sopra l’acqua. Tre dischi colorati in fila indicano un semaforo orizzontale."
     19505: "Il segnale non riguarda l’imbarco sui traghetti: annuncia un semaforo stradale con le luci affiancate."
     19506: "Può lampeggiare soltanto il giallo, al centro. Il disco rosso non viene mai sostituito da una luce."
-    19507: "Una ferrovia senza barriere si annuncia con la locomotiva, e non ha semafori con il verde. Qui più avanti c’è un semaforo normale."
+    19507: "Una ferrovia senza barriere si annuncia con la locomotiva. I tre dischi colorati avvisano invece di un semaforo."
     19508: "Le semibarriere hanno due luci rosse e sono annunciate dal cancelletto. Rosso, giallo e verde indicano un semaforo."
     19509: "Le corsie reversibili hanno semafori con una X rossa e delle frecce. Questo segnale annuncia un semaforo a tre luci tonde."
     19510: "Gli sgombraneve sono indicati da un pannello sotto il punto esclamativo. Questi tre dischi sono le luci di un semaforo."

@@ -1,6 +1,6 @@
 4190:
   title: "Dare precedenza"
-  explanation: "Questo segnale di precedenza sta sulla strada secondaria e sulle corsie di accelerazione dell’autostrada. Ti obbliga a lasciar passare chi viaggia sull’altra strada, sia da destra sia da sinistra. Rallenta molto e fermati se serve; se vedi che non arriva nessuno, puoi proseguire senza fermarti. Fuori città è annunciato dal suo preavviso."
+  explanation: "Questo segnale di precedenza sta sulla strada secondaria e sulle corsie di accelerazione dell’autostrada. Ti obbliga a lasciar passare chi viaggia sull’altra strada, sia da destra sia da sinistra. Rallenta molto e fermati se serve; se vedi che dai due lati non arriva nessuno, puoi proseguire senza fermarti. Fuori città è annunciato dal suo preavviso."
   law: [Reg 106, Reg 108, CdS 145]
   corrections:
     20474: "Il rombo giallo dice che la precedenza è tua, cioè l’opposto. Prima di questo triangolo trovi semmai il preavviso di dare precedenza."
@@ -25,7 +25,7 @@
   explanation: "Allo STOP ti fermi sempre alla striscia di arresto, poi lasci passare chi arriva da destra e da sinistra sulla strada con precedenza. Si usa negli incroci molto pericolosi o con poca visibilità, e anche in certi passaggi a livello. Fuori città è annunciato da un preavviso. Se c’è un semaforo, lo STOP vale quando è spento o lampeggia in giallo."
   law: [Reg 107, Reg 105, CdS 145]
   corrections:
-    20500: "Lo STOP regola gli incroci. Nei sensi unici alternati si usa il disco con una freccia rossa e una nera."
+    20500: "Lo STOP ti fa fermare prima di un incrocio o di certi passaggi a livello. Nei sensi unici alternati si usa il disco con una freccia rossa e una nera."
     20501: "Alla dogana c’è un segnale rotondo con la scritta «dogana». Lo STOP ti fa fermare per dare la precedenza."
     20502: "Allo STOP devi fermarti ogni volta, anche se l’incrocio è deserto."
     20503: "Dopo esserti fermato lasci passare anche chi arriva da sinistra, non solo da destra."
@@ -71,11 +71,11 @@
     20546: "La X somiglia alla croce di Sant’Andrea, ma non riguarda la ferrovia: annuncia un incrocio con precedenza a destra."
 4196:
   title: "Dare precedenza nel senso unico alternato"
-  explanation: "Sei su una strada a doppio senso e arrivi a una strettoia, dovuta anche a lavori, dove entra una sola fila di veicoli. I due sensi non possono passare insieme e fanno a turno: è il senso unico alternato. La freccia rossa sei tu: devi aspettare chi arriva di fronte."
+  explanation: "Sei su una strada a doppio senso e arrivi a una strettoia, per esempio accanto a un cantiere, dove entra una sola fila di veicoli. I due sensi non possono passare insieme e fanno a turno: è il senso unico alternato. La freccia rossa sei tu: devi aspettare chi arriva di fronte."
   law: [Reg 110]
   corrections:
     20554: "«Alternato» non si riferisce ai giorni: i veicoli dei due sensi passano a turno, e tu aspetti chi arriva di fronte."
-    20555: "La freccia nel tuo verso è rossa, quindi la precedenza devi darla. Ce l’hai con il segnale quadrato blu."
+    20555: "La freccia nel tuo verso è rossa, quindi sei tu a dover aspettare. Hai la precedenza quando trovi il segnale quadrato blu."
     20556: "L’inizio del doppio senso è un triangolo con due frecce nere. Questo disco regola il passaggio a turno in una strettoia."
     20557: "La strada su cui viaggi è già a doppio senso. Il disco annuncia un tratto stretto dove devi cedere il passo."
     20558: "Il segnale non chiude una regola precedente: ti ordina di dare la precedenza nella strettoia che comincia."
@@ -181,7 +181,7 @@
 4206:
   title: "Diritto di precedenza"
   explanation: "Il rombo giallo è un segnale di precedenza, quindi di prescrizione: comincia una strada, per esempio una statale, dove agli incroci passi per primo. Controlla sempre che chi arriva dai lati ti lasci davvero passare. Devi comunque cedere il passo ai veicoli con sirena e lampeggiante blu accesi."
-  law: [Reg 113, Reg 104, CdS 145]
+  law: [Reg 113, CdS 145, CdS 177]
   corrections:
     20671: "Con il rombo giallo agli incroci passi per primo. A fermarsi o a rallentare sono i veicoli delle strade laterali."
     20672: "Il rombo regola la precedenza tra veicoli. Gli attraversamenti hanno i segnali con il pedone sulle strisce."
@@ -206,12 +206,12 @@
   explanation: "Nella strettoia si passa un senso alla volta, e la freccia bianca sei tu: hai la precedenza su chi arriva di fronte. Procedi comunque con cautela. Entra solo dopo aver controllato che gli altri ti stiano davvero lasciando passare."
   law: [Reg 114]
   corrections:
-    20693: "La freccia rossa è quella di chi arriva di fronte: è lui che deve aspettare te."
+    20693: "La freccia rossa è quella dei veicoli che arrivano di fronte: sono loro a doverti lasciar passare."
     20694: "La cautela serve anche con la precedenza: un altro veicolo può essere già nella strettoia o non fermarsi."
     20695: "La strada è a doppio senso e solo nella strettoia si passa a turno. Devi controllare che di fronte si fermino."
     20696: "Il doppio senso è annunciato da un triangolo con frecce nere. Il quadrato blu ti dà la precedenza in una strettoia."
     20697: "La prudenza serve, ma il motivo è sbagliato: dentro la strettoia si circola a senso unico alternato, non nei due sensi insieme."
-    20698: "La freccia rossa non vieta di tornare indietro: rappresenta i veicoli opposti, che devono darti la precedenza."
+    20698: "La freccia rossa non vieta di tornare indietro: rappresenta i veicoli che arrivano di fronte e devono darti la precedenza."
     20699: "Il segnale non parla di svolte. Stabilisce che nel tratto stretto passi tu per primo."
 4209:
   title: "Diritto nella strettoia: semaforo e agente"

@@ -1,6 +1,6 @@
 4394:
   title: "Da che cosa dipende la distanza"
-  explanation: "La distanza di sicurezza ti evita di urtare chi hai davanti. Dipende dalla tua velocità e dalla sua, dai tuoi riflessi, dal traffico, dal meteo, da curve e pendenze («andamento planoaltimetrico»). Contano anche il tipo di veicolo, il carico e l’efficienza, soprattutto di freni e gomme. Da sgombraneve e spargisale al lavoro tieni almeno 20 metri. Fuori città, con una corsia per senso, i camion che hanno il divieto di sorpasso stanno ad almeno 100 metri tra loro."
+  explanation: "La distanza di sicurezza ti evita di urtare chi hai davanti. Dipende dalla tua velocità e dalla sua, dai tuoi riflessi, dal traffico, dal meteo, da curve e pendenze («andamento planoaltimetrico»). Contano anche il tipo di veicolo, il carico e l’efficienza, soprattutto di freni e gomme. Da sgombraneve e spargisale al lavoro tieni almeno 20 metri. Fuori città, con una corsia per senso, i camion oltre le 3,5 tonnellate che hanno il divieto di sorpasso stanno ad almeno 100 metri tra loro."
   law: [CdS 149, Reg 348]
   corrections:
     22542: "Benzina, gasolio o gas non cambiano lo spazio che ti serve per fermarti. Contano freni, gomme e carico."
@@ -11,7 +11,7 @@
     22547: "Ognuno risponde della distanza da chi ha davanti. A quella dietro di te deve pensare chi ti segue."
     22548: "Dieci metri sono pochi: da uno sgombraneve al lavoro devi restare ad almeno 20 metri."
     22549: "Dietro uno spargisale in funzione il minimo è 20 metri, non 15."
-    22550: "Tra gli autotreni che non possono sorpassarsi servono almeno 100 metri, così chi li supera ha posto per rientrare."
+    22550: "I metri sono almeno 100, non 10: così chi supera gli autotreni ha posto per rientrare. La regola vale fuori città, con una sola corsia per senso."
     22551: "Non c’è una misura fissa per le strade extraurbane: la distanza cambia con la velocità e le condizioni."
     22552: "Il minimo è lo spazio che percorri nel tempo di reazione, non quello di frenatura: anche chi hai davanti ha bisogno di metri per frenare."
     22553: "Quanto lontano vedi serve a scegliere la velocità. La distanza minima da chi precede è lo spazio che percorri mentre reagisci."
@@ -37,7 +37,7 @@
     22567: "In una discesa ripida la distanza va aumentata, ma non esiste un minimo di 100 metri."
     22568: "Quando nevica devi stare più lontano, in base a velocità e aderenza. Nessuna regola fissa 100 metri."
     22569: "Il freno di stazionamento tiene ferma l’auto parcheggiata. In marcia conta il freno a pedale."
-    22570: "La corsia di emergenza non serve alla marcia normale e non ha una distanza speciale. Decidono sempre velocità, riflessi e aderenza."
+    22570: "Sulla corsia di emergenza di regola non puoi viaggiare, e non è prevista una distanza speciale. La distanza dipende da velocità, riflessi e aderenza."
     22571: "Questa formula non esiste. Il minimo è lo spazio di reazione; i 20 metri riguardano sgombraneve e spargisale."
 4397:
   title: "Spazio di reazione"
@@ -75,7 +75,7 @@
     22601: "A 130 km/h in un secondo fai circa 36 metri. Ne fai 15 già a poco più di 50 km/h."
 4401:
   title: "Spazio di frenatura e velocità"
-  explanation: "Sono i metri che fai da quando i freni cominciano ad agire a quando sei fermo. Crescono molto più in fretta della velocità, cioè con il suo quadrato. A velocità doppia te ne servono quattro volte tanti, a velocità tripla nove volte, a velocità quadrupla sedici."
+  explanation: "Lo spazio di frenatura va da quando i freni cominciano ad agire a quando sei fermo. Cresce con il quadrato della velocità, cioè molto più in fretta. A velocità doppia diventa quattro volte più lungo (2 × 2), a velocità tripla nove volte (3 × 3), a velocità quadrupla sedici (4 × 4)."
   law: []
   corrections:
     22606: "La velocità è il fattore che pesa di più: più vai forte, più metri servono per frenare."
@@ -92,7 +92,7 @@
     22617: "In discesa i freni devono vincere anche la spinta del peso, perciò servono più metri."
 4403:
   title: "Spazio totale di arresto"
-  explanation: "È tutta la strada che fai da quando vedi il pericolo a quando sei fermo. Si ottiene sommando lo spazio di reazione e quello di frenatura. Cambia quindi con la velocità, con il consumo delle gomme e con lo stato dell’asfalto."
+  explanation: "Lo spazio totale di arresto è tutta la strada che fai da quando vedi il pericolo a quando sei fermo. Si ottiene sommando lo spazio di reazione e quello di frenatura. Cambia quindi con la velocità, con il consumo delle gomme e con lo stato dell’asfalto."
   law: []
   corrections:
     22622: "Le gomme consumate fanno meno presa, soprattutto sul bagnato, e allungano lo spazio per fermarti."

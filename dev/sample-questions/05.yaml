@@ -58,7 +58,7 @@
   figure: minor-road-on-right
   correction: "La via a destra è secondaria: chi esce da lì deve far passare te."
 4203:
-  text: "All’incrocio annunciato da questo cartello, chi esce dalla via a sinistra deve aspettarti"
+  text: "All’incrocio annunciato da questo cartello, chi esce dalla via a sinistra deve lasciarti passare"
   answer: true
   figure: minor-road-on-left
 4204:
