@@ -36,7 +36,7 @@
     22327: "All’uscita dal centro abitato il limite di solito sale. È all’ingresso che devi rallentare."
 4377:
   title: "Limiti per strada e per veicolo"
-  explanation: "Per auto, moto e autocarri fino a 3,5 tonnellate i limiti sono 50 km/h in città, 90 sulle extraurbane secondarie, 110 sulle principali e 130 in autostrada. Su strade adatte, un segnale può alzarli a 70 in città e a 150 in autostrada. Con pioggia, neve o grandine scendono a 110 in autostrada e a 90 sulle principali. I ciclomotori non superano i 45 km/h, i quadricicli non leggeri gli 80 fuori città, le macchine agricole e operatrici con le gomme i 40."
+  explanation: "Per moto, auto e altri autoveicoli fino a 3,5 tonnellate, autocarri compresi, i limiti sono 50 km/h in città, 90 sulle extraurbane secondarie, 110 sulle principali e 130 in autostrada. Su strade adatte, un segnale può alzarli a 70 in città e a 150 in autostrada. Con le precipitazioni (pioggia, neve, grandine) scendono a 110 in autostrada e a 90 sulle principali. I ciclomotori non superano i 45 km/h, i quadricicli non leggeri gli 80 fuori città, le macchine agricole e operatrici con le gomme i 40."
   law: [CdS 142]
   corrections:
     22342: "Il limite normale è 130 km/h. I 150 sono possibili solo su tratti speciali, con un segnale apposito."
@@ -44,8 +44,8 @@
     22344: "Sulle extraurbane secondarie un’auto può andare a 90 km/h. I 70 valgono se traina un rimorchio."
     22345: "In città la regola è 50 km/h. I 70 sono un’eccezione, su alcune strade e con un segnale."
     22346: "L’errore è «sempre»: i segnali possono abbassare il limite, per esempio a 30, o alzarlo fino a 70 km/h."
-    22347: "Fuori città i quadricicli possono arrivare a 80 km/h, non a 70. Quelli leggeri si fermano a 45."
-    22348: "In città anche gli autocarri hanno il limite generale di 50 km/h."
+    22347: "Fuori città il limite dei quadricicli è 80 km/h, non 70. Quelli leggeri, come i ciclomotori, non superano i 45."
+    22348: "In città gli autocarri hanno di regola il limite generale di 50 km/h. I 40 valgono per i mezzi d’opera, cioè i camion da cantiere, a pieno carico."
     22349: "Un autocarro fino a 3,5 tonnellate ha i limiti di un’auto: in autostrada 130 km/h."
     22350: "Fino a 3,5 tonnellate, sulle extraurbane principali si può andare a 110 km/h. Gli 80 riguardano mezzi più pesanti."
     22351: "Per auto e furgoni il limite generale in città è 50 km/h, non 40."
@@ -114,7 +114,7 @@
   corrections:
     22424: "Per un ciclomotore il massimo è 45 km/h, anche fuori città."
     22425: "I quadricicli non leggeri hanno un limite proprio: fuori città non superano gli 80 km/h."
-    22426: "Su queste strade le moto possono raggiungere i 90 km/h. Gli 80 sono il limite dei quadricicli."
+    22426: "Su queste strade le moto possono raggiungere i 90 km/h. Gli 80 sono il limite dei quadricicli non leggeri."
     22427: "Su un’extraurbana secondaria un’auto non può superare i 90 km/h."
     22428: "Una roulotte è un rimorchio anche se pesa poco: il limite su queste strade è 70 km/h."
     22429: "Per auto e furgoni fino a 3,5 tonnellate il massimo sulle secondarie è 90 km/h, non 100."
@@ -140,16 +140,16 @@
     22450: "Avere un autobus dietro non è un motivo per rallentare. Continua a velocità regolare."
 4387:
   title: "Vento, sole, nebbia e strada sporca"
-  explanation: "Rallenta se la strada è rovinata o sporca, se un forte vento ti spinge di lato e se il sole ti abbaglia. Con nebbia fitta, quando si vede a meno di 100 metri, su autostrade ed extraurbane principali può essere imposto un limite temporaneo di 50 km/h o meno."
-  law: [CdS 141]
+  explanation: "Rallenta se la strada è rovinata o sporca, perché le gomme tengono meno. Fai lo stesso con un forte vento di lato, che può farti sbandare, e con il sole negli occhi, che ti nasconde gli ostacoli. Con nebbia fitta, quando si vede a meno di 100 metri, su autostrade ed extraurbane principali può essere imposto un limite temporaneo di 50 km/h o meno."
+  law: [CdS 141, CdS 142, Reg 343]
   corrections:
     22455: "Senza altri segnali, sulle extraurbane principali si può arrivare a 110 km/h."
     22456: "In città il limite è 50 km/h, e termina al cartello di fine del centro abitato."
-    22457: "I segnali di indicazione danno informazioni su luoghi e servizi. Non ti chiedono di rallentare."
+    22457: "Di solito un segnale di indicazione ti informa soltanto su luoghi, direzioni e servizi: non devi rallentare ogni volta che ne vedi uno."
 4388:
   title: "Rimorchi, cantieri e file parallele"
-  explanation: "Se la tua auto traina un rimorchio, che porti cavalli, moto o altro, il limite è 80 km/h in autostrada e 70 sulle altre extraurbane. Adatta la velocità quando trovi un cantiere o il triangolo di un veicolo fermo. Nelle file parallele e nelle corsie di canalizzazione, quelle che dividono il traffico per direzione, la fila di destra può scorrere più veloce di quella di sinistra."
-  law: [CdS 142, CdS 141, CdS 144]
+  explanation: "Se la tua auto traina un rimorchio per cavalli, moto o altro, il limite è 80 km/h in autostrada e 70 sulle altre extraurbane. Adatta la velocità quando trovi un cantiere o il triangolo di un veicolo fermo: più avanti c’è un ostacolo. Nelle file parallele e nelle corsie di canalizzazione, quelle che dividono il traffico per direzione, ogni fila avanza per conto suo. Quella di destra può quindi andare più veloce di quella di sinistra."
+  law: [CdS 142, CdS 141, Reg 346]
   corrections:
     22465: "Anche con quattro corsie il limite è 130 km/h. Un segnale può alzarlo al massimo a 150."
     22466: "Gli abbaglianti non alzano il limite: anche di notte resta 130 km/h."

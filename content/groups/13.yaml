@@ -25,10 +25,10 @@
     22686: "In città non si viaggia con gli abbaglianti. Servono fuori dai centri abitati, quando è buio e la strada è poco illuminata."
     22687: "Anche senza un cartello di divieto, sorpassi solo se hai spazio, visibilità e un traffico che lo permette."
     22688: "Vicino a un attraversamento ciclabile rallenti e lasci passare le bici. In città suoni solo per un pericolo immediato."
-    22689: "La sirena a due toni è riservata a mezzi come ambulanze, polizia e vigili del fuoco. Tu non puoi montarla, nemmeno per usarla fuori città."
+    22689: "Gli avvisatori a due toni sono riservati ad alcuni veicoli di servizio. Su un normale veicolo non puoi montarli, nemmeno per usarli fuori città."
 4412:
   title: "Il carico su auto e moto"
-  explanation: "Fissa il carico perché non cada e sistemalo in modo da vedere bene e muoverti liberamente. Il peso deve restare entro la portata scritta sulla carta di circolazione. Su un autoveicolo il carico può sporgere dietro al massimo per 3/10 della lunghezza del veicolo. In moto il limite di lato è 50 cm, e un animale viaggia solo in una gabbia o in un contenitore adatto."
+  explanation: "Fissa il carico perché non cada e sistemalo in modo da vedere bene e muoverti liberamente. Il peso deve restare entro la portata scritta sulla carta di circolazione. Su un autoveicolo il carico può sporgere dietro al massimo per 3/10 della lunghezza del veicolo. In moto può sporgere di lato al massimo 50 cm, misurati dal centro del veicolo, e un animale viaggia solo in una gabbia o in un contenitore adatto."
   law: [CdS 164, CdS 167, CdS 170]
   corrections:
     22697: "I tre decimi valgono per ciò che sporge dietro. Di lato il limite è 30 cm oltre le luci di posizione."
@@ -46,7 +46,7 @@
   corrections:
     22711: "Quando entri in una carreggiata conta la sicurezza, non la rapidità: prima guarda e dai le precedenze."
     22712: "Alle strisce rallenti, e ti fermi se un pedone attraversa o sta per farlo. Se non c’è nessuno puoi proseguire."
-    22713: "Gli abbaglianti servono solo sulle strade buie fuori città, e vanno spenti quando incroci o segui un altro veicolo."
+    22713: "Puoi tenere accesi gli abbaglianti solo sulle strade buie fuori città. Devi spegnerli quando incroci un altro veicolo o lo segui da vicino."
     22714: "Questo è il «dare precedenza»: rallenti e ti fermi solo se serve. È lo STOP che obbliga a fermarsi sempre."
     22715: "Per non intralciare basta evitare una lentezza senza motivo. La velocità giusta è quella adatta alla strada e al traffico."
 4414:
@@ -97,7 +97,7 @@
     22761: "La posizione antiabbagliante dello specchietto ti protegge dai fari di chi ti segue. Con chi arriva di fronte devi spostare lo sguardo."
     22762: "Se rispondi con gli abbaglianti, siete in due a non vedere. Tieni gli anabbaglianti e rallenta."
     22763: "Fermandoti di colpo rischi di essere tamponato. Rallenta poco a poco e fermati solo se è necessario."
-    22764: "Le trombe bitonali sono le sirene dei mezzi di emergenza e tu non puoi usarle. Rallenta e non fissare i fari."
+    22764: "Le trombe a due toni non sono ammesse su un normale veicolo, e suonare non ti fa vedere meglio. Rallenta e non fissare i fari."
     22765: "Le mani restano sul volante. Per proteggere gli occhi guarda verso il bordo destro della strada."
 4419:
   title: "Regole, buon senso e senso civico"
@@ -111,7 +111,7 @@
 4420:
   title: "Guidare nel traffico intenso"
   explanation: "Quando c’è molto traffico resta nella tua corsia e vai alla stessa velocità della fila. Mantieni sempre la distanza di sicurezza, perché le frenate sono frequenti. Non suonare per far accelerare chi è davanti: il clacson serve solo a evitare un pericolo."
-  law: [CdS 141, CdS 144, CdS 156]
+  law: [CdS 144, CdS 149, CdS 156]
   corrections:
     22776: "Saltare da una corsia all’altra costringe gli altri a frenare. Nel traffico intenso resta nella tua fila."
     22777: "Le corsie di autobus e taxi restano riservate anche quando sono vuote e tu sei in coda."
@@ -128,7 +128,7 @@
     22788: "Verso il centro dell’incrocio va chi gira a sinistra. Per girare a destra resti accanto al bordo destro."
 4422:
   title: "Corsie di marcia e di sorpasso"
-  explanation: "Su una strada a doppio senso viaggi nella corsia di destra. Se le corsie sono due, entri in quella di sinistra solo per sorpassare; se sono tre, per il sorpasso usi quella centrale e poi rientri. Sulle strade extraurbane principali il traffico è veloce, quindi parcheggi soltanto nelle aree previste."
+  explanation: "Su una strada a doppio senso viaggi nella corsia di destra. Se le corsie sono due in tutto, quella di sinistra è di chi arriva di fronte: ci entri solo per sorpassare. Se sono tre, quella centrale serve soltanto al sorpasso, poi rientri. Sulle strade extraurbane principali il traffico è veloce, quindi parcheggi soltanto nelle aree previste."
   law: [CdS 143, CdS 176]
   corrections:
     22792: "La carreggiata oltre lo spartitraffico è del senso opposto. Per sorpassare usi le corsie di sinistra della tua carreggiata."
@@ -144,7 +144,7 @@
     22802: "La striscia continua vieta di passare nell’altra corsia. Devi controllare che sia tratteggiata."
 4424:
   title: "Svoltare a sinistra nel doppio senso"
-  explanation: "Su una strada a doppio senso prepari la svolta a sinistra avvicinandoti alla linea di mezzo. Di regola giri passando a sinistra del centro dell’incrocio; con il segnale di rotatoria, invece, gli giri intorno. Se i segnali non dicono altro, lasci passare chi viene da destra, compreso chi arriva di fronte e incrocia il tuo percorso."
+  explanation: "Su una strada a doppio senso prepari la svolta a sinistra avvicinandoti alla linea di mezzo. Di regola giri nella parte sinistra dell’incrocio, lasciando il centro alla tua destra. Con il segnale di rotatoria, invece, devi girare intorno al centro. Se i segnali non dicono altro, lasci passare chi viene da destra, compreso chi arriva di fronte e incrocia il tuo percorso."
   law: [CdS 154, CdS 145, Reg 122]
   corrections:
     22807: "Nel doppio senso sul bordo sinistro saresti contromano: avvicinati solo alla linea di mezzo. Vai tutto a sinistra nei sensi unici."
@@ -165,7 +165,7 @@
     22823: "Le file parallele si formano nelle corsie aperte a tutti. Quelle dei mezzi pubblici ti sono vietate anche con molto traffico."
 4426:
   title: "Quando stringersi a destra"
-  explanation: "Chi conduce animali o veicoli senza motore sta il più possibile vicino al bordo destro. Su una strada a doppio senso con due corsie devi farlo anche tu quando incroci un altro veicolo, in curva e sulla salita di un dosso. Così lasci spazio a chi arriva di fronte, anche se non lo vedi ancora."
+  explanation: "Chi conduce animali o veicoli senza motore sta il più possibile vicino al bordo destro. Su una strada a doppio senso con due corsie viaggi in quella di destra e usi l’altra soltanto per sorpassare. Devi stringerti al bordo anche tu quando incroci un altro veicolo, in curva e sulla salita di un dosso. Così lasci spazio a chi arriva di fronte, anche se non lo vedi ancora."
   law: [CdS 143, Reg 346]
   corrections:
     22829: "Una curva non è una svolta: anche nel senso unico continui a viaggiare sulla destra."
@@ -216,7 +216,7 @@
     22874: "Essere in città non basta: servono almeno due corsie per senso e un motivo, come il traffico intenso o un semaforo vicino."
     22875: "Le file parallele sono permesse in certi casi, non imposte dal numero di corsie. Di regola usi la corsia libera più a destra."
     22876: "La freccia annuncia uno spostamento. Finché rimani nella tua corsia va tenuta spenta."
-    22877: "Contano le corsie, non le carreggiate: ne basta una, se ha almeno due corsie nella stessa direzione."
+    22877: "Per le file parallele basta una sola carreggiata, purché abbia almeno due corsie nella stessa direzione."
     22878: "Anche le moto devono stare nella propria fila. Infilarsi tra due colonne di veicoli è vietato e pericoloso."
 4431:
   title: "Quando dai la precedenza a tutti"
@@ -226,11 +226,11 @@
     22885: "La croce nera annuncia un incrocio dove dai la precedenza solo a chi arriva da destra."
     22886: "Il segnale di rotatoria indica solo il verso in cui girare. Senza altri segnali vale la normale precedenza a destra."
     22887: "Con il giallo lampeggiante rallenti e segui i cartelli. Se non ce ne sono, lasci passare chi viene da destra, non tutti."
-    22888: "Girando a sinistra lasci passare chi viene da destra e chi incroci di fronte. Senza segnali, chi arriva da sinistra aspetta te."
+    22888: "Girando a sinistra lasci passare chi viene da destra e chi, arrivando di fronte, incrocia il tuo percorso. Senza segnali, di regola chi arriva da sinistra aspetta te."
     22889: "Questo segnale annuncia un incrocio dove la precedenza è tua: sono i veicoli delle strade laterali a dover aspettare."
 4432:
   title: "Avvicinarsi a un incrocio"
-  explanation: "Vicino a un incrocio serve la massima prudenza: preparati a dare le precedenze, scegli presto la corsia e metti la freccia se devi svoltare. Entra solo se hai spazio per uscire dall’altra parte, altrimenti blocchi tutti. Anche su due ruote, di regola, ti metti in fila dietro a chi aspetta, senza fare lo slalom."
+  explanation: "Vicino a un incrocio serve la massima prudenza: preparati a dare le precedenze, scegli presto la corsia e metti in anticipo la freccia se devi svoltare. Entra solo se hai spazio per uscire dall’altra parte, altrimenti blocchi tutti. Anche su due ruote ti metti in fila dietro a chi aspetta: è la regola generale, quella che chiede il quiz. Solo dove c’è un semaforo o un agente il Regolamento ti permette di affiancarti agli altri, senza zig zag."
   law: [CdS 145, Reg 346]
   corrections:
     22896: "Di regola è il contrario: chi arriva dalla tua destra passa prima di te."
@@ -266,7 +266,7 @@
 4436:
   title: "Come fare inversione di marcia"
   explanation: "Con l’inversione attraversi tutta la strada per tornare indietro. Metti la freccia, lascia passare i veicoli dei due sensi e muoviti solo se non crei pericolo né intralcio. Se vedi poco o il traffico non si interrompe, rinuncia e cerca un punto migliore."
-  law: [CdS 154]
+  law: [CdS 154, Reg 349]
   corrections:
     22932: "L’inversione si segnala con la freccia del lato verso cui giri. Le quattro frecce non fanno capire dove vai."
     22933: "In curva l’inversione è sempre vietata: non puoi dare la precedenza a veicoli che non vedi arrivare."
@@ -301,7 +301,7 @@
     22962: "Le strisce pedonali devono restare libere anche quando i pedoni hanno il rosso. Fermati prima, alla linea di arresto."
 4440:
   title: "Le scritte sulle auto della polizia"
-  explanation: "Le scritte luminose sulle auto della polizia sono avvisi e ordini da rispettare. Se la pattuglia ti supera, si mette davanti e mostra «ACCOSTARE» o «ALT POLIZIA», l’ordine è rivolto proprio a te: devi fermarti. Se leggi «INCIDENTE», rallenta perché più avanti c’è un pericolo."
+  explanation: "Le scritte luminose sulle auto della polizia sono avvisi e ordini da rispettare. Se la pattuglia ti supera, si mette davanti e mostra «ACCOSTARE» o «ALT POLIZIA», devi fermarti. Si è messa proprio davanti a te, quindi l’ordine riguarda te e non gli altri conducenti. Se leggi «INCIDENTE», rallenta perché più avanti c’è un pericolo."
   law: [CdS 43, CdS 192]
   corrections:
     22967: "La scritta avvisa di un incidente già avvenuto poco più avanti, non di una zona a rischio. Devi rallentare."
@@ -312,7 +312,7 @@
   explanation: "Quando entri nel traffico, chi sta già viaggiando ha la precedenza. Guarda dove sono gli altri, quanto sono lontani e dove stanno andando. Metti la freccia in anticipo e parti solo se non crei pericolo né intralcio."
   law: [CdS 154]
   corrections:
-    22974: "Quando parti la freccia è sempre obbligatoria: avvisa anche i pedoni e chi ti è sfuggito allo sguardo."
+    22974: "Quando parti la freccia è sempre obbligatoria: avvisa anche i pedoni e chi non hai visto arrivare."
     22975: "Chi entra nel traffico lascia sempre passare i veicoli già in marcia. Non serve un cartello che lo dica."
     22976: "Anche le biciclette sono veicoli: prima di entrare nel traffico devi lasciarle passare."
 4442:
@@ -364,7 +364,7 @@
     23024: "Senza gli specchi obbligatori non puoi circolare, neanche andando piano con le quattro frecce accese."
 4447:
   title: "Specchio sinistro e angolo cieco"
-  explanation: "Regola lo specchio sinistro in modo che mostri soprattutto la strada accanto, con la coda della tua auto nel terzo di destra. Guardalo prima di partire, sorpassare, spostarti o girare a sinistra. È curvo, quindi ti inganna su distanza e velocità di chi arriva. Inoltre lascia un grande angolo cieco, una zona che non riflette: aggiungi sempre un’occhiata rapida di lato."
+  explanation: "Regola lo specchio sinistro in modo che mostri soprattutto la strada accanto, con la coda della tua auto nel terzo di destra. Guardalo prima di partire, sorpassare, spostarti o girare a sinistra. È curvo, quindi ti inganna su distanza e velocità di chi arriva. Inoltre lascia un grande angolo cieco, cioè una zona che nello specchio non vedi: aggiungi sempre un’occhiata rapida di lato, girando la testa."
   law: [CdS 154, Reg 346]
   corrections:
     23034: "Lo specchio sinistro è fuori dall’auto e serve a vedere la strada di fianco e dietro, non i bambini sui sedili."
@@ -373,5 +373,5 @@
     23037: "Lo specchio non mostra l’angolo cieco. Prima di entrare nel traffico serve anche uno sguardo diretto."
     23038: "Anche gli specchi di moto e ciclomotori si possono regolare, e vanno adattati a chi guida."
     23039: "I chilometri non contano: regoli gli specchi ogni volta che serve, per esempio se ha guidato un’altra persona."
-    23040: "Lo specchio centrale c’è anche nelle auto con i poggiatesta dietro: coprono solo una parte della visuale."
+    23040: "I poggiatesta posteriori coprono solo una parte della visuale: lo specchio centrale c’è e si usa anche in queste auto."
     23041: "Lo specchio centrale deve mostrarti sempre la strada dietro. Il navigatore va messo altrove, dove non copre la visuale."

@@ -18,7 +18,7 @@
     23482: "Se non vedi strada libera per tutta la manovra, devi rinunciare e restare dietro."
 4499:
   title: "Sorpasso a destra, tram e sorpassi di fila"
-  explanation: "Passi a destra di chi ha segnalato che svolta a sinistra o che, in un senso unico, accosta a sinistra. Nei sensi unici puoi superare il tram da tutti e due i lati, se c’è spazio. Un tram o un filobus fermo in mezzo alla strada per i passeggeri si supera a destra solo se c’è il salvagente. Con almeno due corsie per senso puoi fare più sorpassi di seguito senza rientrare, se non ostacoli chi è più veloce."
+  explanation: "Devi passare a destra di chi segnala e comincia una svolta a sinistra o, in un senso unico, la manovra per accostare a sinistra. Nei sensi unici puoi superare il tram da tutti e due i lati, se c’è spazio. Un tram o un filobus fermo in mezzo alla strada si supera a destra solo se c’è il salvagente: senza, i passeggeri scendono proprio dove passi tu. Con almeno due corsie per senso puoi fare più sorpassi di seguito senza rientrare, se non ostacoli chi è più veloce."
   law: [CdS 148]
   corrections:
     23489: "Puoi passare a destra solo se c’è il salvagente. Senza, i passeggeri scendono proprio davanti a te."
@@ -28,8 +28,8 @@
     23493: "Con almeno due corsie per senso puoi restare a sinistra e superare un altro veicolo, se non intralci chi arriva da dietro."
 4500:
   title: "Divieti, eccezioni e spazio necessario"
-  explanation: "Non sorpassare se lo vieta un segnale, oltre la striscia continua, nelle corsie di accelerazione e decelerazione o se l’altro rallenta o si ferma per dei pedoni; non andare contromano per superare chi già sorpassa o è in coda, anche a semafori e passaggi a livello. Il sorpasso è vietato con poca visibilità e vicino a curve e dossi, tranne con senso unico, carreggiate separate, due corsie per senso o nella discesa del dosso. Agli incroci è ammesso con semaforo o agente, su strade con precedenza a carreggiate separate, a destra di chi svolta a sinistra e per superare una bici restando nella tua metà; ai passaggi a livello senza barriere, solo con semaforo. Serve più spazio se i veicoli sono lunghi, se le velocità sono simili o se l’altro accelera. Parti dalla distanza di sicurezza, bada a chi vuole sorpassare davanti o dietro e rientra guardando gli specchietti, senza far frenare nessuno."
-  law: [CdS 148, CdS 149, CdS 176]
+  explanation: "Il sorpasso è vietato se lo dice un segnale, oltre la striscia continua, nelle corsie di accelerazione e decelerazione e se l’altro rallenta o si ferma per dei pedoni, anche fuori dalle strisce. Non andare contromano per superare chi già sorpassa, o chi è fermo o lento in coda, ai semafori e ai passaggi a livello. Con poca visibilità, in curva e sui dossi non vedi chi arriva: sorpassi solo con senso unico, carreggiate separate o due corsie per senso, oppure nella discesa del dosso. Agli incroci puoi sorpassare con semaforo o agente, su strade con precedenza a carreggiate separate e corsie segnate, a destra di chi svolta a sinistra, o se superi una bici restando nella tua metà. Ai passaggi a livello senza barriere puoi farlo solo se c’è un semaforo. Serve più spazio se i veicoli sono lunghi, se le velocità sono simili o se l’altro accelera. Parti dalla distanza di sicurezza e stai attento a non urtare chi, davanti o dietro, esce insieme a te. Prima di rientrare guarda gli specchietti, per non far frenare chi hai superato."
+  law: [CdS 148, Reg 347, CdS 149]
   corrections:
     23525: "Lampeggiare non ti fa vedere chi arriva. Quando la visibilità è scarsa devi rinunciare al sorpasso."
     23526: "Con le carreggiate separate nessuno ti viene incontro, quindi puoi sorpassare anche in curva."
@@ -45,7 +45,7 @@
     23536: "Le moto seguono la regola di tutti: anche tra loro si sorpassano a sinistra."
     23537: "Se l’altro rallenta lo superi prima, quindi ti serve meno spazio."
     23538: "La lunghezza conta: per superare un autotreno serve molta più strada che per un’auto."
-    23539: "Un autobus alla fermata si può superare a sinistra. Vai piano, perché qualcuno potrebbe attraversargli davanti."
+    23539: "Di regola un autobus alla fermata si può superare a sinistra, se hai spazio e visibilità. Vai piano, perché qualcuno potrebbe attraversargli davanti."
     23540: "In un senso unico non arriva nessuno di fronte, perciò puoi sorpassare anche in curva e sui dossi."
     23541: "La linea tratteggiata si può attraversare per sorpassare. È quella continua che non devi superare."
     23542: "Lo spazio libero a destra non ti autorizza: anche una moto va superata a sinistra."

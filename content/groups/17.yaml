@@ -33,7 +33,7 @@
   law: [CdS 162, Reg 357, CdS 72]
   corrections:
     23834: "Di notte, fuori città e senza luci posteriori efficienti, il triangolo è un obbligo e non un semplice consiglio."
-    23835: "Di notte l’obbligo scatta se le luci posteriori mancano o non bastano. La distanza di visibilità conta di giorno, ed è di 100 metri."
+    23835: "La distanza di visibilità fissata dalle norme è 100 metri, non 150. Di notte, fuori città, il triangolo è obbligatorio quando le luci posteriori mancano o non bastano."
     23836: "Se il carico caduto non si vede bene da 100 metri, segnalarlo è obbligatorio anche con la luce del giorno."
     23837: "L’obbligo di mettere il triangolo dietro un veicolo fermo vale solo fuori dai centri abitati."
     23838: "Biciclette, ciclomotori a due ruote e moto non hanno l’obbligo del triangolo, né in città né fuori."
@@ -48,7 +48,7 @@
     23844: "Il metro di distanza si misura dal bordo esterno della carreggiata, non dalla linea di mezzo."
 4536:
   title: "Quando indossare il giubbotto"
-  explanation: "Prima di scendere per mettere il triangolo indossa il giubbotto o le bretelle ad alta visibilità, che riflettono la luce dei fari. Senza non puoi uscire dal veicolo né camminare sulla strada. L’obbligo vale anche sulla corsia di emergenza e nelle piazzole. Il modello deve essere di tipo approvato."
+  explanation: "Fuori città, prima di scendere per mettere il triangolo, indossa il giubbotto o le bretelle ad alta visibilità, che riflettono la luce dei fari. Se non li indossi, non puoi uscire dal veicolo né camminare sulla strada. L’obbligo vale anche sulla corsia di emergenza e nelle piazzole. Il modello deve essere di tipo approvato."
   law: [CdS 162]
   corrections:
     23849: "Quando vai a mettere il triangolo puoi scegliere tra giubbotto e bretelle, ma uno dei due è obbligatorio."
@@ -98,7 +98,7 @@
     23888: "La corsia di emergenza non serve a evitare il traffico. Deve restare libera per soccorsi, guasti e malori."
 4542:
   title: "Entrata, uscita e code in autostrada"
-  explanation: "Entri dalla corsia di accelerazione, lasciando passare chi è già in marcia. Per uscire ti porti a destra per tempo e prendi la corsia di decelerazione dall’inizio. Ogni cambio di corsia va segnalato in anticipo. In coda, se la corsia di emergenza manca o non basta, chi è nella prima corsia si stringe a sinistra per far passare i soccorsi. In un ingorgo puoi usare la corsia di emergenza solo per uscire, dal cartello dei 500 metri."
+  explanation: "Entri dalla corsia di accelerazione, lasciando passare chi è già in marcia. Per uscire ti porti a destra per tempo e prendi la corsia di decelerazione dall’inizio. Ogni cambio di corsia va segnalato in anticipo con la freccia. In coda, se la corsia di emergenza manca o non basta, chi è nella prima corsia di destra si avvicina alla striscia di sinistra, così i soccorsi passano alla sua destra. In un ingorgo puoi percorrere la corsia di emergenza solo per uscire, dal cartello che annuncia l’uscita a 500 metri."
   law: [CdS 176, CdS 144]
   corrections:
     23894: "La corsia di decelerazione va presa dove comincia. Entrando più avanti tagli la strada a chi la sta già percorrendo."
@@ -261,7 +261,7 @@
     24028: "La distanza va aumentata: da vicino non avresti lo spazio per evitare la merce che cade."
 4562:
   title: "Viaggiare con un rimorchio"
-  explanation: "Il rimorchio ha una sua targa e di solito un freno a inerzia; da staccato va assicurato anche per i danni che può fare da fermo. Prima di partire controlla luci, frecce e visuale negli specchi, e metti i pesi vicino all’asse delle sue ruote. Con il rimorchio freni in più spazio, senti di più il vento e in salita il motore si scalda. Girando a destra, la ruota posteriore può salire sul marciapiede. Su un’auto trainata a motore spento, invece, il servosterzo non aiuta e il volante è duro."
+  explanation: "Il rimorchio ha una sua targa e di solito un freno a inerzia; da staccato va assicurato anche per il rischio statico, cioè i danni che può fare da fermo. Prima di partire controlla luci, frecce e visuale negli specchi, e metti i pesi vicino all’asse delle sue ruote. Con il rimorchio freni in più spazio, il vento può farti ribaltare più facilmente e in salita lo sforzo scalda il motore e il liquido di raffreddamento. Girando a destra le ruote dietro stringono la curva e possono salire sul marciapiede. Su un’auto guasta, trainata a motore spento, il servosterzo non aiuta e il volante è duro."
   law: [CdS 100, CdS 165]
   corrections:
     24040: "Troppo peso sul gancio abbassa la coda dell’auto e alleggerisce lo sterzo. Gli oggetti pesanti vanno vicino all’asse del rimorchio."
@@ -316,7 +316,7 @@
     24088: "Il rimorchio frena dopo l’auto, mai prima: il suo freno si attiva solo quando spinge sul gancio."
 4567:
   title: "Le norme sui rimorchi"
-  explanation: "In viaggio il rimorchio ha la polizza dell’auto; staccato, in città sosta solo se un segnale lo permette. Il rapporto di traino (peso del rimorchio diviso peso dell’auto) arriva a 0,5 senza freni e a 1 con i freni, fino a 3,5 t. Gli specchi sporgono al massimo 20 cm dal veicolo più largo, e il gancio che sporge inutilizzato va tolto o ripiegato. Se l’insieme supera 3,5 t guidi con alcol zero; se supera 7 m, in autostrada usi solo le due corsie di destra. I T.A.T.S. portano attrezzature per il tempo libero, non da vendere."
+  explanation: "In viaggio il rimorchio è coperto dalla polizza della motrice, cioè dell’auto; staccato, in città sosta solo se un segnale lo permette. Il rapporto di traino (peso del rimorchio diviso peso dell’auto) è al massimo 0,5 senza freni e 1 per i rimorchi con i freni fino a 3,5 tonnellate, sempre nei limiti ammessi per l’auto. Gli specchi sporgono al massimo 20 cm dal veicolo più largo; il gancio che sporge, quando non lo usi, va tolto o ripiegato. Se a pieno carico l’insieme supera le 3,5 tonnellate, il tuo tasso alcolemico deve essere zero; se supera i 7 metri, nelle autostrade con almeno tre corsie usi solo le due di destra. I rimorchi T.A.T.S. portano attrezzature turistiche e sportive per il tempo libero, non da vendere."
   law: [CdS 158, CdS 176, CdS 186-bis]
   corrections:
     24098: "Le strisce riflettenti dietro e sui lati sono obbligatorie per i rimorchi oltre le 3,5 tonnellate, non per quelli più leggeri."
@@ -348,7 +348,7 @@
 4569:
   title: "Il gancio e gli organi di traino"
   explanation: "Gli organi di traino sono le parti che uniscono auto e rimorchio. Tieni pulite e lubrificate quelle mobili e controlla che non siano allentate, piegate o crepate. L’aggancio deve poter oscillare in su e in giù, per seguire dossi e pendenze. Il peso che preme sul gancio non deve superare il limite del costruttore, scritto su una targhetta sul gancio stesso."
-  law: []
+  law: [CdS 72]
   corrections:
     24132: "Sgrassare non basta: senza lubrificante le parti mobili si consumano. Dopo la pulizia vanno ingrassate."
     24133: "L’omologazione garantisce che il gancio regga lo sforzo. È obbligatoria anche se traini solo rimorchi leggeri."

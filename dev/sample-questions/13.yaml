@@ -4,7 +4,7 @@
   figure: angled-parking-bays
   correction: "È S che deve aspettare: chi esce in retromarcia lascia passare veicoli e pedoni."
 4410:
-  text: "Anche andare lentissimi senza una ragione è un’infrazione"
+  text: "Se ostacoli il traffico andando lentissimo senza una ragione, commetti un’infrazione"
   answer: true
 4411:
   text: "Con un’auto sportiva dai freni molto potenti puoi andare un po’ oltre il limite di velocità"
@@ -53,7 +53,7 @@
   text: "Se l’auto davanti ha già messo la freccia per sorpassare, devi rimandare il tuo sorpasso"
   answer: true
 4424:
-  text: "Con questi cartelli H gira a sinistra passando intorno al punto centrale"
+  text: "Visti i cartelli, H fa bene a passare oltre il punto centrale prima di girare a sinistra"
   answer: true
   figure: roundabout-h-s
 4425:
