@@ -43,12 +43,12 @@
     19562: "Con l’auto devi restare dietro l’autocarro. Tra i veicoli a motore puoi sorpassare solo moto e ciclomotori."
     19563: "Puoi trovarlo su ogni tipo di strada, anche in città: si mette dove sorpassare è pericoloso."
     19564: "Ci sono delle eccezioni: moto, ciclomotori e veicoli senza motore si possono sorpassare."
-    19565: "Le auto possono passare, ma senza sorpassarsi. Il disco che vieta il transito mostra una sola auto."
+    19565: "Le auto possono passare, ma senza sorpassarsi. Il disco che chiude la strada alle auto ne mostra una sola, vista di fronte."
     19566: "La precedenza nei sensi unici alternati si indica con due frecce opposte. Le due auto indicano un divieto di sorpasso."
     19567: "Conta il veicolo che hai davanti: un autobus non si può sorpassare, neppure in moto."
 4109:
   title: "Divieto di sorpasso: le eccezioni"
-  explanation: "Anche con il divieto di sorpasso puoi superare le moto e i ciclomotori. Puoi superare anche tutto ciò che non ha motore: biciclette, carretti spinti a mano, carrozze con i cavalli. Dietro agli altri veicoli a motore devi aspettare, anche se vanno piano."
+  explanation: "Anche con il divieto di sorpasso puoi superare le moto e i ciclomotori. Puoi superare anche tutti i veicoli senza motore: biciclette, veicoli a braccia (i carretti spinti a mano), carrozze con i cavalli. Dietro agli altri veicoli a motore devi aspettare, anche se vanno piano."
   law: [Reg 116]
   corrections:
     19574: "Un’auto elettrica è un autoveicolo come gli altri: qui devi restarle dietro."
@@ -71,7 +71,7 @@
 4111:
   title: "Limite massimo di 80 km/h"
   explanation: "Il numero nel disco con il bordo rosso è la velocità più alta permessa: qui puoi andare a 80 km/h o più piano. È un divieto, quindi fa parte dei segnali di prescrizione. Vale subito, appena superi il cartello. Puoi trovarlo anche in autostrada."
-  law: [Reg 116, Reg 104, CdS 142]
+  law: [Reg 116, Reg 104, Reg 81]
   corrections:
     19598: "L’80 indica chilometri all’ora. Il segnale della distanza minima mostra due auto e la lettera «m»."
     19599: "Il limite vale per ogni veicolo: anche in moto non puoi andare oltre gli 80 km/h."
@@ -83,7 +83,7 @@
 4112:
   title: "Limite massimo: per chi e quando"
   explanation: "Il numero è il limite massimo di velocità, in chilometri all’ora. Nessun veicolo può superare gli 80 km/h, ma andare più piano è permesso. Il limite parte dal cartello e vale a ogni ora."
-  law: [Reg 116, CdS 142]
+  law: [Reg 116, Reg 81, CdS 142]
   corrections:
     19611: "Devono rispettarlo tutti i veicoli, non solo gli autoveicoli: per esempio anche le moto."
     19612: "Non sei obbligato ad arrivare a 80 km/h. Il bordo rosso indica la velocità da non superare."
@@ -110,14 +110,14 @@
     19636: "Il rimorchio leggero non cambia nulla: l’autocarro supera le 3,5 tonnellate e deve restare dietro anche a una moto."
     19637: "L’autocaravan trasporta persone, quindi può sorpassare anche se pesa più di 3,5 tonnellate."
     19638: "Per gli autocarri oltre 3,5 tonnellate qui non ci sono eccezioni tra i veicoli a motore: neanche la moto si può sorpassare."
-    19639: "Il disegno mostra un camion che non deve sorpassare. Le auto continuano a sorpassare a sinistra, come sempre."
+    19639: "Il disegno mostra un camion che non deve sorpassare. Per le auto non cambia nulla: gli autocarri si sorpassano a sinistra."
     19640: "L’autosnodato è un autobus lungo, piegabile al centro. Porta persone, quindi questo divieto non lo riguarda."
     19641: "Anche con 6 tonnellate un camper resta un veicolo per persone: può sorpassare."
     19642: "Il divieto scatta sopra le 3,5 tonnellate. Un autocarro da 3 tonnellate è libero di sorpassare."
     19643: "I veicoli per persone, come gli autobus, sono esclusi a qualsiasi peso. Il divieto è per gli altri mezzi oltre 3,5 tonnellate."
 4115:
   title: "Divieto ai veicoli a trazione animale"
-  explanation: "La strada è chiusa ai veicoli tirati da animali: carri e carrozze con cavalli, asini o buoi. Il divieto riguarda solo loro. Auto, moto e tutti gli altri veicoli possono passare."
+  explanation: "La strada è chiusa ai veicoli a trazione animale, cioè carri e carrozze tirati da cavalli, asini o buoi. Il divieto riguarda solo loro. Auto, moto e tutti gli altri veicoli possono passare."
   law: [Reg 117]
   corrections:
     19650: "I veicoli a motore passano. Restano fuori solo quelli tirati da animali, come il carro del disegno."
@@ -195,7 +195,7 @@
     19726: "Vale anche la domenica e nei festivi. Per limitarlo ai feriali servirebbe il pannello con i due martelli."
 4122:
   title: "Divieto agli autocarri oltre 3,5 t"
-  explanation: "Il camion senza numeri chiude la strada ai veicoli per le merci che superano le 3,5 tonnellate a pieno carico. Un pannello può indicare una massa diversa. Autobus e autocaravan (i camper) trasportano persone, quindi passano anche se sono più pesanti."
+  explanation: "Il disco con il camion, senza numeri, chiude la strada ai veicoli per le merci che superano le 3,5 tonnellate a pieno carico. Un pannello può indicare una massa diversa. Autobus e autocaravan (i camper) trasportano persone, quindi passano anche se sono più pesanti."
   law: [Reg 117]
   corrections:
     19731: "Con 3 tonnellate a pieno carico l’autocarro è sotto la soglia di 3,5: può passare."
@@ -226,7 +226,7 @@
 4125:
   title: "Transito vietato alle macchine agricole"
   explanation: "Trattori e altre macchine agricole non possono passare, né con le gomme né con i cingoli, di giorno come di notte. Gli altri veicoli, come le moto, passano. Passano anche gli sgombraneve e i mezzi per i lavori stradali: sono macchine operatrici, non agricole."
-  law: [Reg 117]
+  law: [Reg 117, CdS 57, CdS 58]
   corrections:
     19763: "Il trattore è dentro un bordo rosso: le macchine agricole sono proprio i veicoli vietati."
     19764: "Anche i rimorchi agricoli sono macchine agricole. Il segnale non fa eccezioni per quelli leggeri."
@@ -286,7 +286,7 @@
     19816: "Il numero non riguarda lo spazio dal veicolo davanti: dice quanto può essere alto il tuo."
 4131:
   title: "Lunghezza massima"
-  explanation: "Non passa nessun veicolo più lungo di 10 metri, di giorno o di notte. Il disegno è un camion, ma il limite vale per tutti, autobus compresi. Se c’è un rimorchio, misuri tutto l’insieme. Un autotreno di 10 metri esatti può passare."
+  explanation: "Non passa nessun veicolo più lungo di 10 metri, né di giorno né di notte. Il disegno è un camion, ma il limite vale per tutti, autobus compresi. Nei complessi di veicoli, cioè motrice più rimorchio, misuri tutto l’insieme. Un autotreno di 10 metri esatti può passare."
   law: [Reg 118]
   corrections:
     19823: "Il camion è solo un esempio: il limite di 10 metri vale anche per chi trasporta persone."
@@ -298,7 +298,7 @@
     19829: "Il segnale della distanza mostra due veicoli. Qui ce n’è uno solo, perché il limite è sulla sua lunghezza."
 4132:
   title: "Massa massima"
-  explanation: "Non passa nessun veicolo che in quel momento pesa più di 7 tonnellate. Un autocarro che le supera già da vuoto (la tara) resta sempre fuori; una macchina agricola che arriva al massimo a 7 passa. Trovi spesso il segnale prima di un ponte. Un pannello può limitare anche il numero di veicoli che passano insieme."
+  explanation: "Conta la massa effettiva: non passa nessun veicolo che in quel momento pesa più di 7 tonnellate. Un autocarro che le supera già da vuoto (la tara) resta sempre fuori; una macchina agricola che a pieno carico arriva a 7 passa. Trovi spesso il segnale prima di un ponte. Un pannello può limitare anche il numero di veicoli che passano insieme."
   law: [Reg 118]
   corrections:
     19835: "Se un solo asse porta più di 7 tonnellate, il veicolo intero pesa ancora di più: non può passare."
@@ -308,7 +308,7 @@
     19839: "La «t» significa tonnellate: il limite è sul peso, non sui metri di lunghezza."
 4133:
   title: "Massa massima per asse"
-  explanation: "L’asse unisce le ruote di destra e di sinistra e regge una parte del peso. Qui conta il peso reale sull’asse più carico, nel momento in cui passi. Fino a 2,5 tonnellate esatte puoi passare, oltre no. Puoi trovare il segnale prima di un ponte."
+  explanation: "L’asse unisce le ruote di destra e di sinistra e regge una parte del peso. Qui conta la massa effettiva sull’asse più carico, cioè il peso reale nel momento in cui passi. Fino a 2,5 tonnellate esatte per asse puoi passare, oltre no. Puoi trovare il segnale prima di un ponte."
   law: [Reg 118]
   corrections:
     19845: "Andare piano non basta: con più di 2,5 tonnellate su un asse il veicolo non può passare."
@@ -396,7 +396,7 @@
     19938: "Il ciclomotore è un veicolo come gli altri: qui puoi fermarlo un momento, ma non parcheggiarlo."
 4141:
   title: "Divieto di fermata"
-  explanation: "La X rossa su fondo blu vieta di fermarsi per scelta, anche solo per un momento. Vale per tutti i veicoli, 24 ore su 24, in città e fuori. Puoi arrestarti solo quando è necessario, per esempio in coda o al semaforo rosso."
+  explanation: "La X rossa su fondo blu vieta la fermata: non puoi interrompere la marcia per tua scelta, nemmeno per un momento. Vale per tutti i veicoli, 24 ore su 24, in città e fuori. Puoi arrestarti solo quando è necessario, per esempio in coda o al semaforo rosso."
   law: [Reg 120, CdS 157]
   corrections:
     19942: "Con la X sono vietate sia la sosta sia la fermata. La fermata è permessa quando la barra è una sola."
@@ -405,7 +405,7 @@
     19945: "La fermata è vietata anche se la strada è libera e non dai fastidio a nessuno."
 4142:
   title: "Divieto di fermata: rimozione e fine"
-  explanation: "Il segnale vieta a tutti i veicoli ogni fermata volontaria, e quindi anche la sosta. Senza pannelli vale giorno e notte, anche in città. Se lasci lì il veicolo viene portato via: non serve il pannello con il carro attrezzi. Con la freccia verso il basso i due divieti finiscono: valgono nel tratto prima del cartello, non dopo."
+  explanation: "Il segnale vieta a tutti i veicoli ogni fermata volontaria, e quindi anche la sosta. Senza pannelli vale giorno e notte, anche in città. Per il veicolo lasciato lì è sempre prevista la rimozione: non serve il pannello con il carro attrezzi. Con la freccia verso il basso i due divieti finiscono: valgono nel tratto prima del cartello, non dopo."
   law: [Reg 120, CdS 159]
   corrections:
     19953: "Dove non puoi fermarti un momento, non puoi nemmeno parcheggiare: è vietata anche la sosta."
@@ -458,7 +458,7 @@
     20013: "Manca il simbolo del carro attrezzi: il cartello vieta la sosta in certe ore, ma da solo non prevede la rimozione."
 4148:
   title: "Divieto di sosta temporaneo"
-  explanation: "È il divieto di sosta temporaneo, usato in città nelle strade che vengono pulite con la macchina spazzatrice. Non puoi sostare nei giorni e nelle ore della pulizia, scritti sul cartello. Negli altri momenti questo divieto non vale."
+  explanation: "È il divieto di sosta temporaneo, usato in città nelle strade che vengono pulite con la macchina spazzatrice. Non puoi sostare nei giorni e nelle ore della pulizia, scritti sul cartello: il veicolo verrebbe portato via. Negli altri momenti questo divieto non vale."
   law: [Reg 120, CdS 159]
   corrections:
     20018: "Il mezzo disegnato ha una spazzola: pulisce la strada, non toglie la neve. Quando passa, la sosta è vietata."

@@ -82,7 +82,7 @@
     20125: "La freccia ha una sola punta, verso destra: andare diritto non è una scelta possibile."
     20126: "La freccia piegata annuncia una svolta. Per girare intorno a un ostacolo si usa quella che punta in basso."
     20127: "Una curva pericolosa a destra sarebbe dentro un triangolo con il bordo rosso. Qui si annuncia una svolta obbligatoria."
-    20128: "La confluenza, cioè una strada che si unisce alla tua, ha un segnale triangolare. Questo ti prepara a girare a destra."
+    20128: "La confluenza, cioè una strada che si unisce alla tua, ha un segnale triangolare. Questo disco annuncia che dovrai girare a destra."
     20129: "Vale per tutti i veicoli e non assegna corsie: all’incrocio tutti dovranno svoltare a destra."
     20130: "Non ha il bordo rosso dei divieti: è un segnale di obbligo, che annuncia la svolta a destra."
     20131: "Anche se è un preavviso, resta un segnale di obbligo: la svolta a destra non è facoltativa."
@@ -227,7 +227,7 @@
     20273: "È un segnale di obbligo, blu con le frecce bianche: mostra dove passare, non che cosa è vietato."
 4170:
   title: "Rotatoria"
-  explanation: "Le tre frecce in cerchio annunciano un incrocio o una piazza dove si circola a rotatoria. Il segnale sta subito prima dell’ingresso. È una prescrizione: devi girare nel verso delle frecce, cioè in senso antiorario."
+  explanation: "Le tre frecce in cerchio annunciano un incrocio o una piazza con una rotatoria. Il segnale sta subito prima dell’ingresso. È un segnale di prescrizione: devi girare nel verso delle frecce, cioè in senso antiorario."
   law: [Reg 122, Reg 104]
   corrections:
     20278: "Il disco blu della rotatoria è un obbligo, non un divieto: ti ordina di seguire il verso delle frecce."
@@ -252,16 +252,16 @@
   corrections:
     20299: "A 20 km/h saresti sotto il minimo: qui devi andare almeno a 30."
     20300: "La fine del limite massimo è bianca con la barra nera. Questo disco blu fa iniziare un limite minimo."
-    20301: "Puoi superare i 30 km/h. Sul fondo blu il numero è la velocità sotto cui non devi scendere."
+    20301: "Puoi superare i 30 km/h. Nel disco blu il numero è la velocità sotto cui non devi scendere."
     20302: "Puoi andare oltre i 30 km/h, ma il limite massimo di quella strada resta valido."
     20303: "Non devi tenere i 30 km/h fissi: va bene ogni velocità tra questo minimo e il massimo della strada."
-    20304: "Il cartello è rotondo, quindi è un obbligo. Sarebbe un’indicazione se fosse quadrato, come la velocità consigliata."
+    20304: "Il cartello è rotondo e blu, quindi è un obbligo. Sarebbe un’indicazione se fosse quadrato, come la velocità consigliata."
 4173:
   title: "Limite minimo: chi può passare"
   explanation: "Il segnale fissa un limite minimo: puoi circolare a 30 km/h o più, senza superare il limite massimo della strada. Se il tuo veicolo non raggiunge i 30 km/h, non puoi usare quella strada o quella corsia."
   law: [Reg 122]
   corrections:
-    20310: "Il limite massimo ha il fondo bianco e il bordo rosso. Il fondo blu indica il minimo."
+    20310: "Il limite massimo ha il fondo bianco e il bordo rosso. Il disco blu indica il minimo."
     20311: "È il contrario: i veicoli che non arrivano a 30 km/h sono proprio quelli esclusi."
     20312: "A essere vietata è la velocità sotto i 30 km/h. Più veloce puoi andare, entro il limite della strada."
     20313: "Anche 25 km/h sono troppo pochi: il minimo richiesto è 30."
@@ -395,7 +395,7 @@
     20430: "La scritta dice «dogana»: sei a un controllo di frontiera, non vicino a un ufficio di polizia."
     20431: "Alla dogana si fermano tutti, anche quelli che non hanno merci da dichiarare."
     20432: "Non segnala una caserma dei carabinieri: ordina di fermarsi per il controllo doganale."
-    20433: "Si trova alla frontiera con i Paesi fuori dall’Unione europea. Tra Paesi dell’Unione c’è il cartello blu con le stelle."
+    20433: "Si trova alla frontiera con i Paesi fuori dall’Unione Europea. Tra Paesi dell’Unione c’è il cartello blu con le stelle."
 4187:
   title: "Alt polizia"
   explanation: "Il segnale annuncia un posto di blocco della polizia, dove tutti devono fermarsi. Lo vedi due volte: prima a una distanza che ti permette di rallentare, poi nel punto in cui devi arrestarti."

@@ -91,7 +91,7 @@
     21309: "54 è il chilometro a cui ti trovi. Il numero di un’autostrada è preceduto dalla lettera A."
     21310: "Il numero a sinistra non è una velocità: è la distanza dall’inizio dell’autostrada."
     21311: "L’uscita di Piacenza è ancora davanti a te: i 4 chilometri sono quelli che mancano."
-    21312: "Sei in autostrada, a 4 chilometri da un’uscita. Il centro abitato inizia con un cartello tutto bianco."
+    21312: "Sei in autostrada, a 4 chilometri da un’uscita. All’inizio di un centro abitato trovi il suo nome in nero su fondo bianco."
 4276:
   title: "Sosta dei taxi"
   explanation: "Il cartello arancione segna un parcheggio che possono usare solo i taxi in servizio. A terra lo riconosci dalle strisce gialle e dalla scritta TAXI."
@@ -128,7 +128,7 @@
 4279:
   title: "Preavviso di deviazione"
   explanation: "Il fondo giallo indica un segnale temporaneo, messo per dei lavori. Più avanti la strada è interrotta e per Novara devi seguire la deviazione disegnata. Il pannello in basso, con le due frecce, dice che la deviazione è lunga 2 chilometri."
-  law: [Reg 43, Reg 78]
+  law: [Reg 43, Reg 78, Reg 83]
   corrections:
     21348: "A Novara puoi arrivare: basta seguire la deviazione intorno al cantiere."
     21349: "Non devi tornare indietro: prosegui sul percorso alternativo."
@@ -279,7 +279,7 @@
     21497: "Il divieto ha delle eccezioni: i veicoli elencati nel pannello possono passare."
     21498: "È una zona della città con accesso limitato per i veicoli, non un’area militare."
     21499: "«Traffico limitato» vuol dire che entrano solo i veicoli ammessi. Non dipende dalle code del momento."
-    21500: "Entrano le categorie scritte nel pannello, come i mezzi di soccorso e quelli per persone con disabilità, non solo chi abita lì."
+    21500: "Il cartello non riserva la zona a chi ci abita. Entrano le categorie scritte nel pannello, come i mezzi di soccorso e quelli per persone con disabilità."
     21501: "Questa è una zona a traffico limitato. L’area pedonale ha un pedone bianco in un cerchio blu."
 4294:
   title: "Transitabilità: passo aperto"
@@ -303,7 +303,7 @@
 4296:
   title: "Inizio di strada extraurbana principale"
   explanation: "Il cartello blu sta dove comincia una strada extraurbana principale, che ha una carreggiata separata per ogni senso di marcia. Lo stesso cartello con una barra rossa ne segna la fine."
-  law: [Reg 135]
+  law: [Reg 135, CdS 2]
   corrections:
     21524: "Il cartello del cavalcavia per tornare indietro ha una freccia curva. Questo segna l’inizio di una extraurbana principale."
     21525: "Le due fasce bianche sono carreggiate viste in prospettiva, non una salita."
@@ -371,8 +371,8 @@
     21580: "La «i» sta per «informazioni», non per «interprete»: trovi un ufficio, non un albergo."
 4303:
   title: "Attraversamento pedonale"
-  explanation: "Il quadrato blu sta proprio accanto alle strisce pedonali, dove non c’è un semaforo. Devi fermarti per far passare chi attraversa. Fuori dai centri abitati, prima di questo cartello incontri il triangolo di pericolo."
-  law: [Reg 135, CdS 191]
+  explanation: "Il quadrato blu sta proprio accanto alle strisce di un attraversamento non regolato, cioè senza semaforo. Devi fermarti per far passare i pedoni che attraversano o stanno per farlo. Fuori dai centri abitati, prima di questo cartello incontri il triangolo di pericolo."
+  law: [Reg 135, CdS 191, CdS 148]
   corrections:
     21585: "Il pedone disegnato cammina sulle strisce: si attraversa sulla strada, non sotto."
     21586: "Il quadrato blu sta all’altezza delle strisce. È il triangolo di pericolo che le annuncia in anticipo."
@@ -419,7 +419,7 @@
     21623: "L’avviso riguarda solo i veicoli: per chi va a piedi un passaggio può esserci."
 4308:
   title: "Velocità consigliata"
-  explanation: "Il quadrato blu ti consiglia di non superare i 60 km/h, anche con traffico e tempo ideali. Non è un obbligo: puoi andare a 50 o, se il limite della strada lo permette, a 70. Un pannello può dire quanto è lungo il tratto. Lo stesso cartello con la barra rossa segna la fine del consiglio."
+  explanation: "Il quadrato blu ti consiglia di non superare i 60 km/h, anche con traffico e tempo ideali. Non è un obbligo: puoi andare a 50 oppure a 70, se il limite lo permette, come di solito sulle strade extraurbane. Un pannello può dire quanto è lungo il tratto. Lo stesso cartello con la barra rossa segna la fine del consiglio."
   law: [Reg 135]
   corrections:
     21629: "Il 60 è una velocità consigliata in km/h, non un peso in tonnellate."
@@ -430,10 +430,10 @@
     21634: "Il cartello non conta i chilometri della strada: consiglia una velocità."
 4309:
   title: "Strada riservata ai veicoli a motore"
-  explanation: "Il cartello sta dove comincia una strada per i soli veicoli a motore: passano le auto, ma anche autobus e autocarri. Non possono entrare le biciclette e gli altri veicoli senza motore. Con una barra rossa indica che la strada riservata finisce."
-  law: [Reg 135]
+  explanation: "Il cartello sta dove comincia una strada per i soli veicoli a motore, con le stesse regole dell’autostrada. Passano le auto, ma anche autobus e autocarri. Non possono entrare le biciclette e gli altri veicoli senza motore. Con una barra rossa indica che la strada riservata finisce."
+  law: [Reg 135, CdS 175]
   corrections:
-    21641: "L’auto disegnata rappresenta i veicoli a motore in generale, non solo i taxi."
+    21641: "La strada è riservata ai veicoli a motore, non ai soli taxi: passano anche auto private, autobus e autocarri."
     21642: "Indica una strada riservata ai veicoli a motore, non un posto dove parcheggiare."
     21643: "La bicicletta non è un veicolo a motore, quindi qui non può entrare."
     21644: "L’autocarro è un veicolo a motore e può passare."
@@ -447,7 +447,7 @@
     21652: "Il simbolo è lo stesso per tutte le gallerie, illuminate o no."
     21653: "Il cartello non riporta misure. Un limite di altezza ha un segnale tondo con il bordo rosso."
     21654: "Qui comincia una galleria. Il simbolo del ponte è un’arcata bianca vista di lato."
-    21655: "Segnala la galleria, ma da solo non vieta di sorpassare: con più corsie nel tuo senso puoi farlo."
+    21655: "Il cartello segnala la galleria, ma da solo non vieta di sorpassare. Valgono le normali regole del sorpasso."
 4311:
   title: "Ponte"
   explanation: "Il cartello sta dove comincia un ponte, un viadotto o un cavalcavia. Un pannello può dirne la lunghezza. Lassù il vento può spingerti di lato: se soffia forte, fai attenzione e tieni bene il volante."
@@ -578,7 +578,7 @@
     21776: "Non è un orario: sono due linee di autobus, la 8 e la 45."
 4324:
   title: "Auto al seguito sul treno"
-  explanation: "Il cartello sta vicino a una stazione dove puoi far viaggiare l’auto sul tuo stesso treno. Ti guida all’ingresso per caricarla. Tu viaggi in carrozza."
+  explanation: "Il cartello sta vicino a una grande stazione ferroviaria che offre il servizio «auto al seguito»: l’auto viaggia sul tuo stesso treno e tu stai in carrozza. Ti guida all’ingresso dove si caricano le auto."
   law: [Reg 136]
   corrections:
     21780: "Auto e letto sono disegnati su un vagone: è un servizio ferroviario, non un albergo."

@@ -11,7 +11,7 @@
     21835: "Come dice la scritta, a essere numerato è un tornante, non un cavalcavia."
 4331:
   title: "Deviazione consigliata agli autocarri"
-  explanation: "Il fondo giallo indica un cantiere più avanti. Il segnale sta all’incrocio che lo precede e consiglia di svoltare ai veicoli disegnati: gli autocarri oltre 3,5 tonnellate a pieno carico. È un consiglio e non un obbligo, e può essere annunciato da un preavviso."
+  explanation: "Il fondo giallo indica un cantiere più avanti. Il segnale sta all’incrocio che lo precede, proprio dove comincia la deviazione, e consiglia di svoltare ai veicoli disegnati: gli autocarri oltre 3,5 tonnellate a pieno carico. È un consiglio e non un obbligo, e può essere annunciato da un preavviso."
   law: [Reg 43]
   corrections:
     21841: "La freccia suggerisce agli autocarri di andare a destra, ma non vieta le altre direzioni."
@@ -31,13 +31,13 @@
     21855: "Non tutti i cantieri fanno passare a turno. Il senso unico alternato ha segnali propri; questo indica solo i lavori."
 4333:
   title: "Barriera di cantiere"
-  explanation: "La barriera a strisce oblique bianche e rosse segna i bordi dell’area occupata da un cantiere. Di notte o con poca visibilità ha anche una luce rossa fissa. Si usa pure ai passaggi a livello, al posto delle sbarre guaste."
+  explanation: "La barriera a strisce oblique bianche e rosse segna i bordi dell’area occupata da un cantiere. Di notte o con poca visibilità, quella che trovi di fronte arrivando ha anche una lanterna a luce rossa fissa. Si usa pure ai passaggi a livello, al posto delle sbarre guaste."
   law: [Reg 32, Reg 36, Reg 184]
   corrections:
     21861: "Non è la sbarra di un garage: è un cavalletto che chiude una zona di lavori stradali."
     21862: "Dietro la barriera c’è l’area dove si lavora, non un parcheggio per i mezzi del cantiere."
     21863: "Questa barriera delimita i cantieri o sostituisce le sbarre guaste della ferrovia. Non separa le corsie dei caselli."
-    21864: "Le curve si segnalano con pannelli a punte di freccia. Le strisce oblique indicano il limite di un cantiere."
+    21864: "Le curve si segnalano con pannelli a punte di freccia. Le strisce oblique bianche e rosse indicano il limite di un cantiere."
     21865: "Un percorso per le bici ha il disco blu con la bicicletta. Questa barriera circonda dei lavori in corso."
 4334:
   title: "Cono"
@@ -60,7 +60,7 @@
     21883: "La freccia indica dove passare, non dove parcheggiare: supera il veicolo sulla destra."
 4336:
   title: "Preavviso di cantiere mobile"
-  explanation: "Il segnale annuncia un cantiere che si sposta lungo la strada. Le frecce mostrano le corsie disponibili: quella di sinistra si chiude, e da tre si passa a due. Può stare a lato della strada o su un veicolo, anche con luci gialle lampeggianti."
+  explanation: "Il segnale annuncia un cantiere mobile, cioè che si sposta lungo la strada. Le frecce mostrano le corsie disponibili: la carreggiata si stringe a sinistra, e da tre corsie si passa a due. Il segnale può stare a lato della strada o su un veicolo, anche con luci gialle lampeggianti."
   law: [Reg 39]
   corrections:
     21889: "Le frecce rappresentano le corsie, non il numero dei veicoli: da tre ne restano due."
@@ -140,11 +140,11 @@
 4344:
   title: "Delineatore di curva stretta"
   explanation: "Il pannello sta sul lato esterno di una curva stretta, pericolosa e senza visibilità: percorrila con attenzione. Le punte mostrano dove gira la strada, qui a sinistra, perciò di solito prima trovi il triangolo di curva a sinistra. Se è bianco e rosso invece che bianco e nero, la curva è provvisoria."
-  law: [Reg 174, Reg 32]
+  law: [Reg 174, Reg 32, Reg 33]
   corrections:
     21965: "Bianco e nero indica una curva stretta permanente. Nei cantieri i pannelli sono bianchi e rossi."
     21966: "Le punte non rappresentano salite e discese: mostrano che la strada gira stretta a sinistra."
-    21967: "Gli ostacoli sporgenti si segnalano con strisce oblique. Le punte di freccia indicano una curva stretta."
+    21967: "Gli ostacoli sporgenti si segnalano con strisce oblique bianche e nere. Qui invece vedi punte di freccia, che indicano una curva stretta."
     21968: "Le punte sono rivolte a sinistra, quindi la curva gira a sinistra."
     21969: "Vicino a un passaggio a livello trovi pannelli verticali con barre rosse. Questo segnala una curva o un tornante."
     21970: "Si usa su ogni tipo di strada che abbia una curva stretta, non solo sulle extraurbane principali."

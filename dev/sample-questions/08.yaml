@@ -57,7 +57,7 @@
   answer: true
   figure: roadworks-detour-with-length
 4280:
-  text: "Per andare a prendere il treno, al prossimo incrocio tiri diritto"
+  text: "Per andare a prendere il treno, al prossimo incrocio vai diritto"
   answer: false
   figure: urban-junction-advance-with-station
   correction: "La stazione è a destra. Diritto si va a Sora e Napoli."
