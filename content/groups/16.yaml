@@ -5,11 +5,11 @@
   corrections:
     23618: "Sul disco si indica l’ora di arrivo, non quella in cui pensi di ripartire."
     23619: "Non puoi girare il disco per guadagnare tempo. Entro la scadenza devi portare via il veicolo."
-    23620: "Anche una sosta breve si paga. Il parchimetro non serve solo per una fermata, come far scendere un passeggero."
+    23620: "Anche una sosta breve si paga. Puoi fare a meno del parchimetro soltanto in una fermata, per esempio per far scendere un passeggero."
     23621: "L’arrivo si indica con il disco orario. Se lo scrivi su un foglio, l’orario deve essere completo, con i minuti."
 4508:
   title: "Scendere dal veicolo in città"
-  explanation: "Prima di aprire la portiera guarda se arrivano veicoli; in una strada stretta controlla in tutte e due le direzioni. Avvisa anche il passeggero. Se parcheggi a destra, lui scende verso il marciapiede e deve badare ai pedoni. Se parcheggi a sinistra in un senso unico, scende dal lato del traffico."
+  explanation: "Una portiera aperta all’improvviso può colpire chi passa. Prima di aprirla guarda se arrivano veicoli; in una strada stretta controlla in tutte e due le direzioni. Ricordalo anche al passeggero. Se parcheggi a destra, lui scende verso il marciapiede e deve badare ai pedoni. Se parcheggi a sinistra in un senso unico, scende dal lato del traffico e deve badare ai veicoli."
   law: [CdS 157]
   corrections:
     23626: "In sosta il motore va spento sempre, anche se resti solo pochi minuti."
@@ -59,7 +59,7 @@
     23676: "Nelle aree del mercato e del carico e scarico il divieto riguarda la sosta, nelle ore stabilite. Una fermata è permessa."
 4514:
   title: "Fermata: segnali e incroci"
-  explanation: "Non fermarti dove il tuo veicolo nasconde («occulta») un cartello o un semaforo. È vietato anche sulle frecce dipinte a terra e lungo le corsie che dividono il traffico per direzione. Fuori città non puoi fermarti né sugli incroci né lì vicino. In città fermata e sosta sono vietate sull’incrocio e a meno di 5 metri, salvo segnali diversi."
+  explanation: "Non fermarti dove il tuo veicolo nasconde («occulta») un cartello o un semaforo. È vietato anche sulle frecce dipinte prima di un incrocio («preselezione») e lungo le corsie che dividono il traffico per direzione («canalizzazione»). Fuori città non puoi fermarti né sugli incroci né lì vicino. In città fermata e sosta sono vietate sull’incrocio e a meno di 5 metri, salvo segnali diversi."
   law: [CdS 158, CdS 176]
   corrections:
     23682: "Davanti a un distributore aperto è vietata la sosta. Una breve fermata è permessa."
@@ -87,7 +87,7 @@
     23703: "La sosta normale non ha un limite generale di tempo. Le tre ore riguardano la sosta di emergenza in autostrada."
 4517:
   title: "Lasciare il veicolo ben fermo"
-  explanation: "Un veicolo parcheggiato non deve potersi muovere, che la strada sia piana o in pendenza. Spegni il motore, tira il freno a mano e inserisci la marcia più bassa. Se la pendenza è forte, gira anche le ruote verso il marciapiede."
+  explanation: "Un veicolo parcheggiato non deve potersi muovere, che la strada sia piana o in pendenza. Spegni il motore, tira il freno a mano («di stazionamento») e inserisci la marcia più bassa, quella che trattiene di più. Se la pendenza è forte, gira anche le ruote verso il marciapiede."
   law: [Reg 353, CdS 157]
   corrections:
     23708: "La quarta trattiene poco il veicolo. In salita lascia inserita la prima, insieme al freno a mano."
@@ -121,7 +121,7 @@
     23737: "Proprio su queste strade, dove si va più forte, il divieto si estende alle vicinanze del dosso."
 4521:
   title: "Sosta: curve, segnali e incroci"
-  explanation: "In curva non puoi né fermarti né parcheggiare; fuori città e sulle strade urbane di scorrimento, nemmeno lì vicino. Lo stesso doppio divieto vale dove nascondi un cartello o un semaforo, sulle frecce dipinte a terra e nelle corsie che dividono il traffico per direzione. Fuori città vale anche sugli incroci e nelle loro vicinanze."
+  explanation: "In curva non puoi né fermarti né parcheggiare; fuori città e sulle strade urbane di scorrimento, nemmeno lì vicino. Lo stesso doppio divieto vale dove nascondi un cartello o un semaforo. Vale sulle frecce dipinte prima di un incrocio («preselezione») e nelle corsie che dividono il traffico per direzione («canalizzazione»). Vale infine sugli incroci e nelle loro vicinanze: sempre fuori città, entro 5 metri in città, salvo segnali diversi."
   law: [CdS 158]
   corrections:
     23743: "Fuori città e sulle strade di scorrimento non puoi parcheggiare neppure vicino alla curva: chi arriva veloce ti vedrebbe tardi."

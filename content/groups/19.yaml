@@ -7,7 +7,7 @@
     24321: "La cintura va allacciata a qualunque velocità. Puoi farti male anche in un urto sotto i 30 km/h."
 4594:
   title: "Seggiolino e airbag"
-  explanation: "Un airbag che si apre colpisce con violenza il seggiolino girato all’indietro, cioè con lo schienale verso il parabrezza. Per questo puoi montarlo così sul sedile davanti solo dopo aver spento l’airbag del passeggero. Se la tua auto non permette di spegnerlo, metti il seggiolino dietro."
+  explanation: "Un airbag che si apre colpisce con violenza il seggiolino girato all’indietro, cioè con lo schienale verso il parabrezza e la strada. Per questo puoi montarlo così sul sedile davanti solo dopo aver spento l’airbag del passeggero. Se la tua auto non permette di spegnerlo, metti il seggiolino dietro."
   law: [CdS 172]
   corrections:
     24325: "L’airbag si aggiunge alla cintura, non la sostituisce. Devi allacciarla anche nelle auto che ce l’hanno."
@@ -20,7 +20,7 @@
     24329: "Il poggiatesta è un vero dispositivo di sicurezza: in un tamponamento ti protegge dal colpo di frusta."
 4596:
   title: "Chi è esente dalla cintura"
-  explanation: "Solo poche persone possono viaggiare senza cintura. Sono esenti, con un certificato medico, chi ha certe malattie e le donne incinte per cui la cintura è un rischio particolare. Sono esenti anche gli istruttori mentre fanno lezione di guida, ma non i loro allievi."
+  explanation: "Solo poche persone possono viaggiare senza cintura. Con un certificato medico sono esenti le persone che hanno certe malattie e le donne incinte per cui la cintura è un rischio particolare. Sono esenti anche gli istruttori mentre fanno lezione di guida, ma non i loro allievi."
   law: [CdS 172]
   corrections:
     24333: "Chi consegna la posta non è tra le persone esenti. Deve allacciarsi anche se sale e scende spesso."
@@ -51,7 +51,7 @@
     24362: "In un urto un adulto non riesce a trattenere un bambino in braccio e può schiacciarlo. Il bambino deve stare nel suo seggiolino."
 4599:
   title: "Bambini in auto"
-  explanation: "I bambini più bassi di 1,50 m usano un sistema di ritenuta (seggiolino o rialzo) omologato, adatto al loro peso e in buono stato. Se l’auto non ne ha, i piccoli sotto i 3 anni non possono viaggiarci. Per i quiz, il seggiolino può stare davanti solo se l’airbag di quel posto si può spegnere; il Codice lo impone per quelli girati all’indietro."
+  explanation: "I bambini più bassi di 1,50 m devono usare un sistema di ritenuta (seggiolino o rialzo) omologato, adatto al loro peso e in buono stato. Se l’auto non ne ha, i piccoli sotto i 3 anni non possono viaggiarci. Un airbag che si apre può ferire il bambino: per i quiz, il seggiolino può stare davanti solo se quell’airbag si può spegnere. Il Codice impone di spegnerlo quando il seggiolino è girato all’indietro."
   law: [CdS 172]
   corrections:
     24369: "Esistono più tipi di seggiolini e rialzi. Devi scegliere quello adatto al bambino e cambiarlo quando cresce."
@@ -75,7 +75,7 @@
     24389: "La soglia che fa aprire l’airbag è decisa dal costruttore. Chi guida non può regolarla."
 4601:
   title: "Uso e cura del casco"
-  explanation: "Il casco attutisce i colpi alla testa; quello integrale ripara anche il viso. Portalo sempre, della tua taglia e ben allacciato, anche per pochi metri e sui quad: altrimenti rischi ferite gravi e perdi punti. Invecchia con sole e calore; benzina, solventi, colle e vernici lo indeboliscono, quindi lavalo con sapone delicato. Dopo un colpo forte cambialo, anche se sembra intatto. La visiera ferma gli insetti e deve farti vedere bene con ogni luce: le prese d’aria la fanno appannare meno e, se è rigata, va cambiata."
+  explanation: "Il casco attutisce i colpi alla testa; quello integrale ripara anche il viso. Portalo anche per pochi metri, a bassa velocità e sui quad: chi guida senza perde punti. Deve essere della tua taglia e ben allacciato, altrimenti in una caduta si sfila e rischi ferite gravi. Invecchia con luce e calore; benzina, solventi, colle e vernici lo indeboliscono, quindi lavalo con sapone delicato. Dopo un colpo forte cambialo, anche se sembra intatto. Meglio averlo con la visiera, che ripara occhi e viso dagli insetti. La visiera deve farti vedere bene con ogni luce: le prese d’aria la fanno appannare meno e, se è rigata o rotta, va cambiata."
   law: [CdS 171, CdS 126-bis]
   corrections:
     24409: "Non tutti gli adesivi vanno bene: certe colle contengono solventi che indeboliscono la calotta."

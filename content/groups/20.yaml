@@ -22,17 +22,17 @@
     24474: "Una targa piegata si legge male. Va montata così com’è, senza cambiarne la forma."
 4608:
   title: "Patente AM"
-  explanation: "In Italia puoi prendere la AM a 14 anni, superando gli esami. Ti permette di guidare ciclomotori a due o a tre ruote e quadricicli leggeri (le minicar). Un ciclomotore arriva al massimo a 45 km/h e, se va a benzina, ha un motore fino a 50 cm³."
+  explanation: "In Italia puoi prendere la AM a 14 anni, superando gli esami. Ti permette di guidare ciclomotori a due o a tre ruote e quadricicli leggeri (le minicar). Un ciclomotore arriva al massimo a 45 km/h e, se ha un motore termico a benzina, non supera i 50 cm³."
   law: [CdS 116, CdS 115]
   corrections:
-    24482: "A 14 anni la AM vale solo in Italia. Per guidare negli altri Paesi dell’Unione Europea servono almeno 16 anni."
+    24482: "Il Codice ti fa guidare a 14 anni solo in Italia. Negli altri Paesi dell’Unione Europea la AM vale di regola dai 16 anni."
     24483: "La AM vale solo per i quadricicli leggeri. Per quelli non leggeri, anche poco potenti, serve almeno la B1."
     24484: "Una moto elettrica resta un motociclo e richiede almeno la A1. La AM si ferma ai ciclomotori e alle minicar."
     24485: "Per avere la AM devi superare teoria e pratica, anche se hai già 18 anni."
     24486: "La AM non cresce con gli anni. Per le moto fino a 11 kW devi prendere la A1."
 4609:
   title: "Patente A1"
-  explanation: "La A1 si prende da 16 anni. Vale per le moto, anche con carrozzetta, che rispettano tre limiti insieme: 125 cm³, 11 kW e 0,1 kW per ogni kg di peso. Vale anche per i tricicli fino a 15 kW, per i veicoli della AM e per le macchine agricole non più grandi né più pesanti di un motoveicolo."
+  explanation: "La A1 si prende da 16 anni. Vale per le moto, anche con carrozzetta, che non superano nessuno di questi tre limiti: 125 cm³, 11 kW e 0,1 kW per ogni kg di peso. Vale anche per i tricicli fino a 15 kW e per i veicoli della AM. Puoi guidare pure le macchine agricole che non superano 40 km/h e restano nei limiti di dimensioni («sagoma») e di massa dei motoveicoli."
   law: [CdS 116, CdS 115, CdS 124]
   corrections:
     24494: "La A1 può essere la tua prima patente: bastano 16 anni e gli esami, senza passare dalla AM."
@@ -43,7 +43,7 @@
     24499: "Il passaggio alla A2 e alla A non avviene da solo con il tempo: ogni categoria va richiesta e conseguita."
 4610:
   title: "Patente A2"
-  explanation: "La A2 si prende da 18 anni. Vale per le moto, anche con carrozzetta, fino a 35 kW e 0,2 kW/kg, se non derivano da un modello potente più del doppio. Comprende i veicoli della A1 e della AM, quindi anche le piccole macchine agricole. Porti un passeggero solo se la carta di circolazione prevede il suo posto. Dopo due anni di A2 puoi prendere la A senza aspettare i 24 anni."
+  explanation: "La A2 si prende da 18 anni. Vale per le moto, anche con carrozzetta, fino a 35 kW e 0,2 kW/kg, se non derivano da un modello con più del doppio della potenza. Comprende i veicoli della A1 e della AM, quindi anche le macchine agricole entro i limiti di dimensioni e di massa dei motoveicoli. Porti un passeggero solo se la carta di circolazione prevede il suo posto. Dopo due anni di A2 puoi prendere la A senza aspettare i 24 anni."
   law: [CdS 116, CdS 115, CdS 125]
   corrections:
     24506: "L’età minima per la A2 è 18 anni. I 20 anni servono per passare dalla A2 alla A."
@@ -111,8 +111,8 @@
     24576: "Per la BE bastano 18 anni, non 21. Inoltre devi avere già la patente B."
 4616:
   title: "Ritiro della patente"
-  explanation: "Il ritiro avviene subito, su strada: l’agente ti prende il documento. Succede se la patente è scaduta, se non hai fatto in tempo l’esame di revisione o se non sistemi un carico messo male. Succede anche quando l’infrazione porta alla sospensione, per esempio se guidi ubriaco o causi un incidente con feriti."
-  law: [CdS 216, CdS 223, CdS 164]
+  explanation: "Il ritiro avviene subito, su strada: l’agente ti prende il documento. Succede se la patente è scaduta, se non ti sei presentato all’esame di revisione entro il termine o se non sistemi un carico messo male quando te lo chiede la polizia. Succede anche ogni volta che l’infrazione porta alla sospensione, per esempio se guidi ubriaco o causi un incidente con feriti."
+  law: [CdS 216, CdS 218, CdS 223]
   corrections:
     24583: "I limiti sull’alcol valgono per chi guida. Portare a casa un passeggero che ha bevuto è permesso."
     24584: "Chi vive all’estero può guidare in Italia con la patente valida del suo Paese: non è un motivo di ritiro."
@@ -146,7 +146,7 @@
     24616: "Usare l’auto che ti ha prestato un’altra persona è permesso, senza dichiarazioni scritte. Non rischi la patente."
 4619:
   title: "Sospensione della patente"
-  explanation: "La sospensione ti vieta di guidare per un periodo: è una sanzione accessoria, cioè si aggiunge alla multa. Scatta se superi il limite di oltre 40 km/h, non rispetti i limiti dei neopatentati o usi senza motivo la corsia di emergenza. Vale anche se guidi ubriaco, rifiuti l’alcoltest, scappi dopo aver investito qualcuno o falsifichi l’assicurazione. Per i quiz scatta pure se usi un veicolo sequestrato; oggi però la legge prevede la revoca per chi lo ha in custodia."
+  explanation: "La sospensione ti vieta di guidare per un periodo: è una sanzione accessoria, cioè per certe infrazioni si aggiunge alla multa. Scatta se superi il limite di oltre 40 km/h, se da neopatentato non rispetti i limiti di velocità e di potenza o se viaggi sulla corsia di emergenza quando non è permesso. Scatta anche se guidi ubriaco, rifiuti l’alcoltest, scappi dopo aver investito qualcuno o falsifichi i documenti dell’assicurazione. Per i quiz c’è la sospensione pure se usi un veicolo sequestrato; oggi però la legge prevede la revoca per chi lo ha in custodia."
   law: [CdS 129, CdS 218, CdS 213]
   corrections:
     24628: "Chi guida durante la sospensione non ne riceve un’altra: subisce la revoca."
@@ -190,7 +190,7 @@
     24676: "Con la revisione scaduta prendi una multa e il veicolo è sospeso dalla circolazione, ma non perdi punti."
 4622:
   title: "Durata e rinnovo della patente"
-  explanation: "Per rinnovare la patente fai una visita da un medico autorizzato: se hai ancora i requisiti fisici e psichici, il Ministero dei trasporti la conferma. Le patenti A, B e BE durano 10 anni fino ai 50 anni di età, 5 anni tra i 50 e i 70, 3 anni tra i 70 e gli 80, poi 2 anni. La B speciale dura 5 anni fino ai 70. Conta l’età che hai al rilascio o al rinnovo."
+  explanation: "Per rinnovare la patente fai una visita da un medico autorizzato: se hai ancora i requisiti fisici e psichici, il Ministero dei trasporti la conferma. La durata dipende dall’età che hai al rilascio o al rinnovo. Le patenti A, B e BE durano 10 anni fino ai 50 anni di età, 5 anni tra i 50 e i 70, 3 anni tra i 70 e gli 80, poi 2 anni. La B speciale dura 5 anni fino ai 70. La scadenza può essere spostata al giorno del compleanno, o anticipata per motivi di salute."
   law: [CdS 126]
   corrections:
     24687: "Il rinnovo spetta al Ministero dei trasporti, non al Prefetto. La visita controlla i requisiti fisici e psichici."

@@ -34,7 +34,7 @@
 4626:
   title: "Guidare sulla neve"
   explanation: "Sulla neve le ruote slittano facilmente. Servono gomme invernali su tutte le ruote, oppure le catene sulle ruote motrici, quelle spinte dal motore. Vai piano e lascia molto più spazio davanti a te. Usa con dolcezza acceleratore, freno e volante."
-  law: [CdS 141, CdS 6]
+  law: [CdS 141, CdS 149, Reg 122]
   corrections:
     24734: "Sulla neve una frenata forte fa slittare le ruote. Premi il pedale piano e in anticipo."
     24735: "Con tanto gas le ruote girano a vuoto e scavano nella neve. Parti accelerando appena."
@@ -42,7 +42,7 @@
     24737: "Frenare a fondo peggiora la sbandata. Togli il gas poco alla volta e correggi con il volante."
 4627:
   title: "Guidare sul ghiaccio"
-  explanation: "Sul ghiaccio le gomme non tengono quasi per niente. Vai piano, accelera con dolcezza e stai lontano sia da chi ti precede sia da chi arriva di fronte. In discesa usa le marce basse, così frena il motore. Se hai la trazione sulle quattro ruote, inseriscila. Attento ai tratti in ombra: lì il ghiaccio resta più a lungo."
+  explanation: "Sul ghiaccio le gomme non tengono quasi per niente. Vai piano, accelera con dolcezza e stai lontano sia da chi ti precede sia da chi arriva di fronte, che potrebbe sbandare. In discesa usa le marce basse, così è il motore a frenare. Se hai la doppia trazione, cioè quella sulle quattro ruote, inseriscila. Attento ai tratti in ombra: lì il ghiaccio resta più a lungo."
   law: [CdS 141, CdS 149]
   corrections:
     24745: "Se stai attaccato al guardrail, basta una piccola scivolata per urtarlo. Lascia spazio anche di lato."
@@ -75,7 +75,7 @@
     24774: "La spia rossa dell’olio accesa indica poca pressione, cioè un guasto. Fermati e spegni il motore."
     24775: "La cilindrata è fissata dall’omologazione del veicolo. Non puoi aumentarla per andare più forte."
     24776: "I freni squilibrati vanno fatti riparare subito. In una frenata d’emergenza il volante non basta a evitare la sbandata."
-    24777: "Su un fondo scivoloso il pedale a fondo può bloccare le ruote. Per non perdere aderenza frena in modo graduale."
+    24777: "Su un fondo scivoloso il pedale a fondo non migliora l’aderenza e, senza ABS, può bloccare le ruote. Frena in anticipo e in modo graduale."
     24778: "Cambiare i valori della centralina per avere più potenza è vietato: il veicolo non sarebbe più quello omologato."
 4630:
   title: "Far salire e scendere i passeggeri"
@@ -98,7 +98,7 @@
     24791: "Il servosterzo rende solo più leggero il volante. Non cambia la frenata e non causa tamponamenti."
 4633:
   title: "Code e incendi in galleria"
-  explanation: "In coda dentro una lunga galleria lascia più spazio davanti a te: così un incendio non passa subito da un veicolo all’altro. Se scoppia un incendio, lascia presto l’auto e segui i cartelli verso le uscite o i rifugi con porte tagliafuoco. Ascolta gli ordini dei vigili del fuoco e degli addetti: sanno qual è la direzione sicura."
+  explanation: "In coda dentro una lunga galleria lascia più spazio davanti a te: così un incendio non passa subito da un veicolo all’altro. Se scoppia un incendio, il fumo riempie in fretta la galleria: abbandona subito l’auto e segui i cartelli verso le uscite o i rifugi con porte tagliafuoco. Obbedisci ai vigili del fuoco e agli addetti: sanno qual è la direzione sicura."
   law: []
   corrections:
     24798: "Se i cartelli dicono una cosa e i vigili del fuoco un’altra, ascolta i vigili: loro sanno dove sono fumo e fiamme."

@@ -42,7 +42,7 @@
     24853: "L’alcol rallenta i riflessi: chi ha bevuto reagisce più tardi, anche se si sente pronto."
 4642:
   title: "Obbligo di soccorso"
-  explanation: "Aiutare una persona ferita è un obbligo di legge per tutti, e chi non lo fa commette un reato. I primi minuti contano molto. Un aiuto rapido, a partire dalla chiamata al 112, può impedire che il ferito peggiori e può salvargli la vita."
+  explanation: "Aiutare una persona ferita è un obbligo di legge, e chi non lo fa commette un reato. Il Codice della strada lo impone a chi è coinvolto nell’incidente, il Codice penale a chiunque trovi un ferito. I primi minuti contano molto. Un aiuto rapido, a partire dalla chiamata al 112, può impedire che il ferito peggiori e può salvargli la vita."
   law: [CdS 189]
   corrections:
     24857: "Oltre che un dovere morale è un obbligo di legge: l’omissione di soccorso è un reato."
@@ -60,7 +60,7 @@
     24868: "Non devi aspettare la polizia. Se serve, per esempio per fermare il sangue, intervieni subito."
 4644:
   title: "Ferite che sanguinano"
-  explanation: "Per fermare il sangue copri la ferita e premi con una garza sterile o con un panno pulito. Se c’è della terra, sciacquala presto con acqua pulita. Lascia al loro posto vetri, schegge e altri oggetti conficcati: se li togli, il sangue può uscire di più."
+  explanation: "Se la ferita è sporca di terra, sciacquala appena puoi con acqua pulita, per evitare infezioni. Per fermare il sangue coprila e premi con una garza sterile o con un panno pulito. Lascia al loro posto vetri, schegge e altri oggetti conficcati, senza premerci sopra: se li togli, può uscire più sangue."
   law: []
   corrections:
     24873: "Estrarre un oggetto può allargare la ferita e farla sanguinare di più. Lascialo dov’è: lo toglierà il medico."

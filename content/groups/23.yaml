@@ -8,7 +8,7 @@
 4658:
   title: "Conseguenze per chi causa un incidente"
   explanation: "Le conseguenze di un incidente si sommano. Paghi i danni, subisci la pena del Codice penale per il reato e ricevi le sanzioni del Codice della strada per le regole che hai violato. Secondo la gravità, la patente può essere sospesa, mandata in revisione o revocata."
-  law: [CdS 223, CdS 128]
+  law: [CdS 222, CdS 223, CdS 128]
   corrections:
     24980: "L’arresto non è automatico. È possibile solo nei casi più gravi, per esempio se scappi lasciando dei feriti."
     24981: "Non esiste una punizione che ti fa scendere di categoria. La patente può essere sospesa, revisionata o revocata."
@@ -24,8 +24,8 @@
     24989: "L’assicurazione paga i danni, ma non risponde del reato al posto tuo: la responsabilità penale è personale."
 4660:
   title: "Quando c’è responsabilità penale"
-  explanation: "Hai una responsabilità penale quando violi il Codice penale, cioè commetti un reato. In un incidente succede se per colpa tua una persona resta ferita gravemente o muore. Vale anche se non lo volevi: «colposo» significa causato da imprudenza o disattenzione."
-  law: []
+  explanation: "Hai una responsabilità penale quando commetti un reato, cioè un fatto punito dal Codice penale o da un’altra legge penale. In un incidente succede se per colpa tua una persona muore o resta ferita; le pene sono più alte se le ferite sono gravi. Vale anche se non lo volevi: un omicidio è «colposo» quando è causato da imprudenza o disattenzione."
+  law: [CdS 222]
   corrections:
     24993: "Quasi tutte le infrazioni stradali portano solo sanzioni amministrative, come la multa. La responsabilità penale richiede un reato."
     24994: "Un veicolo distrutto è un danno alle cose. Va risarcito, ma se non l’hai fatto apposta non è un reato."
@@ -121,7 +121,7 @@
     25064: "La RCA segue il veicolo: risarcisce i danni anche se al volante c’è una persona diversa dal proprietario."
 4716:
   title: "Attenzione e percezione del rischio"
-  explanation: "La distrazione è tra le prime cause di incidenti gravi: basta un attimo senza guardare. I sensi non colgono tutto e l’attenzione, anche se si allena, cala con stanchezza, ansia ed emozioni, buio e maltempo, musica alta, passeggeri agitati, navigatore e telefono, anche in vivavoce. Osserva gli altri, davanti e ai bordi della strada; all’incrocio concentrati e, nel dubbio, aspetta. È facile credersi più bravi del vero e rischiare troppo. Le regole riducono pericoli e intralci per tutti, con o senza motore."
+  explanation: "La distrazione è tra le prime cause di incidenti, anche gravi: basta una frazione di secondo senza guardare la strada. L’attenzione si può allenare, ma è limitata, e i sensi non colgono tutto. La riducono stanchezza, ansia ed emozioni, musica alta, discussioni e passeggeri rumorosi, navigatore e telefono, anche in vivavoce. Con buio o maltempo vedi il pericolo e reagisci più tardi. Osserva che cosa fanno gli altri, davanti a te e ai bordi della strada; all’incrocio concentrati e, se hai un dubbio, fermati e lascia passare. Non sopravvalutarti: è facile credersi più bravi di quanto si è e correre rischi che non si sanno gestire. Rispetta le regole: riducono pericoli e intralci per tutti, con o senza motore."
   law: [CdS 140, CdS 173]
   corrections:
     31037: "Un pericolo può comparire proprio quando tutto sembra tranquillo. Tieni sempre gli occhi sulla strada."

@@ -10,7 +10,7 @@
     25077: "Scatti e frenate forti sprecano carburante. Consumi meno con una guida dolce e regolare."
 4672:
   title: "Evitare i rumori fastidiosi"
-  explanation: "Anche il rumore è inquinamento, e molto dipende da te. Non frenare di colpo senza motivo e non dare gas da fermo. Fai controllare che la marmitta sia in buono stato. Il clacson disturba: usalo solo per la sicurezza, cioè davanti a un pericolo immediato o se trasporti un ferito o un malato grave."
+  explanation: "Anche il rumore è inquinamento («acustico»), e molto dipende da te. Non frenare di colpo senza motivo e non dare gas da fermo. Fai controllare che la marmitta sia in buono stato. Il clacson disturba: usalo poco e solo per la sicurezza, per esempio davanti a un pericolo immediato o se trasporti un ferito o un malato grave."
   law: [CdS 155, CdS 156]
   corrections:
     25083: "Dare gas da fermo crea proprio il rumore da evitare. Lascia il motore al minimo o spegnilo, se l’attesa è lunga."
@@ -61,8 +61,8 @@
     25121: "La causa principale sono i gas di scarico del motore, con l’aria umida come con l’aria secca."
 4679:
   title: "Scelte che riducono l’inquinamento"
-  explanation: "Inquini meno se togli dall’auto i pesi inutili, spegni il motore nelle lunghe attese e fai i tragitti brevi a piedi o in bici. Aiuta anche scegliere un veicolo elettrico, a metano o a GPL. Le emissioni hanno limiti di legge: se il tuo veicolo li supera rischi una multa e il ritiro della carta di circolazione."
-  law: [CdS 79]
+  explanation: "Inquini meno se togli dall’auto i pesi inutili, spegni il motore nelle lunghe attese e fai i tragitti brevi a piedi o in bici. Aiuta anche scegliere un veicolo elettrico, a metano o a GPL. Le emissioni hanno limiti di legge. Se il tuo veicolo li supera rischi una multa; possono anche ritirarti la carta di circolazione, per esempio se motore o scarico sono stati modificati."
+  law: [CdS 79, CdS 78]
   corrections:
     25127: "Con i bagagli sul tetto l’aria frena l’auto: il motore consuma e inquina di più."
     25128: "Le marce basse tengono il motore su di giri e aumentano i gas. Appena puoi, passa a una marcia alta."
@@ -101,7 +101,7 @@
     25151: "Nemmeno per inquinare meno puoi fare modifiche di tua iniziativa. Devono seguire le procedure della Motorizzazione."
 4684:
   title: "Smaltire olio, batterie e veicoli"
-  explanation: "Batterie, olio e antigelo avvelenano il terreno e l’acqua: non abbandonarli e non versarli nelle fogne. Quando compri una batteria, il negozio ritira gratis quella vecchia. L’olio usato fa male anche alla pelle, quindi evita di toccarlo a lungo. Un veicolo da rottamare va a un demolitore autorizzato. I camper svuotano le acque sporche solo negli impianti fatti apposta."
+  explanation: "Batterie, olio e antigelo contengono sostanze che la natura non riesce a eliminare e che avvelenano il terreno e l’acqua sotterranea: non abbandonarli e non versarli nelle fogne. Quando compri una batteria, il negozio ritira gratis quella vecchia. L’olio usato fa male anche alla pelle, quindi evita di toccarlo a lungo. Un veicolo da rottamare va a un demolitore autorizzato. I camper svuotano le acque sporche e il serbatoio del WC solo negli impianti fatti apposta."
   law: [CdS 185]
   corrections:
     25158: "Lasciare a terra olio, liquidi o pezzi usati è vietato e punito duramente. Vanno portati a un centro di raccolta."

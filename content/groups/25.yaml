@@ -55,7 +55,7 @@
     25207: "La velocità è proprio ciò che fa ribaltare un veicolo in curva. Il rischio cala se vai più piano."
 4693:
   title: "Ribaltamento in curva"
-  explanation: "Un veicolo si ribalta più facilmente se è alto e stretto: cioè con il carico in alto e con le ruote destre e sinistre vicine tra loro. Un carico fissato male peggiora le cose, perché si sposta verso l’esterno. Conta anche la strada: più la curva è stretta, più la spinta è forte."
+  explanation: "Un veicolo si ribalta più facilmente se ha il carico in alto o se le ruote destre e sinistre sono vicine tra loro («carreggiata stretta»). Un carico fissato male peggiora le cose, perché si sposta verso l’esterno. Conta anche la strada: più la curva è stretta, cioè di raggio piccolo, più la spinta verso l’esterno è forte."
   law: []
   corrections:
     25212: "Ruote ben distanti danno una base larga, e il veicolo è più stabile. Si ribalta prima quello stretto."
@@ -90,7 +90,7 @@
 4697:
   title: "Battistrada e gomme tubeless"
   explanation: "I solchi del battistrada devono essere profondi almeno 1,6 mm negli autoveicoli e 1 mm nei motocicli. La gomma indurisce con il tempo: dopo alcuni anni conviene cambiarla anche se è poco consumata. Una tubeless, cioè senza camera d’aria, se si fora perde aria piano. Con un chiodo dentro puoi proseguire con prudenza, per farla riparare al più presto."
-  law: [CdS 79]
+  law: [CdS 79, Reg 237]
   corrections:
     25244: "La bomboletta è solo un rimedio d’emergenza. Una tubeless si può riparare bene dal gommista."
     25246: "Una camera d’aria bucata si svuota in fretta. A perdere aria piano sono le tubeless."
@@ -98,8 +98,8 @@
     25248: "Con l’azoto la pressione resta quella indicata dal costruttore, la stessa che useresti con l’aria."
 4698:
   title: "Gomme invernali, chiodate e catene"
-  explanation: "Monta le gomme invernali su tutte le ruote, così l’auto tiene allo stesso modo davanti e dietro. Quelle chiodate rovinano l’asfalto e sono ammesse solo in un periodo fisso, nei mesi freddi. Le catene devono essere omologate: altrimenti prendi la stessa multa di chi non le ha."
-  law: [CdS 6]
+  explanation: "Conviene montare le gomme invernali su tutte le ruote, così l’auto tiene allo stesso modo davanti e dietro. Quelle chiodate rovinano l’asfalto e sono ammesse solo in un periodo fisso, nei mesi freddi. Dove le catene sono obbligatorie valgono solo quelle omologate: con le altre prendi la stessa multa di chi non le ha."
+  law: [CdS 6, Reg 122]
   corrections:
     25252: "Le gomme chiodate vanno su tutte le ruote. Con due sole, l’altro asse scivola e l’auto sbanda."
     25253: "Sui 4x4 non c’è l’obbligo di metterle dietro. Segui il manuale: possono andare davanti o su tutte le ruote."
@@ -134,7 +134,7 @@
     25281: "Toccare il serbatoio del gas vicino alle fiamme è pericolosissimo. Allontana tutti e chiama i vigili del fuoco."
 4702:
   title: "Sicurezza dentro l’auto"
-  explanation: "Non mettere oggetti sotto il tuo sedile: possono scivolare tra i piedi e i pedali. Puoi telefonare solo con il vivavoce o l’auricolare, senza usare le mani. Con i bambini inserisci la sicura, così non aprono le portiere da dentro. D’inverno il climatizzatore asciuga l’aria e libera in fretta il parabrezza."
+  explanation: "Non mettere oggetti sotto il tuo sedile: possono scivolare tra i piedi e i pedali. Puoi telefonare solo con il vivavoce o l’auricolare, senza usare le mani. Con i bambini inserisci la sicura, così non aprono le portiere da dentro. Il climatizzatore è utile anche d’inverno: la sua aria calda e asciutta toglie in fretta brina e condensa dal parabrezza."
   law: [CdS 173, CdS 169]
   corrections:
     25286: "Scrivere messaggi alla guida è vietato: rischi un incidente, la multa e la sospensione della patente."

@@ -65,7 +65,7 @@
 4525:
   text: "Senza permesso puoi parcheggiare in una ZTL attiva, se esponi il disco orario"
   answer: false
-  correction: "Nella zona a traffico limitato possono sostare solo i veicoli autorizzati. Il disco orario non è un permesso."
+  correction: "Per parcheggiare in una ZTL attiva ti serve il permesso. Il disco orario non lo sostituisce."
 4526:
   text: "In città puoi lasciare la roulotte sganciata lungo qualsiasi strada"
   answer: false

@@ -48,7 +48,7 @@
   text: "Chi si mette al volante nel periodo di sospensione va incontro alla revoca"
   answer: true
 4619:
-  text: "Basta andare 5 km/h oltre il limite per avere la patente sospesa"
+  text: "In una via con il limite di 50 km/h basta andare a 58 per avere la patente sospesa"
   answer: false
   correction: "Per un eccesso così piccolo c’è solo la multa. La sospensione scatta subito se superi il limite di oltre 40 km/h."
 4620:

@@ -36,7 +36,7 @@
 4633:
   text: "Se scoppia un incendio in una lunga galleria, devi aspettare i soccorsi chiuso in auto"
   answer: false
-  correction: "Devi lasciare presto l’auto e raggiungere un’uscita o un rifugio, seguendo i cartelli e gli addetti."
+  correction: "Devi lasciare subito l’auto e raggiungere un’uscita o un rifugio, seguendo i cartelli e gli addetti."
 4634:
   text: "A un incrocio uno scooter può spuntare all’improvviso accanto a una fila di auto ferme"
   answer: true

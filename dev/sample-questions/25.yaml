@@ -66,7 +66,7 @@
   answer: false
   correction: "Sullo stesso asse le gomme devono essere uguali e di una misura omologata."
 4705:
-  text: "A motore spento perdi l’aiuto del servofreno a depressione"
+  text: "Se in discesa spegni il motore, il pedale del freno può diventare molto più duro"
   answer: true
 4706:
   text: "Se una sola gomma anteriore è sgonfia, l’auto può frenare in modo squilibrato"
