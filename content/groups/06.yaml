@@ -1,7 +1,7 @@
 4210:
   title: "Striscia discontinua di mezzo"
-  explanation: "La striscia tratteggiata crea due corsie e, se la strada è a doppio senso, separa le due direzioni. Puoi attraversarla per sorpassare, restando nell’altra corsia solo il tempo necessario. Puoi anche svoltare a sinistra e, nel doppio senso, fare inversione, purché la manovra sia sicura."
-  law: [CdS 40, Reg 139]
+  explanation: "La striscia discontinua, cioè tratteggiata, crea due corsie e, se la strada è a doppio senso, separa le due direzioni. Puoi attraversarla per sorpassare, restando nell’altra corsia solo il tempo necessario. Puoi anche svoltare a sinistra. Nel doppio senso puoi fare inversione, in sicurezza e lontano da curve, dossi e incroci."
+  law: [CdS 40, Reg 139, CdS 154]
   corrections:
     20715: "Passi sulla striscia solo durante una manovra. Per il resto viaggi con tutte le ruote dentro la tua corsia."
     20716: "Questo tratteggio separa due normali corsie. Una pista ciclabile ha un cordolo oppure due strisce continue, una bianca e una gialla."
@@ -13,7 +13,7 @@
   law: [CdS 40, Reg 139, Reg 154]
   corrections:
     20722: "È vietato anche viaggiarci sopra: tutto il veicolo deve restare a destra della doppia striscia."
-    20723: "Le strisce al centro della strada sono bianche. L’azzurro si usa per i posti auto a pagamento."
+    20723: "Le strisce al centro della strada sono di regola bianche, non azzurre. L’azzurro si usa per i posti auto a pagamento."
     20724: "Chiodi e inserti messi in fila hanno il valore di una linea continua. Non si usano al posto del tratteggio."
     20725: "La striscia ti vieta solo di oltrepassarla. Se nella tua corsia c’è spazio e non ci sono altri divieti, puoi sorpassare."
 4212:
@@ -104,7 +104,7 @@
 4221:
   title: "Direzioni con le strisce di guida"
   explanation: "Qui le strisce sono tratteggiate: suggeriscono il percorso, ma si possono attraversare. A può andare diritto o svoltare, C può andare diritto o a destra. B può girare da entrambe le parti; se va a sinistra lascia passare A, che arriva dalla sua destra."
-  law: [Reg 143, CdS 40]
+  law: [Reg 143, CdS 40, CdS 145]
   corrections:
     20808: "Davanti a C c’è solo un tratteggio, che si può attraversare: può anche proseguire diritto."
     20809: "B può girare anche a sinistra, dopo aver dato la precedenza ad A."
@@ -146,7 +146,7 @@
     20841: "Il bordo dipinto non dice nulla sulla precedenza: ti vieta di parcheggiare in quel tratto."
 4226:
   title: "Scritte e simboli sull’asfalto"
-  explanation: "Sull’asfalto sono ammesse solo scritte utili al traffico. BUS e TAXI sono gialle e segnano gli spazi di quei mezzi. Sono bianche STOP, che accompagna il suo cartello, PL con la croce di Sant’Andrea prima dei binari e i nomi delle località vicino alle frecce. Una serie di strisce di traverso, sempre più larghe e vicine, ti chiede di rallentare."
+  explanation: "Sull’asfalto sono ammesse solo scritte utili al traffico. In giallo trovi BUS, alle fermate dei mezzi di linea, e TAXI, dove sostano i taxi. In bianco trovi STOP, insieme al suo cartello, e i nomi delle località, vicino alle frecce. Le lettere PL con la croce di Sant’Andrea annunciano un passaggio a livello. Le strisce di traverso, sempre più larghe e vicine, sono rallentatori ottici: quando le vedi, riduci la velocità."
   law: [Reg 148, Reg 179]
   corrections:
     20848: "La scritta STOP va solo con il cartello di stop. Con «dare precedenza» sull’asfalto puoi trovare un triangolo."
@@ -158,7 +158,7 @@
 4227:
   title: "Senso unico: corsie e sorpasso"
   explanation: "In un senso unico il tratteggio crea due corsie che vanno nella stessa direzione. Di regola viaggi a destra e attraversi la striscia per sorpassare nella corsia di sinistra. Nessuno arriva di fronte, perciò puoi sorpassare anche in curva, su un dosso o nelle sue vicinanze."
-  law: [CdS 40, CdS 148]
+  law: [CdS 40, CdS 143, CdS 148]
   corrections:
     20859: "Le file parallele sono ammesse solo in certi casi, come il traffico intenso. Di solito devi tenere la destra."
     20860: "In un senso unico l’inversione è vietata anche con il tratteggio: ti ritroveresti contromano."
@@ -190,7 +190,7 @@
   corrections:
     20885: "Il tratteggio non basta: per sorpassare servono buona visibilità e strada libera."
     20886: "Con una sola corsia per senso, il sorpasso in curva è vietato sia in città sia fuori."
-    20887: "L’inversione ti porta proprio nell’altra corsia, e il tratteggio ti permette di occuparla. Restando nella tua andresti contromano."
+    20887: "Per fare inversione devi per forza entrare nell’altra corsia, e il tratteggio te lo permette. Se tornassi indietro nella tua, andresti contromano."
     20888: "Nella corsia di sinistra viaggia chi arriva di fronte: non è uno spazio per le emergenze."
 4231:
   title: "Separare i due sensi di marcia"
@@ -228,7 +228,7 @@
     20920: "Per tornare indietro dovresti attraversare la linea continua, quindi qui l’inversione è vietata."
 4235:
   title: "Dossi, numeri e posti per disabili"
-  explanation: "Il numero bianco dipinto sulla corsia è la velocità consigliata. Il rialzo giallo e nero è un dosso artificiale, messo sulla strada per farti rallentare. Il posto auto giallo con la fascia a strisce oblique è riservato alle persone con disabilità. La fascia va lasciata libera, perché serve per salire e scendere dall’auto."
+  explanation: "Il numero bianco dipinto sulla corsia è la velocità consigliata. Il rialzo giallo e nero è un dosso artificiale, cioè un rallentatore di velocità montato sulla strada. Il posto auto giallo con la fascia a strisce oblique è riservato alle persone con disabilità. La fascia va lasciata libera, perché serve a loro per salire in auto e scendere."
   law: [Reg 179, Reg 149]
   corrections:
     20927: "Il 50 sull’asfalto non è un peso: è la velocità consigliata, in km/h."
@@ -242,7 +242,7 @@
   explanation: "La striscia sul bordo della carreggiata diventa tratteggiata dove si può attraversare. Succede davanti a una piazzola di sosta, a un passo carrabile, lungo una corsia di accelerazione e dove una strada secondaria incontra la principale. I tratteggi che collegano le corsie dentro un incrocio sono invece strisce di guida."
   law: [Reg 141, Reg 143]
   corrections:
-    20938: "Il tratteggio si può attraversare per entrare nella piazzola e uscirne, anche senza un’emergenza."
+    20938: "Questa striscia è tratteggiata: puoi attraversarla per entrare nella piazzola e uscirne. È quella di margine continua che superi solo per una sosta di emergenza."
     20939: "Il tratteggio segna proprio l’ingresso di una piazzola di sosta. A vietare la sosta sulla carreggiata è la striscia di margine continua."
     20940: "La corsia di emergenza sta oltre una striscia continua, non tratteggiata."
     20941: "Lungo la banchina la striscia di margine è continua. Il tratteggio segna accessi, piazzole e corsie di entrata o uscita."

@@ -28,7 +28,7 @@
     20997: "La freccia rossa è un ordine di arresto per chi va in quella direzione: la prudenza non basta."
 4243:
   title: "Luce gialla fissa"
-  explanation: "Il giallo fisso si accende da solo, dopo il verde, e si spegne prima del rosso. Devi fermarti alla linea di arresto, se riesci a farlo senza pericolo. Se sei già nell’incrocio, liberalo subito."
+  explanation: "Il giallo fisso si accende quando finisce il verde e si spegne prima del rosso: mentre è acceso, le altre due luci sono spente. Devi fermarti prima della linea di arresto, se riesci a farlo senza pericolo. Se sei già nell’incrocio, liberalo subito."
   law: [CdS 41, Reg 159]
   corrections:
     21003: "Con il giallo la regola è fermarsi. Passi solo se sei così vicino da non poter frenare in sicurezza."
@@ -45,7 +45,7 @@
     21013: "Il giallo lampeggiante ti chiede di rallentare. Ti fermi solo se lo richiedono la precedenza o i cartelli."
     21014: "Prima di un ponte mobile il traffico va fermato, quindi le luci lampeggianti sono rosse."
     21015: "All’imbarco dei traghetti si usano luci lampeggianti rosse, non gialle."
-    21016: "Il giallo lampeggia da solo, con le altre luci spente. Insieme al rosso non è un segnale previsto."
+    21016: "Quando il giallo lampeggia, le altre luci sono spente. Giallo lampeggiante e rosso insieme non sono un segnale previsto."
 4245:
   title: "Dove trovi le luci rosse lampeggianti"
   explanation: "Quando le due luci rosse lampeggiano devi fermarti prima della linea di arresto. Le trovi ai passaggi a livello senza barriere o con semibarriere, all’ingresso dei ponti mobili e ai pontili di imbarco dei traghetti."
@@ -58,7 +58,7 @@
     21026: "In questo dispositivo il verde non c’è: riparti quando le luci rosse si spengono."
 4246:
   title: "Semaforo a barre bianche"
-  explanation: "Questo semaforo vale solo per i mezzi del trasporto pubblico. La barra bianca orizzontale li ferma, quella verticale li fa passare. Il triangolo giallo avvisa che sta per arrivare l’alt."
+  explanation: "Questo semaforo vale solo per i mezzi del trasporto pubblico. In alto si accende una barra bianca orizzontale, che li ferma; in basso una barra bianca verticale, che li fa passare. Il triangolo giallo avvisa che sta per arrivare l’alt."
   law: [CdS 41, Reg 161]
   corrections:
     21030: "Il semaforo dei pedoni mostra degli omini. Le barre bianche sono per i mezzi pubblici."
@@ -174,7 +174,7 @@
   explanation: "Il semaforo di onda verde sta sulle strade con più incroci dai semafori sincronizzati. Accende un solo numero alla volta: è la velocità consigliata per trovare verde il semaforo successivo. È un consiglio, non un obbligo."
   law: [Reg 166]
   corrections:
-    21140: "Il numero acceso è solo un consiglio: se non lo segui, rischi soltanto di trovare il rosso."
+    21140: "Il numero acceso non è un obbligo: è la velocità consigliata per trovare il verde al prossimo semaforo."
     21141: "Non è un limite massimo: è la velocità suggerita per arrivare al prossimo incrocio con il verde."
     21142: "I numeri sono km/h consigliati, non metri di distanza dal veicolo davanti."
     21143: "A chiedere prudenza è il giallo lampeggiante. Questo semaforo suggerisce la velocità per trovare il verde."
@@ -205,7 +205,7 @@
     21167: "Visto di fronte, il vigile a braccia aperte vale come il rosso. Vale come il verde quando lo vedi di fianco."
 4260:
   title: "Vigile di profilo a braccia aperte"
-  explanation: "Se vedi il vigile di fianco, con le braccia aperte lungo la tua direzione, è come un semaforo verde. Il via libera vale per chi arriva dalla sua destra e dalla sua sinistra. Puoi attraversare l’incrocio con prudenza o anche girare a destra."
+  explanation: "Se vedi il vigile di profilo, cioè di fianco, con le braccia aperte, è come un semaforo verde. Il via libera vale per chi viaggia parallelo alle sue braccia, quindi per chi arriva dalla sua destra e dalla sua sinistra. Puoi attraversare l’incrocio con prudenza o anche girare a destra."
   law: [CdS 43]
   corrections:
     21172: "Il vigile di profilo dà via libera, ma non impone di andare diritto: puoi anche girare a destra."

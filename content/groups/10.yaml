@@ -52,7 +52,7 @@
     22058: "Sotto la P, i martelli indicano che il parcheggio vale dalle 8 alle 20 dei giorni lavorativi, non dei festivi."
 4354:
   title: "Limitazione a una categoria"
-  explanation: "Un veicolo disegnato senza la parola «eccetto» limita il segnale a quella sola categoria: qui gli autoarticolati. Il pannello può stare sotto un obbligo o un divieto. Sotto il divieto di transito, solo loro non passano. Sotto il divieto di sosta, o quello di fermata che vieta anche la sosta, solo loro non possono sostare."
+  explanation: "Un veicolo disegnato senza la parola «eccetto» limita il segnale a quella sola categoria: qui gli autoarticolati. Il pannello può stare sotto un obbligo o un divieto. Sotto il divieto di transito solo loro non passano, e sotto il divieto di sosta solo loro non sostano. Anche il disco con la X rossa, cioè il divieto di fermata, vieta loro la sosta."
   law: [Reg 83, Reg 104]
   corrections:
     22065: "Il disegno non segnala un’officina: dice che il segnale sopra riguarda solo gli autoarticolati."
@@ -62,7 +62,7 @@
     22069: "Sotto la P, il parcheggio sarebbe solo per gli autoarticolati, non per tutti i mezzi pesanti."
 4355:
   title: "Inizio"
-  explanation: "La freccia verso l’alto significa «inizio»: quello che dice il segnale vale da questo punto in poi. Qui può cominciare un divieto, come quello di sosta o di fermata, un parcheggio o un viale pedonale. Nel pannello orizzontale l’inizio è la freccia verso sinistra."
+  explanation: "La freccia verso l’alto significa «inizio»: quello che dice il segnale vale da questo punto in poi. Così cominciano un divieto di sosta (una barra rossa), un divieto di fermata (una X rossa), un parcheggio (la P) o un viale pedonale (il disco blu con il pedone). Nel pannello orizzontale l’inizio è la freccia verso sinistra."
   law: [Reg 83]
   corrections:
     22075: "La freccia in su non indica una salita: segna il punto da cui comincia a valere il segnale."
@@ -219,7 +219,7 @@
   corrections:
     22227: "La freccia non mostra dove si ferma l’autobus: indica la corsia a cui si riferisce il segnale sopra."
     22228: "La punta verso il basso non rappresenta chi arriva di fronte. Indica una corsia e non cambia la precedenza."
-    22229: "Il pannello di fine è stretto e alto, con una freccia sottile. Questo, largo, indica la corsia in cui il segnale vale."
+    22229: "Questo pannello largo indica la corsia in cui vale il segnale. La freccia in giù significa «fine» quando è sottile e sta su un pannello stretto e alto."
     22230: "Sotto un limite di velocità, questa freccia dice in quale corsia devi rispettarlo. Non lo fa finire."
 4370:
   title: "Tornanti"
@@ -249,7 +249,7 @@
     22256: "Le linee non sono posti di parcheggio: sono le strade di un incrocio, e la più larga è la principale."
     22257: "In autostrada non ci sono incroci come questi, quindi lì i pannelli non si usano."
     22258: "Le linee sottili sono strade secondarie, che devono dare la precedenza. Non sono strade chiuse."
-    22259: "Le strade disegnate si incontrano allo stesso livello: nessuna passa sotto l’altra. Lo spessore dice quale è la principale."
+    22259: "Le strade disegnate si incontrano allo stesso livello: nessuna passa sotto l’altra. Lo spessore dice qual è la principale."
     22260: "Lo spazio bianco tra le linee non è un’interruzione: aiuta a distinguere le strade secondarie dalla principale."
 4373:
   title: "Eccezione per una categoria"

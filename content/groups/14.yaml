@@ -17,7 +17,7 @@
     23058: "H ha l’autobus B alla sua destra e deve lasciarlo passare: è il secondo."
     23059: "Per primo parte soltanto B. C resta fermo perché ha H a destra, e passa per ultimo."
     23060: "H aspetta solo B. Poi passa prima di C, che arriva dalla sua sinistra."
-    23061: "Il motivo è sbagliato: H passa prima di C perché arriva dalla sua destra. Essere un autobus non dà la precedenza agli incroci."
+    23061: "Il motivo è sbagliato: H passa prima perché arriva dalla destra di C. Essere un autobus non dà la precedenza agli incroci."
     23062: "C va diritto, ma ha H sulla destra. Passa per ultimo, dopo i due autobus."
 4450:
   title: "Incrocio obliquo: A, C, R"
@@ -105,11 +105,11 @@
   explanation: "L’ordine è H, D, B, L. H gira a destra e non incrocia L, quindi può partire subito. D aspetta H, che arriva dalla sua destra. Poi passa B, che aveva D a destra; L ha B sulla destra ed è l’ultimo."
   law: [CdS 145]
   corrections:
-    23150: "B ne aspetta solo due, H e D. Passa prima di L, perché arriva dalla sua destra."
+    23150: "B ne aspetta solo due, H e D. Poi passa prima di L, che ha B sulla destra."
     23151: "H svolta a destra per primo. D e B, diretti nella sua stessa strada, entrano dopo di lui."
     23152: "D passa per secondo, ma L non può muoversi con lui: deve ancora aspettare B, che ha a destra."
     23153: "Gli ultimi due sono scambiati: B arriva dalla destra di L e lo precede."
-    23154: "Anche se gira a sinistra, B ha la precedenza su L, perché viene dalla sua destra."
+    23154: "Anche se gira a sinistra, B ha la precedenza su un veicolo: viene dalla destra di L, che deve aspettarlo."
     23155: "Andare diritto non basta per passare prima. D deve aspettare H e L deve aspettare B, che arrivano da destra."
 4459:
   title: "Attesa al centro: B, D, N, R"
@@ -136,7 +136,7 @@
   law: [CdS 145]
   corrections:
     23177: "Va letto al contrario: parte S, che non ha nessuno a destra, poi N e infine C."
-    23178: "N aspetta soltanto S. Passa prima di C, perché arriva dalla sua destra."
+    23178: "N aspetta soltanto S. Poi passa prima di C, che ha N sulla destra."
     23179: "C ha sulla destra sia N sia S, quindi attraversa dopo tutti e due."
 4462:
   title: "Incrocio a T con tram: A, C, L, T"
@@ -145,17 +145,17 @@
   corrections: {}
 4463:
   title: "Sei strade: A, C, E, L, R"
-  explanation: "L’ordine è C, A, L, R, E. C ha E sulla destra, ma i loro percorsi non si toccano, quindi parte per primo. Seguono A, che aveva C a destra, e L, che aveva a destra A. Poi passa R, che aspettava L. E è l’ultimo: incontra i percorsi di R e di L, che arrivano dalla sua destra."
+  explanation: "L’ordine è C, A, L, R, E. Il veicolo C ha E sulla destra, ma i loro percorsi non si toccano, quindi parte per primo. Seguono A, che aveva C a destra, L, che aveva a destra A, e R, che aveva a destra L. Il veicolo E passa per ultimo: deve la precedenza a R e a L, che arrivano dalla sua destra e incontrano il suo percorso."
   law: [CdS 145]
   corrections:
-    23189: "E passa più tardi di A, ma non gli deve la precedenza: i loro percorsi non si toccano. E la dà a R e a L."
+    23189: "Il veicolo E passa più tardi di A, ma non gli deve la precedenza: i loro percorsi non si toccano. Deve darla a R e a L."
     23190: "E non può cominciare, perché ha R e L sulla destra. Va in fondo, dopo C, A, L e R."
     23191: "A non incrocia il percorso di E. Aspetta solo C e passa per secondo."
     23192: "Qui nessuno deve fermarsi al centro, dove bloccherebbe gli altri. Ognuno entra al suo turno, a partire da C."
-    23193: "C passa prima di A, perché arriva dalla sua destra. R è soltanto il quarto, dopo L."
+    23193: "C arriva dalla destra di A, quindi passa prima di lui. R è soltanto il quarto, dopo L."
 4464:
   title: "Cinque strade: A, C, E, H, V"
-  explanation: "L’ordine è A, E, V, H, C. A ha C sulla destra, ma non ne incrocia il percorso, quindi parte per primo. Poi ognuno si muove quando la sua destra si libera: E dopo A, V dopo E, H dopo V e infine C dopo H."
+  explanation: "L’ordine è A, E, V, H, C. Il veicolo A ha C e H sulla destra, ma non incrocia i loro percorsi, quindi parte per primo. Ognuno degli altri dà la precedenza a chi ha sulla destra: E aspetta A, V aspetta E, H aspetta V e infine C aspetta H."
   law: [CdS 145]
   corrections:
     23200: "Partito A, si libera la destra di E, non quella di H. La sequenza è A, E, V, H, C."
@@ -194,7 +194,7 @@
     23235: "H è alla destra di C, ma ha il «dare precedenza». C passa per primo e H per ultimo."
     23236: "A e H hanno lo stesso segnale, quindi tra loro conta la destra: A passa prima di H."
     23237: "Sono H e A ad avere il «dare precedenza». R aspetta soltanto C."
-    23238: "C non aspetta nessuno: A e H sono fermati dal segnale, e R lo ha sulla destra."
+    23238: "C non aspetta nessuno: A e H hanno il «dare precedenza», e R deve lasciarlo passare perché C arriva dalla sua destra."
     23239: "R gira a sinistra, ma è sulla strada con precedenza. H ha il segnale e deve lasciarlo passare."
 4468:
   title: "Tram e autotreno: A, O, T"
@@ -262,7 +262,7 @@
   explanation: "D passa per primo e non deve aspettare nessuno. Alla sua destra la strada è vuota; A gli sta di fronte, ma gira anche lui a sinistra e i due percorsi non si toccano. Dopo D passano E e S, e per ultimo A."
   law: [CdS 145]
   corrections:
-    23306: "D ha la destra libera ed è il primo. E e S partono dopo di lui."
+    23306: "D ha la destra libera ed è il primo. I veicoli E e S partono dopo di lui."
     23307: "D non deve lasciar passare nessuno: E e S arrivano dalla sua sinistra e A non incrocia il suo percorso."
     23308: "Anche se va diritto, E ha D sulla destra e deve aspettarlo."
 4475:
@@ -272,11 +272,11 @@
   corrections:
     23314: "A arriva dalla sinistra di R e deve aspettarlo. R dà la precedenza soltanto a N."
     23315: "R è il primo a uscire dall’incrocio. L’ultimo è N, che attende al centro."
-    23316: "R attraversa prima di A, perché viene dalla sua destra."
+    23316: "È A ad aspettare: ha R sulla destra e deve lasciarlo attraversare."
     23317: "R va diritto e, una volta partito, non si ferma. Al centro aspetta N, che gira a sinistra."
 4476:
   title: "Incrocio obliquo: A, R, T"
-  explanation: "L’ordine è R, A, T. R va diritto e ha la destra libera. A lo aspetta, perché R arriva dalla sua destra. T, che qui è un’auto, gira a sinistra e incontra i percorsi di tutti e due: passa per ultima."
+  explanation: "L’ordine è R, A, T. R va diritto e ha la destra libera. A lo aspetta, perché R arriva dalla sua destra. T, che qui è un’auto, passa per ultima: ha A sulla destra e, girando a sinistra, deve lasciar passare anche R, che viene di fronte."
   law: [CdS 145]
   corrections:
     23323: "T gira a sinistra e deve lasciar passare R, che arriva di fronte e va diritto."
@@ -298,7 +298,7 @@
   law: [CdS 145]
   corrections:
     23337: "A deve lasciar passare solo L. Con C non si incrocia e su D ha la precedenza."
-    23338: "Anche se gira a sinistra, A precede D, perché arriva dalla sua destra. È D a chiudere."
+    23338: "Anche se gira a sinistra, A arriva dalla destra di D e lo precede. L’ultimo a passare è D."
 4479:
   title: "Incrocio B, D, N, R: che cosa fa B"
   explanation: "B arriva dalla destra di R, quindi entra nell’incrocio prima di lui. Girando a sinistra, però, taglia il percorso di N, che viene di fronte e va diritto. Perciò B si ferma al centro. Passano R, poi D e N, e solo allora B finisce la svolta."
@@ -366,7 +366,7 @@
   corrections:
     23384: "Anche un veicolo eccezionale rispetta la regola della destra: D deve lasciar passare R."
     23385: "R ha la destra libera, quindi è il primo e non l’ultimo. Seguono D e A."
-    23386: "Mentre R passa, A resta fermo: ha D sulla destra e deve aspettare anche lui."
+    23386: "Mentre R passa, A resta fermo: ha D sulla destra e può partire solo dopo di lui."
 4488:
   title: "Tram e autotreno in svolta: A, S, T"
   explanation: "L’ordine è T, A, S. Il tram T ha la precedenza perché viaggia su rotaie. Subito dopo passa A, che va diritto e ha la destra libera. L’autotreno S gira a sinistra e taglia il percorso di A, quindi aspetta tutti e due."
@@ -387,7 +387,7 @@
     23402: "P completa la svolta senza fermarsi: C, di fronte a lui, gira a sinistra e non taglia il suo percorso."
 4490:
   title: "Incrocio obliquo: B, S, T"
-  explanation: "L’ordine è B, T, S. La strada alla destra di B è vuota, quindi B parte per primo. T, che qui è un’auto, ha B sulla destra e lo aspetta. S ha T sulla destra e passa per ultimo."
+  explanation: "L’ordine è B, T, S. La strada alla destra di B è vuota, quindi B parte per primo. T, che qui è un’auto, ha B sulla destra e lo aspetta. S ha T sulla destra e passa per ultimo. Tutti devono comunque moderare la velocità."
   law: [CdS 145, CdS 141]
   corrections:
     23406: "S non può cominciare, perché T arriva dalla sua destra. La sequenza è B, T, S."
@@ -423,7 +423,7 @@
     23434: "D e L vanno diritto, ma hanno entrambi la destra occupata: D da P, L da B. Il primo è P."
 4494:
   title: "Incrocio a T: C, E, M"
-  explanation: "L’ordine è E, C, M. E gira a destra senza incrociare M e parte per primo. C gira a sinistra verso la stessa strada, quindi lo lascia passare. M ha C sulla destra ed è l’ultimo."
+  explanation: "L’ordine è E, C, M. Il veicolo E gira a destra senza incrociare M e parte per primo. C gira a sinistra verso la stessa strada, quindi deve lasciar passare E, che gli arriva di fronte. M ha C sulla destra ed è l’ultimo."
   law: [CdS 145]
   corrections:
     23438: "M vede arrivare C da destra e deve aspettarlo. Comincia E, e M passa per ultimo."

@@ -9,10 +9,10 @@
     24149: "Il colore non si sceglie: le luci di posizione sono bianche davanti e rosse dietro, con lampade omologate."
 4572:
   title: "Luci di notte, con il maltempo e in sosta"
-  explanation: "Anche in città, luci di posizione e anabbaglianti sono obbligatori da mezz’ora dopo il tramonto a mezz’ora prima dell’alba, e quando neve, pioggia o nebbia fanno vedere poco. Se nella nebbia vedi a meno di 50 metri, accendi anche la luce posteriore per nebbia, se ce l’hai. Di notte, in città, un’auto parcheggiata al bordo della carreggiata può usare le luci di sosta."
+  explanation: "Anche in città, luci di posizione e anabbaglianti sono obbligatori da mezz’ora dopo il tramonto a mezz’ora prima dell’alba. Lo sono anche quando neve, pioggia o nebbia riducono la visibilità. Se nella nebbia la visibilità scende sotto i 50 metri, accendi pure la luce posteriore per nebbia, se ce l’hai. Di notte, in città, puoi segnalare con le luci di sosta un’auto parcheggiata al bordo della carreggiata."
   law: [CdS 153]
   corrections:
-    24154: "Di notte sono obbligatori gli anabbaglianti, da mezz’ora dopo il tramonto. Gli abbaglianti si usano solo fuori città, dove è buio."
+    24154: "Di notte sono obbligatori gli anabbaglianti, da mezz’ora dopo il tramonto a mezz’ora prima dell’alba. Gli abbaglianti puoi tenerli accesi solo fuori città, dove è buio."
     24155: "Gli anabbaglianti servono durante la marcia. In sosta fuori dalla carreggiata non devi tenere accesa nessuna luce."
     24156: "In un parcheggio spegni tutto. Le luci di sosta servono a segnalare un veicolo lasciato al margine della carreggiata."
 4573:
@@ -95,7 +95,7 @@
   law: [CdS 151, CdS 153]
   corrections:
     24220: "Il segnale mobile di pericolo è il triangolo che appoggi a mano sulla strada. Questo pulsante accende le quattro frecce."
-    24221: "La spia del freno a mano ha un cerchio tra due parentesi. Il doppio triangolo indica le luci di emergenza."
+    24221: "La spia del freno a mano mostra di solito una P in un cerchio tra due parentesi. Il doppio triangolo indica le luci di emergenza."
     24222: "Le quattro frecce non partono da sole a ogni incidente: devi accenderle tu con il pulsante."
 4583:
   title: "Quando mettere la freccia"
@@ -134,7 +134,7 @@
   explanation: "Puoi dare brevi colpi di abbaglianti per due motivi: avvertire gli altri per evitare un incidente, oppure dire a chi ti precede che vuoi sorpassare. Questo uso intermittente è permesso di giorno e di notte, anche nei centri abitati."
   law: [CdS 153]
   corrections:
-    24260: "I brevi lampeggi sono permessi anche in città. Lì è vietato solo tenere gli abbaglianti accesi fissi."
+    24260: "I brevi lampeggi sono permessi anche in città, per evitare un incidente o per annunciare un sorpasso."
     24261: "Nei centri abitati puoi lampeggiare a qualsiasi ora, anche di notte."
     24262: "Non serve avere un ferito a bordo: ogni conducente può lampeggiare per evitare un incidente o annunciare un sorpasso."
     24263: "La strada buia è la condizione per gli abbaglianti fissi. Il lampeggio è ammesso anche con i lampioni o in pieno giorno."

@@ -173,7 +173,7 @@
   text: "L’auto P deve lasciar passare tutti e due i mezzi pubblici"
   answer: false
   figure: t-junction-tram-m-p-t
-  correction: "P aspetta solo il tram. Poi precede l’autobus, perché arriva dalla sua destra."
+  correction: "P aspetta solo il tram. L’autobus M ha P sulla destra e passa per ultimo."
 4487:
   text: "Per le sue dimensioni, il veicolo eccezionale ha diritto a passare prima di tutti"
   answer: false
