@@ -9,11 +9,15 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/writeSampleTables.ts',
   testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{domain,services,scripts,app}/**/*.test.ts'],
+      moduleNameMapper: {
+        '^pdfjs-dist/legacy/build/pdf\\.mjs$': '<rootDir>/test/scripts/support/loadPdfjs.js',
+      },
     },
     createScreenProject('ios'),
     createScreenProject('android'),
