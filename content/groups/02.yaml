@@ -81,7 +81,7 @@
     18937: "In 5 metri non avresti il tempo di rallentare. Di solito il segnale sta 150 metri prima della curva."
 4058:
   title: "Come affrontare una curva a destra"
-  explanation: "Più la curva è stretta e meno vedi, più devi andare piano. Serve ancora più prudenza sul bagnato o con il ruotino di scorta, perché la tenuta di strada è minore. Se la strada è a doppio senso e ha solo due corsie, resta più che puoi vicino al margine destro e non sorpassare."
+  explanation: "Il segnale annuncia una curva pericolosa a destra. Più è stretta e meno vedi, più devi andare piano. Serve ancora più prudenza sul bagnato o con il ruotino di scorta, perché la tenuta di strada è minore. Se la strada è a doppio senso e ha solo due corsie, resta più che puoi vicino al margine destro e non sorpassare."
   law: [CdS 141, CdS 143, CdS 148]
   corrections:
     18943: "In curva, con due sole corsie a doppio senso, non puoi sorpassare nemmeno una moto, anche se resti al di qua della striscia."
@@ -106,7 +106,7 @@
     18964: "Le deviazioni per lavori hanno segnali a fondo giallo. Questo è bianco e annuncia una curva pericolosa a sinistra."
 4060:
   title: "Come affrontare una curva a sinistra"
-  explanation: "Scegli la velocità in base a quanto vedi e al raggio della curva, cioè a quanto è stretta. Vai ancora più piano se l’asfalto è bagnato o se hai montato il ruotino, che tiene meno la strada. Con due sole corsie a doppio senso non puoi sorpassare e devi restare più che puoi vicino al margine destro."
+  explanation: "Il segnale annuncia una curva pericolosa a sinistra. Scegli la velocità in base a quanto vedi e al raggio della curva, cioè a quanto è stretta. Vai ancora più piano se l’asfalto è bagnato o se hai montato il ruotino, che tiene meno la strada. Con due sole corsie a doppio senso non puoi sorpassare e devi restare più che puoi vicino al margine destro."
   law: [CdS 141, CdS 143, CdS 148]
   corrections:
     18970: "L’obbligo di stringere al massimo a destra in curva vale con due sole corsie a doppio senso. A senso unico basta tenere normalmente la destra."
@@ -129,7 +129,7 @@
     18990: "Il pannello non ha le frecce ai lati, quindi indica una distanza: le curve cominciano tra 3,8 chilometri."
 4062:
   title: "Guidare nella doppia curva a destra"
-  explanation: "Regola la velocità in base a quanto vedi, a quanto sono strette le curve e al carico, che cambia la stabilità del veicolo. Con la pioggia serve più attenzione. Se la strada ha solo due corsie a doppio senso, stai più che puoi a destra, non sorpassare e guarda bene chi arriva di fronte."
+  explanation: "Il segnale annuncia due curve pericolose di seguito, che ti nascondono la strada. Regola la velocità in base a quanto vedi, a quanto sono strette le curve e al carico, che cambia la stabilità del veicolo. Con la pioggia serve più attenzione. Se la strada ha solo due corsie a doppio senso, stai più che puoi a destra, non sorpassare e guarda bene chi arriva di fronte."
   law: [CdS 141, CdS 143, CdS 148]
   corrections:
     18997: "Tra una curva e l’altra nessuno ti vedrebbe in tempo: l’inversione di marcia è vietata in tutto il tratto."
@@ -151,7 +151,7 @@
     19014: "La strada deformata ha come simbolo due gobbe. Questo segnale avvisa di due curve pericolose di seguito."
 4064:
   title: "Guidare nella doppia curva a sinistra"
-  explanation: "In tutte e due le curve adatta la velocità alla visibilità, al loro raggio e al carico che trasporti. Se piove, le gomme tengono meno: aumenta la prudenza. Fai attenzione a chi arriva di fronte, perché potrebbe allargarsi. Con due sole corsie a doppio senso, tieniti più che puoi sul margine destro e non sorpassare."
+  explanation: "Il segnale annuncia due curve pericolose di seguito. In tutte e due adatta la velocità alla visibilità, al loro raggio e al carico che trasporti. Se piove, le gomme tengono meno: aumenta la prudenza. Fai attenzione a chi arriva di fronte, perché potrebbe allargarsi. Con due sole corsie a doppio senso, tieniti più che puoi sul margine destro e non sorpassare."
   law: [CdS 141, CdS 143, CdS 148]
   corrections:
     19021: "Il segnale annuncia due curve, e vicino alle curve l’inversione di marcia è vietata."

@@ -73,7 +73,7 @@
   explanation: "Il numero nel disco con il bordo rosso è la velocità più alta permessa: qui puoi andare a 80 km/h o più piano. È un divieto, quindi fa parte dei segnali di prescrizione. Vale subito, appena superi il cartello. Puoi trovarlo anche in autostrada."
   law: [Reg 116, Reg 104, Reg 81]
   corrections:
-    19598: "L’80 indica chilometri all’ora. Il segnale della distanza minima mostra due auto e la lettera «m»."
+    19598: "Il numero è la velocità massima: 80 chilometri all’ora. Il segnale della distanza minima mostra due auto e la lettera «m»."
     19599: "Il limite vale per ogni veicolo: anche in moto non puoi andare oltre gli 80 km/h."
     19600: "Il bordo rosso dà un ordine, non un consiglio. La velocità consigliata è scritta in un quadrato blu."
     19601: "Il limite resta anche mentre sorpassi. Se 80 km/h non bastano per farlo, rinuncia al sorpasso."

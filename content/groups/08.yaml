@@ -131,7 +131,7 @@
   law: [Reg 43, Reg 78, Reg 83]
   corrections:
     21348: "A Novara puoi arrivare: basta seguire la deviazione intorno al cantiere."
-    21349: "Non devi tornare indietro: prosegui sul percorso alternativo."
+    21349: "Il cartello giallo annuncia una deviazione per lavori. La linea nera gira intorno al cantiere e continua in avanti: seguila, senza tornare indietro."
     21350: "La linea che si allarga a destra è la deviazione per evitare i lavori, non una piazzola."
     21351: "I 2 chilometri sono la lunghezza della deviazione. Non si parla di aree di servizio."
     21352: "A essere lungo 2 chilometri è il percorso alternativo, non il cantiere."
@@ -483,7 +483,7 @@
   corrections:
     21688: "La strada prosegue e non ci sono lavori: la freccia mostra solo dove puoi tornare indietro."
     21689: "Il cartello non descrive un rettilineo: annuncia un passaggio verso la carreggiata opposta."
-    21690: "Il simbolo è simile, ma qui c’è una freccia curva: indica una struttura per invertire la marcia."
+    21690: "Il cartello somiglia a quello dell’extraurbana principale, ma ha una freccia curva: annuncia un cavalcavia o un sottopassaggio per tornare indietro."
     21691: "Si passa sopra o sotto la strada, con un cavalcavia o un sottopassaggio, non allo stesso livello."
     21692: "Tornare indietro è una possibilità, non un obbligo: puoi continuare diritto."
 4315:

@@ -77,7 +77,7 @@
     23118: "D è il primo, non l’ultimo: viene dalla destra di P. Dopo di lui passano P, B e N."
     23119: "Mentre D svolta, N deve restare fermo: ha B sulla destra e passa per ultimo."
     23120: "B non parte con D, perché prima deve lasciar passare P, che ha sulla destra."
-    23121: "P passa prima di B e anche prima di N. Deve aspettare soltanto D."
+    23121: "P aspetta soltanto D, che ha sulla destra. N è l’ultimo: ha a destra B, che a sua volta aspetta P."
     23122: "Il primo può essere solo D. B ha la destra occupata da P ed è il terzo."
 4456:
   title: "Con spartitraffico: A, C, D, H"
@@ -121,14 +121,14 @@
     23164: "D deve lasciar passare R, che viene da destra. Il primo a muoversi è B, il primo ad attraversare è R."
     23165: "D e B girano tutti e due a sinistra e non si incrociano. D deve aspettare soltanto R."
     23166: "B aspetta N, che arriva di fronte e va diritto. Il percorso di D, invece, non taglia il suo."
-    23167: "R attraversa appena B è arrivato al centro, prima di D e N. L’ultimo a uscire è B."
+    23167: "Appena B arriva al centro, R ha la destra libera e attraversa prima di D e N. L’ultimo a uscire è B."
 4460:
   title: "Sei strade: A, C, P"
   explanation: "L’ordine è C, A, P. C ha la destra libera e parte per primo. A lo aspetta, perché C arriva dalla sua destra. P va nella stessa strada di A, che gli arriva da destra, quindi passa per ultimo."
   law: [CdS 145]
   corrections:
-    23171: "P chiude la sequenza, perché deve lasciar passare A. Comincia C, poi vengono A e P."
-    23172: "P aspetta A, che a sua volta aspetta C. Perciò C è il primo e P l’ultimo."
+    23171: "Comincia C, che ha la destra libera, poi passa A. P è l’ultimo, perché A arriva dalla sua destra."
+    23172: "Ognuno lascia passare chi arriva dalla sua destra: P aspetta A, e A aspetta C. Perciò C è il primo e P l’ultimo."
     23173: "La prima strada a destra di P è vuota, ma più in là, sempre da destra, arriva A. La destra libera ce l’ha C."
 4461:
   title: "Sei strade: C, N, S"
@@ -159,7 +159,7 @@
   law: [CdS 145]
   corrections:
     23200: "Partito A, si libera la destra di E, non quella di H. La sequenza è A, E, V, H, C."
-    23201: "C non può essere terzo: deve aspettare H, che a sua volta aspetta V. C è l’ultimo."
+    23201: "C non può essere terzo: ha sulla destra H, che a sua volta ha sulla destra V. C è l’ultimo."
     23202: "V parte dopo A ed E, ma prima di H: è H ad avere V sulla destra."
     23203: "All’inizio si muove solo A. V ha la destra occupata da E, e C da H."
     23204: "V è il terzo, subito dopo E. H lo aspetta perché lo ha a destra, e C viene ancora dopo."
@@ -242,10 +242,10 @@
   explanation: "N arriva dalla destra di R e ha la precedenza su di lui, quindi entra per primo. Per girare a sinistra, però, deve lasciar passare A, che viene di fronte: si ferma al centro. A quel punto attraversa R, poi A, che lo aveva a destra. N finisce la svolta per ultimo."
   law: [CdS 145]
   corrections:
-    23288: "N entra per primo, ma resta fermo al centro. Il primo ad attraversare tutto l’incrocio è R."
+    23288: "N entra per primo, ma si ferma al centro: per girare a sinistra deve aspettare A. Il primo ad attraversare tutto l’incrocio è R."
     23289: "È R a dare la precedenza a N, che arriva dalla sua destra. R parte solo quando N è al centro."
     23290: "N gira a sinistra e taglia il percorso di A, che va diritto: la precedenza è di A."
-    23291: "Dopo R passa A. N rimane al centro finché non sono passati tutti e due."
+    23291: "N gira a sinistra e deve lasciar passare anche A, che viene di fronte. Resta al centro finché non sono passati sia R sia A."
     23292: "Impegnare l’incrocio significa entrarci, e N ci entra per primo. È l’ultimo soltanto a uscirne."
 4473:
   title: "Insieme al tram: A, B, C, T"
@@ -271,7 +271,7 @@
   law: [CdS 145]
   corrections:
     23314: "A arriva dalla sinistra di R e deve aspettarlo. R dà la precedenza soltanto a N."
-    23315: "R è il primo a uscire dall’incrocio. L’ultimo è N, che attende al centro."
+    23315: "Quando N si ferma al centro, R ha la destra libera ed esce per primo dall’incrocio. L’ultimo è N."
     23316: "È A ad aspettare: ha R sulla destra e deve lasciarlo attraversare."
     23317: "R va diritto e, una volta partito, non si ferma. Al centro aspetta N, che gira a sinistra."
 4476:
@@ -290,7 +290,7 @@
   corrections:
     23330: "Alla destra di A ci sono due veicoli, E e S. La destra libera ce l’ha D."
     23331: "A non incrocia D, ma non può partire con lui: prima deve lasciar passare E e S, che ha a destra."
-    23332: "D passa prima di tutti, quindi anche prima di A, che è l’ultimo."
+    23332: "D ha la destra libera e passa prima di tutti, quindi anche prima di A, che è l’ultimo."
     23333: "A deve aspettare sia E, che va diritto, sia S, che svolta: arrivano tutti e due dalla sua destra."
 4478:
   title: "Incrocio A, C, D, L: che cosa fa A"
@@ -320,7 +320,7 @@
   explanation: "E deve aspettare solo L, che arriva dalla sua destra. Poi passa prima dell’autocarro N, che viene da sinistra. Precede anche il filobus R, che gira a sinistra e non ha i diritti di un tram. L’ordine è L, E, N, R."
   law: [CdS 145]
   corrections:
-    23356: "E precede sia N sia il filobus, che è l’ultimo. Prima di E passa solo L."
+    23356: "E precede anche il filobus, che gira a sinistra e non ha i diritti di un tram. Aspetta solo L, che arriva dalla sua destra."
     23357: "L’autocarro va diritto, ma arriva dalla sinistra di E: è lui a dover aspettare."
     23358: "E ha la precedenza su N, che viene da sinistra, ma deve darla a L, che viene da destra."
     23359: "E ha la destra occupata da L, che entra nella sua stessa corsia. Passa quindi per secondo."
@@ -411,7 +411,7 @@
     23422: "D va diritto e precede B, che gira a sinistra. D aspetta soltanto H."
     23423: "Dopo H esce D, che va diritto. B conclude per ultimo la sua svolta a sinistra."
     23424: "Girando a sinistra, B si ritrova D sulla destra e deve lasciarlo passare."
-    23425: "B non può attraversare con H: deve aspettare D, che parte solo dopo H."
+    23425: "B gira a sinistra e deve aspettare D, che viene di fronte. D parte solo dopo H, che ha sulla destra: quindi B e H non passano insieme."
 4493:
   title: "Incrocio: B, D, L, P"
   explanation: "L’ordine è P, D, B, L. P gira a destra senza incrociare L e può partire subito. D aspetta P, che arriva dalla sua destra. Poi B, che aveva D a destra, gira a sinistra; L ha B sulla destra e passa per ultimo."
