@@ -28,7 +28,7 @@ export interface BuildOptions {
   log: (message: string) => void;
 }
 
-const INPUT_HASH_FILE_NAME = 'input-hash.txt';
+const STAMP_FILE_NAME = 'build-stamp.txt';
 
 function hashInputs({ source, contentDirectory }: BuildOptions): string {
   const inputFiles = [
@@ -37,17 +37,22 @@ function hashInputs({ source, contentDirectory }: BuildOptions): string {
     ...listFiles(PROJECT_DIRECTORY, ['scripts/**', 'domain/*', 'package-lock.json']),
   ];
   const entries = inputFiles.map(
-    (filePath) => `${path.basename(filePath)} ${computeSha256(readFileSync(filePath))}`,
+    (filePath) => `${path.relative(contentDirectory, filePath)} ${computeSha256(readFileSync(filePath))}`,
   );
-  return computeSha256(entries.join('\n'));
+  return computeSha256([source.listVersion, ...entries].join('\n'));
+}
+
+/** The stamp includes the number of output files, so that deleting one causes a rebuild. */
+function computeStamp(inputHash: string, outputDirectory: string): string {
+  return `${inputHash} ${listFiles(outputDirectory, ['**', `!${STAMP_FILE_NAME}`]).length}`;
 }
 
 /** Rebuilds `outputDirectory` if an input changed. A failed build leaves the previous output unmodified. */
 export async function buildContent(options: BuildOptions): Promise<void> {
   const { source, contentDirectory, outputDirectory, log } = options;
   const inputHash = hashInputs(options);
-  const inputHashPath = path.join(outputDirectory, INPUT_HASH_FILE_NAME);
-  if (existsSync(inputHashPath) && readFileSync(inputHashPath, 'utf8') === inputHash) {
+  const stampPath = path.join(outputDirectory, STAMP_FILE_NAME);
+  if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === computeStamp(inputHash, outputDirectory)) {
     log('Content is up to date');
     return;
   }
@@ -63,10 +68,14 @@ export async function buildContent(options: BuildOptions): Promise<void> {
   const stagingDirectory = `${outputDirectory}.partial`;
   await rm(stagingDirectory, { recursive: true, force: true });
   await mkdir(stagingDirectory, { recursive: true });
-  await writeFigureImages(stagingDirectory, tables.figures, linkFigure, log);
-  await writeContentModules(stagingDirectory, tables, source.listVersion);
-  await writeFile(path.join(stagingDirectory, INPUT_HASH_FILE_NAME), inputHash);
-  await rm(outputDirectory, { recursive: true, force: true });
-  await rename(stagingDirectory, outputDirectory);
+  try {
+    const imagesHash = await writeFigureImages(stagingDirectory, tables.figures, linkFigure, log);
+    await writeContentModules(stagingDirectory, tables, source.listVersion, imagesHash);
+    await writeFile(path.join(stagingDirectory, STAMP_FILE_NAME), computeStamp(inputHash, stagingDirectory));
+    await rm(outputDirectory, { recursive: true, force: true });
+    await rename(stagingDirectory, outputDirectory);
+  } finally {
+    await rm(stagingDirectory, { recursive: true, force: true });
+  }
   log(`Built ${tables.questions.length} questions and ${tables.figures.length} figures`);
 }

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -9,6 +9,7 @@ import { readFigureCatalog, type CatalogEntry } from '../figures/readFigureCatal
 import { listFiles } from '../listFiles';
 import { readYamlFile } from '../readYamlFile';
 import { CITATION_PATTERN } from './lawReference';
+import { readLesson } from './readLesson';
 
 const textSchema = z.string().trim().min(1).normalize();
 
@@ -88,7 +89,7 @@ export function readAuthoredContent(contentDirectory: string): AuthoredContent {
     topics: topics.map((topic) => ({
       ...topic,
       id: String(topic.number),
-      lesson: readFileSync(getTopicPaths(contentDirectory, topic.number).lesson, 'utf8').trim(),
+      lesson: readLesson(getTopicPaths(contentDirectory, topic.number).lesson),
     })),
     groups,
     figures: readFigureCatalog(path.join(contentDirectory, 'figures')),

@@ -74,9 +74,19 @@ function validateGlossary({ glossary }: ContentTables): void {
   }
 }
 
+function validateCredits({ figures, imageCredits }: ContentTables): void {
+  for (const { creditId } of figures) {
+    assertContent(
+      imageCredits.some(({ id }) => id === creditId),
+      `image-credits.yaml has no entry "${creditId}".`,
+    );
+  }
+}
+
 /** Throws a ContentError at the first inconsistency between the tables. */
 export function validateContent(tables: ContentTables): void {
   const listIds = (records: { id: string }[]): string[] => records.map(({ id }) => id);
+  validateUniqueness('Topic', listIds(tables.topics));
   validateUniqueness('Question code', listIds(tables.questions));
   validateUniqueness('Group', listIds(tables.questionGroups));
   validateUniqueness('Figure id', listIds(tables.figures));
@@ -86,4 +96,5 @@ export function validateContent(tables: ContentTables): void {
   validateTopics(tables, figureIds);
   validateBlueprint(tables);
   validateGlossary(tables);
+  validateCredits(tables);
 }

@@ -37,11 +37,12 @@ export async function writeContentModules(
   outputDirectory: string,
   tables: ContentTables,
   listVersion: string | null,
+  imagesHash: string,
 ): Promise<void> {
   const meta: ContentMeta = {
     listVersion,
     contentVersion: parseInt(
-      computeSha256(JSON.stringify([listVersion, tables])).slice(0, CONTENT_VERSION_DIGITS),
+      computeSha256(JSON.stringify([listVersion, tables, imagesHash])).slice(0, CONTENT_VERSION_DIGITS),
       16,
     ),
     questionTotal: tables.questions.length,

@@ -6,6 +6,8 @@ import path from 'node:path';
 import { Semaphore } from 'async-mutex';
 
 import type { Figure } from '../../domain/content';
+import { computeSha256 } from '../computeSha256';
+import { ContentError } from '../ContentError';
 import { rasterizeDrawing } from '../figures/rasterizeDrawing';
 import type { Drawing } from '../figures/svg';
 import { readThroughCache } from '../readThroughCache';
@@ -24,21 +26,28 @@ const PNG_OPTIONS = { palette: true, quality: 90, dither: 0, effort: 3, compress
 const MAX_CONCURRENT_RENDERS = 4;
 const PROGRESS_INTERVAL = 50;
 
+async function renderPng(figureId: string, drawing: Drawing, longSide: number): Promise<Buffer> {
+  const image = await rasterizeDrawing(drawing, longSide).catch((error: unknown) => {
+    throw new ContentError(`Figure "${figureId}" cannot be rendered: ${(error as Error).message}.`);
+  });
+  return image.png(PNG_OPTIONS).toBuffer();
+}
+
+/** Writes the full-size image and the thumbnail of each figure, and returns one hash of them all. */
 export async function writeFigureImages(
   outputDirectory: string,
   figures: Figure[],
   linkFigure: (figureId: string) => Drawing,
   log: (message: string) => void,
-): Promise<void> {
+): Promise<string> {
   const rasterizerSource = readFileSync(require.resolve('../figures/rasterizeDrawing'), 'utf8');
 
-  async function writeImage(directoryName: string, figure: Figure, longSide: number): Promise<void> {
+  async function writeImage(directoryName: string, figure: Figure, longSide: number): Promise<string> {
     const drawing = linkFigure(figure.id);
     const cacheKey = JSON.stringify([drawing, longSide, PNG_OPTIONS, rasterizerSource]);
-    const image = await readThroughCache('figures', cacheKey, async () =>
-      (await rasterizeDrawing(drawing, longSide)).png(PNG_OPTIONS).toBuffer(),
-    );
+    const image = await readThroughCache('figures', cacheKey, () => renderPng(figure.id, drawing, longSide));
     await writeFile(path.join(outputDirectory, directoryName, figure.assetName), image);
+    return computeSha256(image);
   }
 
   await mkdir(path.join(outputDirectory, 'figures'));
@@ -46,13 +55,22 @@ export async function writeFigureImages(
   const semaphore = new Semaphore(Math.min(availableParallelism(), MAX_CONCURRENT_RENDERS));
   let writtenCount = 0;
 
-  async function writeFigure(figure: Figure): Promise<void> {
-    await writeImage('figures', figure, FULL_IMAGE_SIZE);
-    await writeImage('thumbnails', figure, THUMBNAIL_SIZE);
+  async function writeFigure(figure: Figure): Promise<string> {
+    const imageHash = await writeImage('figures', figure, FULL_IMAGE_SIZE);
+    const thumbnailHash = await writeImage('thumbnails', figure, THUMBNAIL_SIZE);
     writtenCount += 1;
     if (writtenCount % PROGRESS_INTERVAL === 0)
       log(`Rendering figures: ${writtenCount} of ${figures.length}`);
+    return imageHash + thumbnailHash;
   }
 
-  await Promise.all(figures.map((figure) => semaphore.runExclusive(() => writeFigure(figure))));
+  const writes = figures.map((figure) => semaphore.runExclusive(() => writeFigure(figure)));
+  try {
+    return computeSha256((await Promise.all(writes)).join());
+  } catch (error) {
+    // No write may outlive this call: the caller removes `outputDirectory`.
+    semaphore.cancel();
+    await Promise.allSettled(writes);
+    throw error;
+  }
 }

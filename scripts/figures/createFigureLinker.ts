@@ -12,13 +12,16 @@ import { intersectionSchema } from './intersection/schema';
 import { applyPalette, linkDrawing, parseSvgFile, type Drawing } from './svg';
 
 /** A part's id includes its directory (`pictograms/cow`); a figure's id is its file name alone. */
-function indexSourceFiles(figuresDirectory: string): Map<string, string> {
-  const pathsById = new Map<string, string>();
+function indexSourceFiles(figuresDirectory: string, stackIds: string[]): Map<string, string> {
+  const pathsById = new Map(stackIds.map((id) => [id, path.join(figuresDirectory, 'stacks.yaml')]));
   for (const filePath of listFiles(figuresDirectory, 'parts/*/*.svg')) {
     pathsById.set(`${path.basename(path.dirname(filePath))}/${path.parse(filePath).name}`, filePath);
   }
   for (const filePath of listFiles(figuresDirectory, ['drawings/*/*.svg', 'intersections/*.yaml'])) {
-    pathsById.set(path.parse(filePath).name, filePath);
+    const id = path.parse(filePath).name;
+    const otherPath = pathsById.get(id);
+    if (otherPath) throw new ContentError(`Drawing "${id}" is defined in ${otherPath} and in ${filePath}.`);
+    pathsById.set(id, filePath);
   }
   return pathsById;
 }
@@ -27,7 +30,7 @@ function indexSourceFiles(figuresDirectory: string): Map<string, string> {
 export function createFigureLinker(figuresDirectory: string): (figureId: string) => Drawing {
   const palette = readYamlFile(path.join(figuresDirectory, 'palette.yaml'), z.record(z.string(), z.string()));
   const stacks = readYamlFile(path.join(figuresDirectory, 'stacks.yaml'), z.record(z.string(), stackSchema));
-  const pathsById = indexSourceFiles(figuresDirectory);
+  const pathsById = indexSourceFiles(figuresDirectory, Object.keys(stacks));
   const drawingsById = new Map<string, Drawing>();
 
   function loadDrawing(id: string): Drawing {
@@ -48,7 +51,12 @@ export function createFigureLinker(figuresDirectory: string): (figureId: string)
   }
 
   return (figureId) => {
-    const drawing = linkDrawing(figureId, resolveDrawing);
-    return { ...drawing, markup: applyPalette(drawing.markup, palette) };
+    try {
+      const drawing = linkDrawing(figureId, resolveDrawing);
+      return { ...drawing, markup: applyPalette(drawing.markup, palette) };
+    } catch (error) {
+      if (error instanceof ContentError) throw new ContentError(`Figure "${figureId}": ${error.message}`);
+      throw error;
+    }
   };
 }

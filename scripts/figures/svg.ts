@@ -11,10 +11,10 @@ export interface Drawing {
 export type DrawingResolver = (id: string) => Drawing;
 
 const SVG_FILE_PATTERN = /^<svg xmlns="[^"]+" viewBox="0 0 ([\d.]+) ([\d.]+)">(.*)<\/svg>$/s;
-const USE_ELEMENT_PATTERN = /<use\b([^>]*?)\/>/g;
+const USE_ELEMENT_PATTERN = /<use\b([^>]*?)(?:\/>|>\s*<\/use>)/g;
 
 export function parseSvgFile(source: string, fileName: string): Drawing {
-  const [, width, height, markup] = SVG_FILE_PATTERN.exec(source.trim()) ?? [];
+  const [, width, height, markup] = SVG_FILE_PATTERN.exec(source.replaceAll('\r\n', '\n').trim()) ?? [];
   if (markup === undefined) {
     throw new ContentError(
       `${fileName}: the root element must be <svg xmlns="…" viewBox="0 0 width height">.`,
@@ -53,7 +53,8 @@ export function linkDrawing(rootId: string, resolveDrawing: DrawingResolver): Dr
     if (ancestorIds.includes(drawingId)) throw new ContentError(`Drawing "${drawingId}" references itself.`);
     const markup = scopeElementIds(resolveDrawing(drawingId).markup, drawingId);
     return markup.replace(USE_ELEMENT_PATTERN, (element, attributes: string) => {
-      const targetId = readAttribute(attributes, 'href')?.slice(1) ?? '';
+      const targetId = readAttribute(attributes, 'href')?.slice(1);
+      if (!targetId) throw new ContentError(`Drawing "${drawingId}" has a <use> element without href="#id".`);
       if (targetId.startsWith(`${drawingId}.`)) return element;
       const target = resolveDrawing(targetId);
       const content = linkMarkup(targetId, [...ancestorIds, drawingId]);

@@ -1,6 +1,6 @@
 import { computeSha256 } from '../computeSha256';
 import { ContentError } from '../ContentError';
-import { readPdfElements, type PdfElement, type TextElement } from './readPdfElements';
+import { readPdfElements, type ImageElement, type PdfElement } from './readPdfElements';
 
 export interface ListRow {
   code: string;
@@ -41,15 +41,19 @@ function joinLines(lines: string[]): string {
     .replace(/\s+/g, ' ');
 }
 
-function appendCellText(row: RawRow, { x, text }: TextElement): void {
-  if (x >= COLUMN_LEFT.answer) {
-    row.answerLabel += text;
-    return;
+/** pdfjs merges a first line that fills the statement cell with the answer beside it. */
+function separateMergedAnswer(row: RawRow): RawRow {
+  const [firstLine = '', ...otherLines] = row.lines;
+  const [, line, answerLabel] = /^(.+?)\s*(VERO|FALSO)$/.exec(firstLine) ?? [];
+  if (row.answerLabel !== '' || !line || !answerLabel) return row;
+  return { ...row, lines: [line, ...otherLines], answerLabel };
+}
+
+function assignPicture(row: RawRow, { x, bytes }: ImageElement): void {
+  if (x < COLUMN_LEFT.picture) {
+    throw new ContentError(`Question ${row.code} is followed by an image outside the picture column.`);
   }
-  // pdfjs merges a statement line that fills its cell with the answer beside it.
-  const [, line = text, answerLabel = ''] = /^(.*?)\s*(VERO|FALSO)$/.exec(text) ?? [];
-  row.lines.push(line);
-  row.answerLabel += answerLabel;
+  row.picture = bytes;
 }
 
 function collectRawRows(elements: PdfElement[]): RawRow[] {
@@ -59,7 +63,7 @@ function collectRawRows(elements: PdfElement[]): RawRow[] {
 
   for (const element of elements) {
     if (element.kind === 'image') {
-      if (currentRow && element.x >= COLUMN_LEFT.picture) currentRow.picture = element.bytes;
+      if (currentRow) assignPicture(currentRow, element);
     } else if (element.x < COLUMN_LEFT.code) {
       headingLines = element.text.startsWith(HEADING_PREFIX)
         ? [element.text]
@@ -71,10 +75,11 @@ function collectRawRows(elements: PdfElement[]): RawRow[] {
       currentRow = { code: element.text, heading, lines: [], answerLabel: '', picture: null };
       rows.push(currentRow);
     } else if (currentRow && !TABLE_HEADER_CELLS.has(element.text)) {
-      appendCellText(currentRow, element);
+      if (element.x >= COLUMN_LEFT.answer) currentRow.answerLabel += element.text;
+      else currentRow.lines.push(element.text);
     }
   }
-  return rows;
+  return rows.map(separateMergedAnswer);
 }
 
 function parseRow({ code, heading, lines, answerLabel, picture }: RawRow): ListRow {

@@ -1,4 +1,5 @@
 import { decodePDFRawStream, PDFDocument, PDFName, PDFRawStream, type PDFPage } from 'pdf-lib';
+import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { ContentError } from '../ContentError';
 
@@ -33,12 +34,11 @@ function readPageImages(page: PDFPage): ImageElement[] {
 }
 
 async function readPages(pdfBytes: Uint8Array): Promise<PdfElement[]> {
-  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const imageDocument = await PDFDocument.load(pdfBytes, { throwOnInvalidObject: true });
   // pdfjs takes ownership of `data`, so it receives a copy.
-  const textDocument = await pdfjs.getDocument({
+  const textDocument = await getDocument({
     data: new Uint8Array(pdfBytes),
-    verbosity: pdfjs.VerbosityLevel.ERRORS,
+    verbosity: VerbosityLevel.ERRORS,
   }).promise;
 
   const elements: PdfElement[] = [];

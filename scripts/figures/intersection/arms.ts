@@ -1,6 +1,6 @@
-import { ContentError } from '../../ContentError';
 import { measureDistanceToLine, movePose, reversePose, type Pose } from './geometry';
 import type { Arm, Intersection } from './schema';
+import { ContentError } from '../../ContentError';
 
 /** An arm with the distances from the centre, along its axis, at which its parts begin. */
 export interface ArmLayout extends Arm {
