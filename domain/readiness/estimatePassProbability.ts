@@ -1,42 +1,66 @@
 import { sumBy } from '../collections';
 import type { QuestionIndex } from '../questionIndex';
 import type { QuestionStat } from '../questionStat';
-import { assessTopics } from './assessTopics';
+import { assessRules } from './assessRules';
 import { computePassProbability } from './computePassProbability';
-import { collectHistories } from './ruleHistory';
+import { computeRecencyFactor } from './computeRecencyFactor';
+import { fitLearnerProfile } from './fitLearnerProfile';
+import { getErrorProbability } from './knowledgeTracing';
+import { collectHistories, type TopicHistory } from './ruleHistory';
 
 export type PassEstimate =
   | { status: 'insufficient'; missingAnswerCount: number; requiredAnswerCount: number }
   | { status: 'available'; probability: number; costliestTopicIds: string[] };
 
+/** The distinct statements of two mock exams. With fewer, one error moves the estimate too far. */
 const REQUIRED_ANSWER_COUNT = 60;
-const MAX_COUNTED_ANSWERS_PER_TOPIC = 5;
+/** Enforces breadth: the required answers span at least ten topics. */
+const MAX_COUNTED_ANSWERS_PER_TOPIC = 6;
 const COSTLIEST_TOPIC_COUNT = 3;
 
+function countEvidence(answerCountsByTopic: number[]): number {
+  const answerCount = sumBy(answerCountsByTopic, (count) => Math.min(count, MAX_COUNTED_ANSWERS_PER_TOPIC));
+  return Math.min(answerCount, REQUIRED_ANSWER_COUNT);
+}
+
+function countObservations({ rules }: TopicHistory): number {
+  return sumBy(rules, ({ observations }) => observations.length);
+}
+
+/** Estimates the probability of passing a blueprint exam at `now`. docs/estimate.md explains the method. */
 export function estimatePassProbability(
   index: QuestionIndex,
   stats: QuestionStat[],
-  _now: number,
+  now: number,
 ): PassEstimate {
   const histories = collectHistories(index, stats);
-  const countedAnswerCount = sumBy(histories, ({ rules }) =>
-    Math.min(
-      sumBy(rules, (rule) => rule.observations.length),
-      MAX_COUNTED_ANSWERS_PER_TOPIC,
-    ),
-  );
-  const missingAnswerCount = REQUIRED_ANSWER_COUNT - countedAnswerCount;
-  if (missingAnswerCount > 0)
-    return { status: 'insufficient', missingAnswerCount, requiredAnswerCount: REQUIRED_ANSWER_COUNT };
+  const requiredAnswerCount = countEvidence(index.map(({ questions }) => questions.length));
+  const missingAnswerCount = requiredAnswerCount - countEvidence(histories.map(countObservations));
+  if (missingAnswerCount > 0) return { status: 'insufficient', missingAnswerCount, requiredAnswerCount };
 
-  const risks = assessTopics(histories).map(({ topic, errorProbability }) => ({
-    ...topic,
-    errorProbability,
+  const profile = fitLearnerProfile(histories.flatMap(({ rules }) => rules));
+  const topics = histories.map((history) => ({
+    ...history.topic,
+    rules: assessRules(history, profile, now),
   }));
-  risks.sort((a, b) => b.questionsPerExam * b.errorProbability - a.questionsPerExam * a.errorProbability);
+  const recencyFactor = computeRecencyFactor(topics.flatMap(({ rules }) => rules));
+  const risks = topics.map(({ id, questionsPerExam, rules }) => {
+    const guessProbability = sumBy(rules, (rule) => rule.guessProbability);
+    const errorProbability = Math.min(recencyFactor * getErrorProbability(guessProbability, profile), 1);
+    return {
+      id,
+      questionsPerExam,
+      errorProbability,
+      expectedErrorCount: questionsPerExam * errorProbability,
+    };
+  });
+
   return {
     status: 'available',
     probability: computePassProbability(risks),
-    costliestTopicIds: risks.slice(0, COSTLIEST_TOPIC_COUNT).map(({ id }) => id),
+    costliestTopicIds: risks
+      .sort((a, b) => b.expectedErrorCount - a.expectedErrorCount)
+      .slice(0, COSTLIEST_TOPIC_COUNT)
+      .map(({ id }) => id),
   };
 }

@@ -1,20 +1,62 @@
-import type { QuestionIndex } from '../questionIndex';
+import type { IndexedQuestion, QuestionIndex } from '../questionIndex';
 import type { QuestionStat } from '../questionStat';
-import { pickRandomItem, shuffleItems, type RandomSource } from '../random';
-import { assessTopics } from './assessTopics';
-import { collectHistories } from './ruleHistory';
+import { shuffleItems, type RandomSource } from '../random';
+import { assessRules } from './assessRules';
+import { fitLearnerProfile } from './fitLearnerProfile';
+import { collectHistories, type RuleHistory, type TopicHistory } from './ruleHistory';
 
+export interface TargetedSelectionOptions {
+  count: number;
+  now: number;
+  random: RandomSource;
+}
+
+/** Returns the rules in descending order of the guesses that they are expected to cause in an exam. */
+function rankRules(histories: TopicHistory[], now: number, random: RandomSource): RuleHistory[] {
+  const profile = fitLearnerProfile(histories.flatMap(({ rules }) => rules));
+  const candidates = histories.flatMap((topicHistory) =>
+    assessRules(topicHistory, profile, now).map(({ history, guessProbability }) => ({
+      history,
+      expectedGuessCount: topicHistory.topic.questionsPerExam * guessProbability,
+    })),
+  );
+  // The shuffle breaks ties.
+  return shuffleItems(candidates, random)
+    .sort((a, b) => b.expectedGuessCount - a.expectedGuessCount)
+    .map(({ history }) => history);
+}
+
+/**
+ * Returns a rule's unseen questions in random order, then the others from the least recently answered.
+ * The order is independent of whether a statement is true, so it reveals no answer.
+ */
+function orderQuestions(
+  { unseenQuestions, observations }: RuleHistory,
+  random: RandomSource,
+): IndexedQuestion[] {
+  const oldestFirst = [...observations].sort((a, b) => a.lastAnsweredAt - b.lastAnsweredAt);
+  return [...shuffleItems(unseenQuestions, random), ...oldestFirst.map(({ question }) => question)];
+}
+
+/** Returns the shuffled ids of up to `count` distinct statements, one from each of the highest-ranked rules. */
 export function selectTargetedQuestions(
   index: QuestionIndex,
   stats: QuestionStat[],
-  { count, random }: { count: number; now: number; random: RandomSource },
+  { count, now, random }: TargetedSelectionOptions,
 ): string[] {
-  const questionIds = assessTopics(collectHistories(index, stats))
-    .flatMap(({ rules }) => rules)
-    .sort((a, b) => b.examWeight * b.unknownProbability - a.examWeight * a.unknownProbability)
-    .slice(0, count)
-    .flatMap(
-      (rule) => (pickRandomItem(rule.unseenQuestions, random) ?? rule.observations[0]?.question)?.id ?? [],
+  const questionIdsByStatementId = new Map<string, string>();
+  const ruleQueue = rankRules(collectHistories(index, stats), now, random);
+
+  while (questionIdsByStatementId.size < count) {
+    const rule = ruleQueue.shift();
+    if (!rule) break;
+    const question = orderQuestions(rule, random).find(
+      ({ id, duplicateOfId }) => !questionIdsByStatementId.has(duplicateOfId ?? id),
     );
-  return shuffleItems(questionIds, random);
+    if (!question) continue;
+    questionIdsByStatementId.set(question.duplicateOfId ?? question.id, question.id);
+    // The rule is dequeued again only if `index` has fewer rules than `count`.
+    ruleQueue.push(rule);
+  }
+  return shuffleItems([...questionIdsByStatementId.values()], random);
 }
