@@ -82,7 +82,10 @@ runCommand(async () => {
   const entries = readFigureCatalog(FIGURES_DIRECTORY).filter(
     ({ id, family }) => filters.length === 0 || filters.includes(id) || filters.includes(family),
   );
-  if (entries.length === 0) throw new ContentError(`No family or figure matches: ${filters.join(', ')}.`);
+  const unknownFilter = filters.find(
+    (filter) => !entries.some(({ id, family }) => [id, family].includes(filter)),
+  );
+  if (unknownFilter) throw new ContentError(`No family or figure matches "${unknownFilter}".`);
 
   const { picturesByHash } = await loadOfficialList();
   const linkFigure = createFigureLinker(FIGURES_DIRECTORY);

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -8,7 +7,7 @@ import { Semaphore } from 'async-mutex';
 import type { Figure } from '../../domain/content';
 import { computeSha256 } from '../computeSha256';
 import { ContentError } from '../ContentError';
-import { rasterizeDrawing } from '../figures/rasterizeDrawing';
+import { hashRasterizer, rasterizeDrawing } from '../figures/rasterizeDrawing';
 import type { Drawing } from '../figures/svg';
 import { readThroughCache } from '../readThroughCache';
 
@@ -40,11 +39,11 @@ export async function writeFigureImages(
   linkFigure: (figureId: string) => Drawing,
   log: (message: string) => void,
 ): Promise<string> {
-  const rasterizerSource = readFileSync(require.resolve('../figures/rasterizeDrawing'), 'utf8');
+  const rasterizerHash = hashRasterizer();
 
   async function writeImage(directoryName: string, figure: Figure, longSide: number): Promise<string> {
     const drawing = linkFigure(figure.id);
-    const cacheKey = JSON.stringify([drawing, longSide, PNG_OPTIONS, rasterizerSource]);
+    const cacheKey = JSON.stringify([drawing, longSide, PNG_OPTIONS, rasterizerHash]);
     const image = await readThroughCache('figures', cacheKey, () => renderPng(figure.id, drawing, longSide));
     await writeFile(path.join(outputDirectory, directoryName, figure.assetName), image);
     return computeSha256(image);

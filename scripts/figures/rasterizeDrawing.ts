@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { renderAsync } from '@resvg/resvg-js';
 import sharp, { type Sharp } from 'sharp';
 
+import { computeSha256 } from '../computeSha256';
 import type { Drawing } from './svg';
 
 const FONT_FILES = [
@@ -10,6 +13,13 @@ const FONT_FILES = [
 
 /** White border around a drawing, as a fraction of its long side. */
 const MARGIN_RATIO = 0.02;
+
+/** Hashes what determines an image besides its drawing: this module, the fonts and the library versions. */
+export function hashRasterizer(): string {
+  const filePaths = [__filename, ...FONT_FILES, require.resolve('@resvg/resvg-js/package.json')];
+  const fileHashes = filePaths.map((filePath) => computeSha256(readFileSync(filePath)));
+  return computeSha256(JSON.stringify([fileHashes, sharp.versions]));
+}
 
 /** Returns the pixel size of the image that `rasterizeDrawing` produces, and the area that it shows. */
 export function measureImage(

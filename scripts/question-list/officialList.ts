@@ -20,7 +20,8 @@ export function obtainOfficialPdf(): Promise<Uint8Array> {
 
 /** Parses a question list. The result is cached until the PDF or the parser changes. */
 export async function parseWithCache(pdfBytes: Uint8Array): Promise<QuestionList> {
-  const parserSources = listFiles(__dirname, '*.ts').map((filePath) => readFileSync(filePath, 'utf8'));
+  const parserFiles = [...listFiles(__dirname, '*.ts'), require.resolve('pdfjs-dist/package.json')];
+  const parserSources = parserFiles.map((filePath) => readFileSync(filePath, 'utf8'));
   const cacheKey = [computeSha256(pdfBytes), ...parserSources].join();
   const serializedList = await readThroughCache('question-list', cacheKey, async () => {
     console.log('Parsing the question list');
