@@ -1,7 +1,10 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import type { SpeechSynthesizer } from '../dependencies';
 
+/** iOS selects a voice by its full tag. Android reads the whole tag as a language code, so it gets no region. */
+const ITALIAN_LANGUAGE_TAG = Platform.OS === 'ios' ? 'it-IT' : 'it';
 const VOICE_LIST_RETRY_DELAY_MS = 500;
 
 /** Android can return an empty list while its speech engine starts, so an empty list is requested again. */
@@ -20,8 +23,7 @@ export const expoSpeech: SpeechSynthesizer = {
   },
   speak(text, onEnd) {
     Speech.speak(text, {
-      // Android reads the whole tag as a language code, so "it-IT" would select the default language.
-      language: 'it',
+      language: ITALIAN_LANGUAGE_TAG,
       // iOS: a system-managed audio session, because the app's own is muted in silent mode.
       useApplicationAudioSession: false,
       onDone: onEnd,
