@@ -1,8 +1,8 @@
 import { sumBy } from '../collections';
 import {
+  applyLearning,
   getErrorProbability,
   inferUnknownProbability,
-  updateUnknownProbability,
   type LearnerProfile,
 } from './knowledgeTracing';
 import type { RuleHistory, TopicHistory } from './ruleHistory';
@@ -19,13 +19,13 @@ export const DAY_MS = 86_400_000;
 /** The learner's overall level counts as this many rules of a topic, so that one error does not define it. */
 const TOPIC_PRIOR_RULE_COUNT = 5;
 /** Half of what one statement taught or proved is lost in this time. Each further statement doubles it. */
-const RETENTION_HALF_LIFE_MS = 60 * DAY_MS;
+const RETENTION_HALF_LIFE_MS = 90 * DAY_MS;
 
 /** Returns the share of a topic's rules that are unknown before practice, from each rule's first answer. */
 function estimateTopicUnknownShare(rules: RuleHistory[], profile: LearnerProfile): number {
   const firstObservations = rules.flatMap(({ observations }) => observations[0] ?? []);
   const unknownRuleCount = sumBy(firstObservations, ({ hasError }) =>
-    inferUnknownProbability(profile.unknownShare, hasError, profile),
+    inferUnknownProbability(profile.unknownShare, hasError),
   );
   return (
     (unknownRuleCount + TOPIC_PRIOR_RULE_COUNT * profile.unknownShare) /
@@ -52,8 +52,14 @@ export function assessRules(
     let unknownProbability = unknownShare;
     let unmemorizedCount = history.unseenQuestions.length;
     for (const { hasError, isLastAnswerCorrect, timesAnswered } of history.observations) {
-      predictedErrorProbabilities.push(getErrorProbability(unknownProbability, profile));
-      unknownProbability = updateUnknownProbability(unknownProbability, hasError, profile);
+      predictedErrorProbabilities.push(getErrorProbability(unknownProbability));
+      unknownProbability = applyLearning(
+        inferUnknownProbability(unknownProbability, hasError),
+        hasError,
+        profile,
+      );
+      // Repetitions are no evidence about the rule. Together they count as one more reading of it.
+      if (timesAnswered > 1) unknownProbability = applyLearning(unknownProbability, false, profile);
       // An error shows that the answers before it did not memorize the statement.
       unmemorizedCount += (1 - profile.memorizationRate) ** (isLastAnswerCorrect ? timesAnswered : 1);
     }

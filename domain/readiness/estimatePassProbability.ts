@@ -12,10 +12,10 @@ export type PassEstimate =
   | { status: 'insufficient'; missingAnswerCount: number; requiredAnswerCount: number }
   | { status: 'available'; probability: number; costliestTopicIds: string[] };
 
-/** The distinct statements of two mock exams. With fewer, one error moves the estimate too far. */
-const REQUIRED_ANSWER_COUNT = 60;
-/** Enforces breadth: the required answers span at least ten topics. */
-const MAX_COUNTED_ANSWERS_PER_TOPIC = 6;
+/** Distinct statements: two mock exams or four targeted quizzes. With fewer, one error weighs too much. */
+const REQUIRED_ANSWER_COUNT = 50;
+/** Enforces breadth: the required answers span at least eight topics. */
+const MAX_COUNTED_ANSWERS_PER_TOPIC = 7;
 const COSTLIEST_TOPIC_COUNT = 3;
 
 function countEvidence(answerCountsByTopic: number[]): number {
@@ -46,7 +46,7 @@ export function estimatePassProbability(
   const recencyFactor = computeRecencyFactor(topics.flatMap(({ rules }) => rules));
   const risks = topics.map(({ id, questionsPerExam, rules }) => {
     const guessProbability = sumBy(rules, (rule) => rule.guessProbability);
-    const errorProbability = Math.min(recencyFactor * getErrorProbability(guessProbability, profile), 1);
+    const errorProbability = Math.min(recencyFactor * getErrorProbability(guessProbability), 1);
     return {
       id,
       questionsPerExam,

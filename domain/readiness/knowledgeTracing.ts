@@ -3,8 +3,6 @@
 export interface LearnerProfile {
   /** The share of rules that are unknown before any practice. */
   unknownShare: number;
-  /** The probability of an error on a known rule. */
-  slipProbability: number;
   /** The probability that the feedback on an error teaches the rule. */
   learningRate: number;
   /** The probability that an answer makes the learner remember the statement, without its rule. */
@@ -13,29 +11,30 @@ export interface LearnerProfile {
 
 /** A statement is true or false, so half the guesses are wrong. */
 const GUESS_PROBABILITY = 0.5;
+/** Errors on a known rule, from misreading: fewer than one per exam. */
+const SLIP_PROBABILITY = 0.025;
 /** A correct guess teaches less than an error: its explanation is often skipped. */
 const CORRECT_ANSWER_LEARNING_WEIGHT = 0.5;
 
-export function getErrorProbability(unknownProbability: number, { slipProbability }: LearnerProfile): number {
-  return slipProbability + unknownProbability * (GUESS_PROBABILITY - slipProbability);
+export function getOutcomeProbability(unknownProbability: number, hasError: boolean): number {
+  const probabilityIfKnown = hasError ? SLIP_PROBABILITY : 1 - SLIP_PROBABILITY;
+  return unknownProbability * GUESS_PROBABILITY + (1 - unknownProbability) * probabilityIfKnown;
 }
 
-export function getOutcomeProbability(
+export function getErrorProbability(unknownProbability: number): number {
+  return getOutcomeProbability(unknownProbability, true);
+}
+
+/** Returns the probability that the rule was unknown when the answer was given (Bayes' rule). */
+export function inferUnknownProbability(prior: number, hasError: boolean): number {
+  return (prior * GUESS_PROBABILITY) / getOutcomeProbability(prior, hasError);
+}
+
+/** Returns the probability that the rule is still unknown after the feedback on an answer. */
+export function applyLearning(
   unknownProbability: number,
   hasError: boolean,
   profile: LearnerProfile,
 ): number {
-  const errorProbability = getErrorProbability(unknownProbability, profile);
-  return hasError ? errorProbability : 1 - errorProbability;
-}
-
-/** Returns the probability that the rule was unknown when the answer was given (Bayes' rule). */
-export function inferUnknownProbability(prior: number, hasError: boolean, profile: LearnerProfile): number {
-  return (prior * GUESS_PROBABILITY) / getOutcomeProbability(prior, hasError, profile);
-}
-
-/** Returns the probability that the rule is still unknown after an answer and its feedback. */
-export function updateUnknownProbability(prior: number, hasError: boolean, profile: LearnerProfile): number {
-  const learningProbability = profile.learningRate * (hasError ? 1 : CORRECT_ANSWER_LEARNING_WEIGHT);
-  return inferUnknownProbability(prior, hasError, profile) * (1 - learningProbability);
+  return unknownProbability * (1 - profile.learningRate * (hasError ? 1 : CORRECT_ANSWER_LEARNING_WEIGHT));
 }

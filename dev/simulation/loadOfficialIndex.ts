@@ -1,0 +1,14 @@
+import type { QuestionIndex } from '../../domain/questionIndex';
+import { buildOfficialContent } from '../../scripts/content/buildOfficialContent';
+import { readGeneratedContent } from '../../scripts/content/generatedContent';
+import { GENERATED_DIRECTORY } from '../../scripts/paths';
+
+export async function loadOfficialIndex(): Promise<QuestionIndex> {
+  await buildOfficialContent();
+  const { examBlueprint, questions } = readGeneratedContent(GENERATED_DIRECTORY).tables;
+  return examBlueprint.map(({ topicId, questionsPerExam }) => ({
+    id: topicId,
+    questionsPerExam,
+    questions: questions.filter((question) => question.topicId === topicId),
+  }));
+}
