@@ -1,0 +1,162 @@
+import { dumpContent, dumpProgress } from './support/databaseState';
+import { answerQuestions, completeExam, listQuestionIds, seedProgress } from './support/learnerActions';
+import { launchTestApp, restartApp, type TestApp } from './support/testApp';
+import { seedHistory, TWO_WEEKS_OF_STUDY } from '../../dev/seedHistory';
+import { abandonExam, startExam } from '../../services/examService';
+import { savePreferences } from '../../services/preferenceService';
+import {
+  EXAM_HISTORY_PAGE_SIZE,
+  loadExamHistoryPage,
+  loadPassEstimate,
+  loadProgressOverview,
+  loadSavedQuestionIds,
+  resetProgress,
+  setQuestionSaved,
+} from '../../services/progressService';
+import { startStudySession } from '../../services/studyService';
+import { readSampleTables } from '../support/sampleTables';
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await launchTestApp();
+});
+
+describe('statistics', () => {
+  test('a fresh install has zero counts', async () => {
+    const emptyTopic = { questionCount: 44, seenCount: 0, answerCount: 0, wrongCount: 0, reviewCount: 0 };
+    expect(await loadProgressOverview(app.context)).toMatchObject({
+      topics: [emptyTopic, emptyTopic, emptyTopic],
+      recentVerdicts: [],
+      examTotals: { examCount: 0, passedCount: 0 },
+    });
+  });
+
+  test('each topic counts distinct questions, answers and wrong answers', async () => {
+    await answerQuestions(app, ['A1', 'A2', 'A3', 'B1'], { isCorrect: true });
+    await answerQuestions(app, ['A1'], { isCorrect: false });
+    await answerQuestions(app, ['A1'], { isCorrect: false });
+    expect((await loadProgressOverview(app.context)).topics).toMatchObject([
+      { id: 'A', seenCount: 3, answerCount: 5, wrongCount: 2 },
+      { id: 'B', seenCount: 1, answerCount: 1, wrongCount: 0 },
+      { id: 'C', seenCount: 0, answerCount: 0, wrongCount: 0 },
+    ]);
+  });
+
+  test('topics are in numeric order', async () => {
+    app = await launchTestApp(readSampleTables());
+    const { topics } = await loadProgressOverview(app.context);
+    expect(topics.map((topic) => topic.number)).toEqual(Array.from({ length: 25 }, (_, index) => index + 1));
+  });
+
+  test('the pass estimate becomes available with the stored answers', async () => {
+    app = await launchTestApp(readSampleTables());
+    expect(await loadPassEstimate(app.context)).toMatchObject({ status: 'insufficient' });
+    await seedHistory(app.context, TWO_WEEKS_OF_STUDY);
+    expect(await loadPassEstimate(app.context)).toMatchObject({ status: 'available' });
+  });
+});
+
+describe('exam history', () => {
+  test('the overview has the last five verdicts and the totals of all exams', async () => {
+    for (const blankCount of [0, 30, 30, 0, 30, 0]) await completeExam(app, { blankCount });
+    expect(await loadProgressOverview(app.context)).toMatchObject({
+      recentVerdicts: [true, false, true, false, false],
+      examTotals: { examCount: 6, passedCount: 3 },
+    });
+  });
+
+  test('study sessions, abandoned exams and running exams are excluded', async () => {
+    await answerQuestions(app, ['A1'], { isCorrect: true });
+    await abandonExam(app.context, (await startExam(app.context, 20)).id);
+    await startExam(app.context, 20);
+    expect(await loadExamHistoryPage(app.context)).toEqual([]);
+    expect((await loadProgressOverview(app.context)).examTotals.examCount).toBe(0);
+  });
+
+  test('the order is insertion order when the clock is set back', async () => {
+    const firstExam = await completeExam(app, { wrongCount: 4 });
+    app.clock.now -= 86_400_000;
+    const secondExam = await completeExam(app, { wrongCount: 1 });
+    expect(await loadExamHistoryPage(app.context)).toMatchObject([
+      { id: secondExam.id, startedAt: secondExam.startedAt, errorCount: 1, passed: true },
+      { id: firstExam.id, startedAt: firstExam.startedAt, errorCount: 4, passed: false },
+    ]);
+  });
+
+  test('consecutive pages hold every exam exactly once', async () => {
+    const examIds: string[] = [];
+    while (examIds.length < EXAM_HISTORY_PAGE_SIZE + 15) {
+      examIds.unshift((await completeExam(app, { blankCount: 30 })).id);
+    }
+    const firstPage = await loadExamHistoryPage(app.context);
+    const secondPage = await loadExamHistoryPage(app.context, firstPage.at(-1)!.sequence);
+    expect(secondPage).toHaveLength(15);
+    expect([...firstPage, ...secondPage].map((exam) => exam.id)).toEqual(examIds);
+  });
+});
+
+describe('saved questions', () => {
+  function saveQuestions(questionIds: string[]) {
+    return Promise.all(questionIds.map((questionId) => setQuestionSaved(app.context, questionId, true)));
+  }
+
+  test('are listed most recent first, after a restart', async () => {
+    await saveQuestions(['B1', 'C1', 'A1']);
+    await restartApp(app);
+    expect(await loadSavedQuestionIds(app.context)).toEqual(['A1', 'C1', 'B1']);
+  });
+
+  test('two concurrent saves store one entry', async () => {
+    await saveQuestions(['A1', 'A1']);
+    expect(await loadSavedQuestionIds(app.context)).toEqual(['A1']);
+  });
+
+  test('removing one keeps the others', async () => {
+    await saveQuestions(['A1', 'A2']);
+    await setQuestionSaved(app.context, 'A1', false);
+    expect(await loadSavedQuestionIds(app.context)).toEqual(['A2']);
+  });
+
+  test('saving changes no count in the overview', async () => {
+    const overviewBefore = await loadProgressOverview(app.context);
+    await saveQuestions(['A1']);
+    expect(await loadProgressOverview(app.context)).toEqual(overviewBefore);
+  });
+
+  test('a session holds exactly the saved questions, whatever their statistics', async () => {
+    await saveQuestions(['A1', 'B1']);
+    await answerQuestions(app, ['A1'], { isCorrect: true });
+    await answerQuestions(app, ['C1'], { isCorrect: false });
+    const session = await startStudySession(app.context, { mode: 'saved', filter: { isSaved: true } });
+    expect(listQuestionIds(session).sort()).toEqual(['A1', 'B1']);
+  });
+});
+
+describe('reset', () => {
+  test('deletes sessions, items, statistics and saved questions', async () => {
+    await seedProgress(app);
+    await resetProgress(app.context);
+    expect(Object.values(dumpProgress(app))).toEqual([[], [], [], []]);
+  });
+
+  test('restores the overview of a fresh install', async () => {
+    const freshOverview = await loadProgressOverview(app.context);
+    await seedProgress(app);
+    await resetProgress(app.context);
+    expect(await loadProgressOverview(app.context)).toEqual(freshOverview);
+  });
+
+  test('keeps the content', async () => {
+    const contentBefore = dumpContent(app);
+    await resetProgress(app.context);
+    expect(dumpContent(app)).toEqual(contentBefore);
+  });
+
+  test('keeps the preferences', async () => {
+    await savePreferences(app.dependencies.preferenceStore, { studyCategory: 'A2' });
+    await resetProgress(app.context);
+    await restartApp(app);
+    expect(app.preferences).toMatchObject({ onboarded: true, studyCategory: 'A2' });
+  });
+});

@@ -1,0 +1,45 @@
+import type { TestDevice } from '../../support/createTestDevice';
+
+export const PROGRESS_TABLE_NAMES = ['sessions', 'session_items', 'question_stats', 'saved_questions'];
+
+export function selectRows({ sqlite }: TestDevice, sql: string) {
+  return sqlite.exec(sql)[0]?.values ?? [];
+}
+
+export function selectValue(device: TestDevice, sql: string) {
+  return selectRows(device, sql)[0]?.[0];
+}
+
+export function countRows(device: TestDevice, tableName: string) {
+  return selectValue(device, `select count(*) from ${tableName}`);
+}
+
+/** Each row is one JSON text, which Jest compares much faster than an array. */
+function dumpTables(device: TestDevice, tableNames: unknown[]) {
+  const dumpRows = (name: unknown) =>
+    selectRows(device, `select * from ${name}`).map((row) => JSON.stringify(row));
+  return Object.fromEntries(tableNames.map((name) => [name, dumpRows(name)]));
+}
+
+export function dumpProgress(device: TestDevice) {
+  return dumpTables(device, PROGRESS_TABLE_NAMES);
+}
+
+export function dumpContent(device: TestDevice) {
+  const tableNames = selectRows(device, "select name from sqlite_schema where type = 'table'").flat();
+  return dumpTables(
+    device,
+    tableNames.filter((name) => !PROGRESS_TABLE_NAMES.includes(String(name))),
+  );
+}
+
+/** Returns the columns, indexes and foreign keys, independent of the order in which they were created. */
+export function dumpSchema(device: TestDevice) {
+  return [
+    `select t.name, c.name, c.type, c."notnull", c.dflt_value, c.pk
+     from sqlite_schema t, pragma_table_info(t.name) c order by 1, 2`,
+    `select i.name, c.seqno, c.name, i."unique", t.name
+     from sqlite_schema t, pragma_index_list(t.name) i, pragma_index_info(i.name) c order by 1, 2`,
+    'select t.name, k.* from sqlite_schema t, pragma_foreign_key_list(t.name) k order by 1, 2',
+  ].map((sql) => selectRows(device, sql));
+}

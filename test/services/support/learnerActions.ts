@@ -1,0 +1,56 @@
+import type { TestApp } from './testApp';
+import type { SessionWithItems } from '../../../domain/session';
+import { recordExamAnswer, startExam, submitExam } from '../../../services/examService';
+import { setQuestionSaved } from '../../../services/progressService';
+import { recordStudyAnswer, startStudySession } from '../../../services/studyService';
+
+export function listQuestionIds(session: SessionWithItems) {
+  return session.items.map((item) => item.questionId);
+}
+
+export function createAnswer(app: TestApp, session: SessionWithItems, position: number, isCorrect: boolean) {
+  const question = app.tables.questions.find(({ id }) => id === session.items[position].questionId)!;
+  return { sessionId: session.id, position, givenAnswer: isCorrect ? question.answer : !question.answer };
+}
+
+/** Starts an exam and answers it: the first `wrongCount` items wrongly, the last `blankCount` not at all. */
+export async function answerExam(app: TestApp, { wrongCount = 0, blankCount = 0 } = {}) {
+  let exam = await startExam(app.context, 20);
+  for (let position = 0; position < exam.size - blankCount; position += 1) {
+    exam = await recordExamAnswer(app.context, createAnswer(app, exam, position, position >= wrongCount));
+  }
+  return exam;
+}
+
+export async function completeExam(app: TestApp, counts: { wrongCount?: number; blankCount?: number } = {}) {
+  return submitExam(app.context, (await answerExam(app, counts)).id);
+}
+
+export function startTopicSession(app: TestApp, topicId = 'A') {
+  return startStudySession(app.context, { mode: 'topic', filter: { topicId }, size: 10 });
+}
+
+export async function completeStudySession(app: TestApp, session: SessionWithItems, isCorrect: boolean) {
+  for (const { position } of session.items) {
+    await recordStudyAnswer(app.context, createAnswer(app, session, position, isCorrect));
+  }
+}
+
+/** Answers each of `questionIds` once, in a study session of their own. */
+export async function answerQuestions(
+  app: TestApp,
+  questionIds: string[],
+  { isCorrect }: { isCorrect: boolean },
+) {
+  const session = await startStudySession(app.context, { mode: 'review', filter: { questionIds } });
+  await completeStudySession(app, session, isCorrect);
+}
+
+/** Writes rows to every progress table, and leaves an exam and a study session active. */
+export async function seedProgress(app: TestApp) {
+  await completeExam(app, { wrongCount: 2, blankCount: 26 });
+  await setQuestionSaved(app.context, 'A0', true);
+  const studySession = await startTopicSession(app);
+  await recordStudyAnswer(app.context, createAnswer(app, studySession, 0, false));
+  return { studySession, exam: await answerExam(app, { wrongCount: 1, blankCount: 27 }) };
+}
