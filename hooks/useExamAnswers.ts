@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useSessionCache } from './sessionQueries';
 import { MOTION_DURATION_MS } from '../constants/theme';
@@ -23,29 +23,32 @@ export function useExamAnswers(exam: SessionWithItems): ExamAnswers {
     onSuccess: cache.storeSession,
   });
 
-  const createCursor = (position: number): { position: number; wasBlank: boolean } => ({
-    position,
-    wasBlank: exam.items[position]?.givenAnswer === null,
-  });
-  const [{ position, wasBlank }, setCursor] = useState(() =>
-    createCursor(exam.items.find(isBlank)?.position ?? 0),
+  const [{ position, shouldAdvance }, setCursor] = useState(() => ({
+    position: exam.items.find(isBlank)?.position ?? 0,
+    shouldAdvance: false,
+  }));
+  // Stable, so that the memoised position chips do not all re-render at each answer.
+  const showQuestion = useCallback(
+    (targetPosition: number) => setCursor({ position: targetPosition, shouldAdvance: false }),
+    [],
   );
   const givenAnswer = exam.items[position]?.givenAnswer ?? null;
-  const advanceTarget = wasBlank && givenAnswer !== null ? findNextBlankPosition(exam.items, position) : null;
+  const advanceTarget =
+    shouldAdvance && givenAnswer !== null ? findNextBlankPosition(exam.items, position) : null;
 
   useEffect(() => {
     if (advanceTarget === null) return;
-    const timeout = setTimeout(
-      () => setCursor({ position: advanceTarget, wasBlank: true }),
-      MOTION_DURATION_MS,
-    );
+    const timeout = setTimeout(() => showQuestion(advanceTarget), MOTION_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [advanceTarget]);
+  }, [advanceTarget, showQuestion]);
 
   return {
     position,
     givenAnswer,
-    showQuestion: (targetPosition) => setCursor(createCursor(targetPosition)),
-    answerQuestion: (answer) => mutate({ sessionId: exam.id, position, givenAnswer: answer }),
+    showQuestion,
+    answerQuestion(answer) {
+      if (givenAnswer === null) setCursor({ position, shouldAdvance: true });
+      mutate({ sessionId: exam.id, position, givenAnswer: answer });
+    },
   };
 }
