@@ -11,7 +11,7 @@ export function useStudyAnswer(): (input: AnswerInput) => void {
   const context = useServiceContext();
   const { playAnswerHaptic } = useDependencies();
   const cache = useSessionCache();
-  const { mutate } = useMutation({
+  const { mutate, isPending } = useMutation({
     mutationFn: (input: AnswerInput) => recordStudyAnswer(context, input),
     onSuccess: (item, { sessionId }) => {
       cache.storeItem(sessionId, item);
@@ -19,5 +19,7 @@ export function useStudyAnswer(): (input: AnswerInput) => void {
       playAnswerHaptic(item.isCorrect === true);
     },
   });
-  return mutate;
+  return (input) => {
+    if (!isPending) mutate(input);
+  };
 }
