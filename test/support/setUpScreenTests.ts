@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // The mocks that these native libraries ship.
@@ -9,6 +10,21 @@ jest.mock(
 
 setUpTests();
 
+// React's development build captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 6;
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.useFakeTimers();
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+// A test that logs an error or a warning fails.
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
 });

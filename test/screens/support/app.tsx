@@ -1,0 +1,88 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
+
+import { createTables } from './createTables';
+import { advanceTimers, openTab, pressButton, pressDialogButton, waitUntilIdle } from './interactions';
+import { App } from '../../../App';
+import { createTestDevice, type TestDevice } from '../../support/createTestDevice';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+
+export function createDevice(tables = createTables()) {
+  return createTestDevice({ tables });
+}
+
+export async function renderApp(device: TestDevice) {
+  render(<App dependencies={device.dependencies} />);
+  await waitUntilIdle();
+}
+
+export async function launchOnNewDevice(tables = createTables()) {
+  const device = await createDevice(tables);
+  await renderApp(device);
+  return device;
+}
+
+/** Ends the process, and launches the app again after `downtimeMs`. */
+export async function restartApp(device: TestDevice, downtimeMs = 0) {
+  screen.unmount();
+  device.clock.now += downtimeMs;
+  await renderApp(device);
+}
+
+/** Moves the device's clock forward and runs the countdown's next tick. */
+export async function advanceClock(device: TestDevice, durationMs: number) {
+  device.clock.now += durationMs;
+  await advanceTimers(SECOND_MS);
+  await waitUntilIdle();
+}
+
+/** The preset's AppState is a mock that emits nothing, so this calls the listeners that are still subscribed. */
+function emitAppState(state: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  calls.forEach(([eventType, listener], index) => {
+    const isSubscribed = results[index]?.value.remove.mock.calls.length === 0;
+    if (eventType === 'change' && isSubscribed) act(() => listener(state));
+  });
+}
+
+/** Discards the pending timers, so that only the AppState event can update the screen afterwards. */
+export async function suspendApp(device: TestDevice, durationMs: number) {
+  emitAppState('background');
+  jest.clearAllTimers();
+  device.clock.now += durationMs;
+  emitAppState('active');
+  await waitUntilIdle();
+}
+
+export async function rotateDevice() {
+  const { width, height, ...scales } = Dimensions.get('window');
+  const window = { ...scales, width: height, height: width };
+  act(() => Dimensions.set({ window, screen: window }));
+  await waitUntilIdle();
+}
+
+/** Blocks the next commit until the returned function is called. */
+export function blockCommit(device: TestDevice) {
+  let resolveCommit: () => void;
+  const commit = new Promise<void>((resolve) => (resolveCommit = resolve));
+  device.setInterceptor((sql) => (sql === 'commit' ? commit : undefined));
+  return () => {
+    resolveCommit();
+    return waitUntilIdle();
+  };
+}
+
+/** Returns the first column of the rows that `sql` selects. */
+export function selectValues(device: TestDevice, sql: string) {
+  return device.sqlite.exec(sql)[0]?.values.map(([value]) => value) ?? [];
+}
+
+export async function resetProgress() {
+  await openTab('Impostazioni');
+  await pressButton('Azzera progressi');
+  await pressDialogButton('Vuoi azzerare i progressi?', 'Continua');
+  await pressDialogButton('Confermi davvero?', 'Azzera');
+  await pressDialogButton('Progressi azzerati', 'Chiudi');
+}
