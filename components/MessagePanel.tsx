@@ -7,7 +7,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { spacing, type Tone } from '../constants/theme';
 import { ScrollColumn } from './layout/Column';
-import { useIsCompactHeight } from './layout/useIsCompactHeight';
+import { useIsCompactHeight } from './layout/windowSize';
 import { ThemedText } from './ThemedText';
 
 interface MessagePanelProps {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName } from '../constants/theme';
 import { RingGauge } from './chart/RingGauge';
-import { useIsCompactHeight } from './layout/useIsCompactHeight';
+import { useIsCompactHeight } from './layout/windowSize';
 import { ThemedText } from './ThemedText';
 
 interface ScoreHeaderProps extends PropsWithChildren {

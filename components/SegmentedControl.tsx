@@ -14,12 +14,18 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Gives segments equal widths. Without it, widths follow the labels. */
+  columnCount?: number;
+}
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  columnCount = options.length === 2 ? 2 : undefined,
+}: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
   const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.accent };
   return (
@@ -37,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length === 2 && styles.half]}
+            style={[styles.segment, columnCount ? { flexBasis: `${100 / columnCount}%` } : null]}
           >
             <View style={[styles.thumb, isSelected && selectedStyle]}>
               <ThemedText
@@ -59,7 +65,6 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
   segment: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, padding: 2 },
-  half: { flexBasis: '50%' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

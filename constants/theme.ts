@@ -87,6 +87,7 @@ export const sizes = {
   maxColumnWidth: 720,
   /** Below this window height, in points per unit of font scale, screens use their compact layout. */
   compactHeight: 700,
+  narrowWidth: 350,
 } as const;
 
 export const MOTION_DURATION_MS = 200;
@@ -119,6 +120,7 @@ export const textStyles = {
   button: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 22 },
   title: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 23 },
   question: { fontFamily: fontFamilies.semiBold, fontSize: 17, lineHeight: 26 },
+  narrowQuestion: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 22 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 30 },
   verdict: { fontFamily: fontFamilies.extraBold, fontSize: 30, lineHeight: 38 },
 } as const satisfies Record<string, TextStyle>;

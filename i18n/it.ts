@@ -89,7 +89,6 @@ export const it = {
   },
   readiness: {
     headline: {
-      unknown: 'A che punto sei?',
       low: 'C’è da studiare',
       medium: 'Sei a metà strada',
       high: 'Ci sei quasi',
@@ -100,8 +99,9 @@ export const it = {
     passedCount_other: '{{count}} simulazioni superate su {{total}}',
     dot: { passed: 'Simulazione superata', failed: 'Simulazione non superata', empty: 'Simulazione da fare' },
     estimate: 'stima',
-    answers_one: 'risposta\nalla stima',
-    answers_other: 'risposte\nalla stima',
+    remainingAnswers_one: 'Stima tra 1 risposta',
+    remainingAnswers_other: 'Stima tra {{count}} risposte',
+    unknownValue: '?',
     estimateLabel: 'Probabilità stimata di superare l’esame: {{percent}}%',
     missingAnswers_one: 'Per la stima rispondi ancora a 1 domanda nuova.',
     missingAnswers_other: 'Per la stima rispondi ancora a {{count}} domande nuove.',
@@ -288,7 +288,7 @@ export const it = {
   search: {
     title: 'Cerca',
     field: 'Cerca domande, segnali e parole',
-    placeholder: 'Domanda, segnale o parola',
+    placeholder: 'Cerca una parola',
     clear: 'Cancella il testo',
     restart: 'Nuova ricerca',
     introTitle: 'Cosa cerchi?',
@@ -310,7 +310,7 @@ export const it = {
     durationNote:
       'Con una certificazione di disturbo specifico dell’apprendimento (DSA) all’esame hai 40 minuti e puoi ascoltare le domande. La scelta vale dalla prossima simulazione.',
     autoRead: 'Lettura automatica',
-    autoReadHint: 'Ascolta ogni domanda appena appare',
+    autoReadHint: 'Ascolta ogni domanda',
     source: 'Fonte dei contenuti',
     officialSource: 'Listato ministeriale del {{date}} ({{version}})',
     credits: 'Crediti immagini',

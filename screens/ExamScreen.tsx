@@ -5,13 +5,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { ExamControls } from '../components/exam/ExamControls';
 import { ExamEndDialog } from '../components/exam/ExamEndDialog';
-import { PositionGrid } from '../components/exam/PositionGrid';
+import { PositionGrid, PositionStrip } from '../components/exam/PositionGrid';
 import { TimerBadge } from '../components/exam/TimerBadge';
 import { Heading } from '../components/Heading';
 import { ScrollColumn } from '../components/layout/Column';
 import { Footer } from '../components/layout/Footer';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
-import { useIsCompactHeight } from '../components/layout/useIsCompactHeight';
+import { useIsCompactHeight } from '../components/layout/windowSize';
 import { QueryFallback } from '../components/QueryFallback';
 import { AnswerButtons } from '../components/question/AnswerButtons';
 import { ThemedText } from '../components/ThemedText';
@@ -36,7 +36,7 @@ function Countdown({ exam, onExpire }: { exam: Session; onExpire: () => void }):
 function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useTranslation();
-  const isCompact = useIsCompactHeight();
+  const PositionPicker = useIsCompactHeight() ? PositionStrip : PositionGrid;
   const { position, givenAnswer, showQuestion, answerQuestion } = useExamAnswers(exam);
   const { pendingAction, setPendingAction, endExam } = useExamEnding(exam);
   const questionQuery = useSessionQuestion(exam, position);
@@ -44,11 +44,12 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
+    // Shows that a long statement continues below the fold.
+    scrollView.current?.flashScrollIndicators();
   }, [position]);
 
   const question = questionQuery.data;
   const blankCount = exam.items.filter(isBlank).length;
-  const positionGrid = <PositionGrid items={exam.items} currentPosition={position} onSelect={showQuestion} />;
 
   return (
     <ScreenFrame
@@ -65,13 +66,12 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
             {t('exam.answeredCount', { count: exam.size - blankCount })}
           </ThemedText>
         </View>
-        {!isCompact && positionGrid}
+        <PositionPicker items={exam.items} currentPosition={position} onSelect={showQuestion} />
         {question ? (
           <ExamQuestionCard key={question.id} question={question} isExtended={isExtendedExam(exam)} />
         ) : (
           <QueryFallback query={questionQuery} />
         )}
-        {isCompact && positionGrid}
       </ScrollColumn>
       <Footer>
         <AnswerButtons

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../components/Card';
 import { Heading } from '../components/Heading';
@@ -23,10 +23,14 @@ import { ResetProgressButton } from './parts/ResetProgressButton';
 
 const CATEGORY_OPTIONS = STUDY_CATEGORIES.map((category) => ({ value: category, label: category }));
 
+/** The window width at which all categories fit in one row of full-size touch targets. */
+const SINGLE_ROW_MIN_WIDTH = 380;
+
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const { appVersion } = useDependencies();
   const { listVersion } = useContentMeta();
+  const categoryColumnCount = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH ? 4 : undefined;
   const preferences = usePreferences();
   const { mutate: savePreferences } = useSavePreferences();
 
@@ -38,6 +42,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           <SegmentedControl
             label={t('settings.category')}
             options={CATEGORY_OPTIONS}
+            columnCount={categoryColumnCount}
             value={preferences.studyCategory}
             onChange={(studyCategory) => savePreferences({ studyCategory })}
           />

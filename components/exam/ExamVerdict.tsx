@@ -34,7 +34,7 @@ export function ExamVerdict({ exam }: { exam: SessionWithItems }): ReactNode {
             {t('result.tooManyErrors', { value: errorCount, limit: EXAM_MAX_ERROR_COUNT })}
           </ThemedText>
         )}
-        <ThemedText color="secondaryText">{details.filter(Boolean).join(' ')}</ThemedText>
+        <ThemedText color="secondaryText">{details.filter(Boolean).join('\n')}</ThemedText>
       </ScoreHeader>
       <MetricCard
         metrics={[

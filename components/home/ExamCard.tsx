@@ -8,10 +8,13 @@ import { EXAM_QUESTION_COUNT } from '../../domain/exam';
 import { TouchableCard } from '../Card';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
+import { useIsNarrow } from '../layout/windowSize';
 import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 
 export function ExamCard({ minutes, onPress }: { minutes: number; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
+  const colors = useColors();
+  const hasArrow = !useIsNarrow();
   const format = t('home.examFormat', { total: EXAM_QUESTION_COUNT, minutes });
   return (
     <TouchableCard
@@ -32,9 +35,11 @@ export function ExamCard({ minutes, onPress }: { minutes: number; onPress: () =>
           </ThemedText>
         </MaxFontScaleContext>
       </View>
-      <View style={[styles.arrow, { backgroundColor: useColors().onFill }]}>
-        <Icon name="arrow-forward" color="button" size={20} />
-      </View>
+      {hasArrow && (
+        <View style={[styles.arrow, { backgroundColor: colors.onFill }]}>
+          <Icon name="arrow-forward" color="button" size={20} />
+        </View>
+      )}
     </TouchableCard>
   );
 }

@@ -9,6 +9,7 @@ import { TouchableCard } from '../Card';
 import { RingGauge } from '../chart/RingGauge';
 import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 import { ReadinessDots } from './ReadinessDots';
+import { useIsNarrow } from '../layout/windowSize';
 
 interface ReadinessCardProps {
   /** Undefined until it is computed. */
@@ -18,41 +19,39 @@ interface ReadinessCardProps {
   onPress: () => void;
 }
 
-interface GaugeContent {
-  fraction: number;
+interface EstimateDisplay {
+  headline: string;
+  ringFraction: number;
   value: string;
-  caption: string;
-  label: string;
+  /** The estimate, or what it still needs, for screen readers. */
+  description?: string;
 }
 
-function useGaugeContent(estimate: PassEstimate | undefined): GaugeContent {
+function useEstimateDisplay(estimate: PassEstimate | undefined): EstimateDisplay {
   const { t } = useTranslation();
-  const caption = t('readiness.estimate');
-  if (!estimate)
-    return { fraction: 0, value: t('common.noValue'), caption, label: t('readiness.sheetTitle') };
+  if (!estimate) return { headline: t('readiness.sheetTitle'), ringFraction: 0, value: t('common.noValue') };
   if (estimate.status === 'insufficient') {
     const count = estimate.missingAnswerCount;
     return {
-      fraction: 1 - count / estimate.requiredAnswerCount,
-      value: String(count),
-      caption: t('readiness.answers', { count }),
-      label: t('readiness.missingAnswers', { count }),
+      headline: t('readiness.remainingAnswers', { count }),
+      ringFraction: 1 - count / estimate.requiredAnswerCount,
+      value: t('readiness.unknownValue'),
+      description: t('readiness.missingAnswers', { count }),
     };
   }
   const percent = getPassPercent(estimate.probability);
   return {
-    fraction: percent / 100,
+    headline: t(`readiness.headline.${getReadinessLevel(estimate.probability)}`),
+    ringFraction: percent / 100,
     value: t('common.percent', { percent }),
-    caption,
-    label: t('readiness.estimateLabel', { percent }),
+    description: t('readiness.estimateLabel', { percent }),
   };
 }
 
 export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCardProps): ReactNode {
   const { t } = useTranslation();
-  const gauge = useGaugeContent(estimate);
-  const level = estimate?.status === 'available' ? getReadinessLevel(estimate.probability) : 'unknown';
-  const headline = t(`readiness.headline.${level}`);
+  const { headline, ringFraction, value, description } = useEstimateDisplay(estimate);
+  const ringSize = useIsNarrow() ? 84 : 96;
   const examSummary =
     recentVerdicts.length === 0
       ? t('readiness.noExams')
@@ -63,7 +62,7 @@ export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCa
 
   return (
     <TouchableCard
-      label={[headline, examSummary, gauge.label].join('. ')}
+      label={[headline, examSummary, description].join('. ')}
       fill="hero"
       onPress={onPress}
       style={styles.card}
@@ -79,12 +78,12 @@ export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCa
         </MaxFontScaleContext>
         <ReadinessDots recentVerdicts={recentVerdicts} />
       </View>
-      <RingGauge fraction={gauge.fraction} size={100} color="onFill" trackColor="fillOverlay">
+      <RingGauge fraction={ringFraction} size={ringSize} color="onFill" trackColor="fillOverlay">
         <ThemedText variant="heading" color="onFill" style={styles.value}>
-          {gauge.value}
+          {value}
         </ThemedText>
         <ThemedText variant="tab" color="onFill" isCentered style={styles.caption}>
-          {gauge.caption}
+          {t('readiness.estimate')}
         </ThemedText>
       </RingGauge>
     </TouchableCard>

@@ -6,7 +6,7 @@ import { maxFontScale, spacing } from '../../constants/theme';
 import { Heading } from '../Heading';
 import { Logo } from '../Logo';
 import { ThemedText } from '../ThemedText';
-import { useIsCompactHeight } from './useIsCompactHeight';
+import { useIsCompactHeight } from './windowSize';
 
 export function BrandHeader(): ReactNode {
   const { t } = useTranslation();

@@ -7,6 +7,9 @@ import { Logo } from '../Logo';
 import { MaxFontScaleContext } from '../ThemedText';
 import { Sheet } from './Sheet';
 
+/** A longer title uses a smaller font, so that two lines hold it on the narrowest phone. */
+const LONG_TITLE_LENGTH = 22;
+
 export interface ScreenFrameProps extends PropsWithChildren {
   title: string;
   hasLogo?: boolean;
@@ -15,16 +18,18 @@ export interface ScreenFrameProps extends PropsWithChildren {
 }
 
 export function ScreenFrame({ title, hasLogo, leading, trailing, children }: ScreenFrameProps): ReactNode {
+  const isLongTitle = title.length > LONG_TITLE_LENGTH;
   const header = (
     <MaxFontScaleContext value={maxFontScale.pinned}>
       <View style={styles.header}>
         <View style={styles.side}>{leading}</View>
         {hasLogo && <Logo size={26} />}
         <Heading
+          variant={isLongTitle ? 'label' : 'title'}
           color="onFill"
           numberOfLines={2}
           isCentered
-          maxFontSizeMultiplier={maxFontScale.pinned}
+          maxFontSizeMultiplier={isLongTitle ? maxFontScale.fixed : maxFontScale.pinned}
           style={styles.title}
         >
           {title}
@@ -44,7 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  side: { flexGrow: 1, flexBasis: 64, flexDirection: 'row' },
+  side: { flexGrow: 1, flexBasis: 52, flexDirection: 'row' },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

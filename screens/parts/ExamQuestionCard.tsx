@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SpeakerButton } from './SpeakerButton';
 import { QuestionCard } from '../../components/question/QuestionCard';
-import { ThemedText } from '../../components/ThemedText';
+import { StatementText } from '../../components/question/StatementText';
 import type { QuestionDetail } from '../../domain/content';
 import { usePreferences } from '../../hooks/usePreferences';
 
@@ -24,7 +24,7 @@ export function ExamQuestionCard({
       onEnlargeFigure={(figureId) => navigation.navigate('FigureViewer', { figureId })}
       accessory={hasAudio && <SpeakerButton text={question.text} startsAutomatically={readsAutomatically} />}
     >
-      <ThemedText variant="question">{question.text}</ThemedText>
+      <StatementText>{question.text}</StatementText>
     </QuestionCard>
   );
 }

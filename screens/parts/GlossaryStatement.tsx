@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
+import { StatementText } from '../../components/question/StatementText';
 import { ThemedText } from '../../components/ThemedText';
 import { useColors } from '../../context/ThemeContext';
 import type { GlossaryEntry } from '../../domain/content';
@@ -18,7 +19,7 @@ export function GlossaryStatement({ text }: { text: string }): ReactNode {
 
   return (
     <>
-      <ThemedText variant="question">
+      <StatementText>
         {segments.map((segment, index) =>
           segment.entry ? (
             <Text
@@ -33,7 +34,7 @@ export function GlossaryStatement({ text }: { text: string }): ReactNode {
             segment.text
           ),
         )}
-      </ThemedText>
+      </StatementText>
       {openEntry && (
         <BottomSheet title={capitalizeText(openEntry.term)} onDismiss={() => setOpenEntry(null)}>
           <ThemedText variant="reading" color="secondaryText">

@@ -6,7 +6,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Footer } from '../../components/layout/Footer';
-import { useIsCompactHeight } from '../../components/layout/useIsCompactHeight';
+import { useIsCompactHeight } from '../../components/layout/windowSize';
 import { ThemedText } from '../../components/ThemedText';
 import { sizes, spacing } from '../../constants/theme';
 import { useProgressOverview } from '../../hooks/progressQueries';

@@ -7,3 +7,7 @@ export function useIsCompactHeight(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < sizes.compactHeight;
 }
+
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < sizes.narrowWidth;
+}
