@@ -60,7 +60,7 @@ module.exports = defineConfig([
     '**/.expo/',
     '.cache/',
     'dist/',
-    'output/',
+    '**/output/',
     'android/',
     'ios/',
   ]),

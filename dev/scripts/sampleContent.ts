@@ -9,6 +9,7 @@ import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/paths';
 import { readYamlFile } from '../../scripts/readYamlFile';
 
 export const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
+export const SAMPLE_GENERATED_DIRECTORY = path.join(DEV_DIRECTORY, 'generated');
 
 /** One question per group, keyed by group number. The file is named after the topic number. */
 const sampleFileSchema = z.record(
@@ -43,7 +44,7 @@ export function buildSampleContent(): Promise<void> {
   return buildContent({
     source: { listVersion: null, inputFiles: listSampleFiles(), loadQuestions: readSampleQuestions },
     contentDirectory: CONTENT_DIRECTORY,
-    outputDirectory: path.join(DEV_DIRECTORY, 'generated'),
+    outputDirectory: SAMPLE_GENERATED_DIRECTORY,
     log: console.log,
   });
 }

@@ -1,0 +1,107 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Question } from '../../domain/content';
+
+/** Longer than the app's double-tap guard. */
+const READING_TIME_MS = 400;
+const STATEMENT_TEST_ID = /^statement-/;
+
+type ControlRole = 'button' | 'radio' | 'tab' | 'link' | 'switch';
+
+/** Operates the web export as a learner would. */
+export class AppDriver {
+  private readonly questionsById: Map<string, Question>;
+
+  constructor(
+    readonly page: Page,
+    readonly origin: string,
+    questions: Question[],
+  ) {
+    this.questionsById = new Map(questions.map((question) => [question.id, question]));
+  }
+
+  getControl(name: string | RegExp, role: ControlRole = 'button'): Locator {
+    return this.page.getByRole(role, { name, exact: true }).first();
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
+  }
+
+  async press(name: string | RegExp, role?: ControlRole): Promise<void> {
+    await this.getControl(name, role).click();
+  }
+
+  /** Presses a control that ignores presses for a moment after it appears. */
+  async pressAfterReading(name: string | RegExp, role?: ControlRole): Promise<void> {
+    await this.getControl(name, role).click({ trial: true });
+    await this.page.waitForTimeout(READING_TIME_MS);
+    await this.press(name, role);
+  }
+
+  async pressInDialog(name: string): Promise<void> {
+    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Opens the production entry point for the first time and passes the welcome page. */
+  async completeFirstLaunch(): Promise<void> {
+    await this.page.goto(this.origin);
+    await this.press('Continua');
+    await this.getControl('Simulazione esame').waitFor();
+  }
+
+  async openScenario(scenarioName: string): Promise<void> {
+    await this.page.goto(this.origin);
+    await this.press(new RegExp(`^${scenarioName}$`, 'i'));
+  }
+
+  async readCurrentQuestion(): Promise<Question> {
+    const testId = await this.page
+      .getByTestId(STATEMENT_TEST_ID)
+      .filter({ visible: true })
+      .getAttribute('data-testid');
+    const question = this.questionsById.get(testId?.replace(STATEMENT_TEST_ID, '') ?? '');
+    if (!question) throw new Error(`No question matches test id ${testId}.`);
+    return question;
+  }
+
+  async answerQuestion(isCorrect: boolean): Promise<Question> {
+    const question = await this.readCurrentQuestion();
+    await this.pressAfterReading(question.answer === isCorrect ? 'Vero' : 'Falso', 'radio');
+    return question;
+  }
+
+  async answerExamQuestion(isCorrect: boolean): Promise<void> {
+    await this.waitUntilReplaced(await this.answerQuestion(isCorrect));
+  }
+
+  async answerQuizQuestion(isCorrect: boolean): Promise<void> {
+    await this.answerQuestion(isCorrect);
+    await this.advanceQuiz();
+  }
+
+  async advanceQuiz(): Promise<void> {
+    const question = await this.readCurrentQuestion();
+    await this.pressAfterReading(/^(Avanti|Riepilogo)$/);
+    await this.waitUntilReplaced(question);
+  }
+
+  async submitExam(): Promise<void> {
+    await this.press('Consegna');
+    await this.pressInDialog('Consegna');
+  }
+
+  async enterQuery(query: string): Promise<void> {
+    await this.page.getByRole('textbox').fill(query);
+  }
+
+  async scrollBy(distance: number): Promise<void> {
+    const { width, height } = await this.page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, distance);
+  }
+
+  private async waitUntilReplaced(question: Question): Promise<void> {
+    await this.page.getByTestId(`statement-${question.id}`).waitFor({ state: 'detached' });
+  }
+}
