@@ -21,9 +21,9 @@ import {
 type TableRow = Record<string, string | number | boolean>;
 type StrategyResults = Record<'targeted' | 'random' | 'examReview', StudyResult[]>;
 
-/** Seeds below 1001 are reserved for tuning. */
+/** Seeds below 2001 are reserved for tuning. */
 const OPTIONS = {
-  'first-seed': { type: 'string', default: '1001' },
+  'first-seed': { type: 'string', default: '2001' },
   'learner-count': { type: 'string', default: '12' },
   model: { type: 'string' },
 } as const;

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { IndexedQuestion, QuestionIndex } from '../questionIndex';
 import type { QuestionStat } from '../questionStat';
 import { shuffleItems, type RandomSource } from '../random';
@@ -11,18 +12,27 @@ export interface TargetedSelectionOptions {
   random: RandomSource;
 }
 
+/** A repetition cannot prove a rule known, so without a discount an exhausted rule would return forever. */
+const REPETITION_DISCOUNT = 0.3;
+
+/** Returns 1 for a rule without repetitions, times REPETITION_DISCOUNT for each repetition of all its statements. */
+function getRepetitionFactor({ observations, unseenQuestions }: RuleHistory): number {
+  const repetitionCount = sumBy(observations, ({ timesAnswered }) => timesAnswered - 1);
+  return REPETITION_DISCOUNT ** (repetitionCount / (observations.length + unseenQuestions.length));
+}
+
 /** Returns the rules in descending order of the guesses that they are expected to cause in an exam. */
 function rankRules(histories: TopicHistory[], now: number, random: RandomSource): RuleHistory[] {
   const profile = fitLearnerProfile(histories.flatMap(({ rules }) => rules));
   const candidates = histories.flatMap((topicHistory) =>
     assessRules(topicHistory, profile, now).map(({ history, guessProbability }) => ({
       history,
-      expectedGuessCount: topicHistory.topic.questionsPerExam * guessProbability,
+      priority: topicHistory.topic.questionsPerExam * guessProbability * getRepetitionFactor(history),
     })),
   );
   // The shuffle breaks ties.
   return shuffleItems(candidates, random)
-    .sort((a, b) => b.expectedGuessCount - a.expectedGuessCount)
+    .sort((a, b) => b.priority - a.priority)
     .map(({ history }) => history);
 }
 

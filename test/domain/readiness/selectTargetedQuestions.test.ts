@@ -109,3 +109,11 @@ test('distributes the questions evenly when there are fewer rules than count', (
 test('selects every question when there are fewer questions than count', () => {
   expect(selectIds([createTopic('a', [2, 1])], 20).sort()).toEqual(['a.0.0', 'a.0.1', 'a.1.0']);
 });
+
+test('prefers a smaller unseen rule to a rule whose statements were all repeated', () => {
+  const index = [createTopic('a', [4, 1])];
+  const recorder = createAnswerRecorder(index);
+  const questionIds = ['a.0.0', 'a.0.1', 'a.0.2', 'a.0.3'];
+  recorder.recordAnswers([...questionIds, ...questionIds, ...questionIds], false);
+  expect(selectIds(index, 1, recorder)).toEqual(['a.1.0']);
+});
