@@ -1,4 +1,5 @@
 export const MAX_QUERY_LENGTH = 400;
+const TRAILING_PUNCTUATION_PATTERN = /[,.;:!?]+(?=\s|$)/g;
 
 export interface HighlightSegment {
   text: string;
@@ -23,7 +24,8 @@ export function parseSearchTerms(query: string): string[] {
   if (query.length > MAX_QUERY_LENGTH) {
     throw new RangeError(`query has ${query.length} characters, expected at most ${MAX_QUERY_LENGTH}.`);
   }
-  return [...new Set(foldText(query).match(/\S+/g))].sort((a, b) => b.length - a.length);
+  const words = foldText(query).replace(TRAILING_PUNCTUATION_PATTERN, '').match(/\S+/g);
+  return [...new Set(words)].sort((a, b) => b.length - a.length);
 }
 
 export function highlightTerms(text: string, terms: string[]): HighlightSegment[] {

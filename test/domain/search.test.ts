@@ -21,6 +21,10 @@ test('search terms are folded, distinct and sorted longest first', () => {
   expect(parseSearchTerms("  la VELOCITÀ\tvelocita' più ")).toEqual(['velocita', 'piu', 'la']);
 });
 
+test('search terms keep punctuation inside a word but not after it', () => {
+  expect(parseSearchTerms('0,5 grammi, R.C.A.')).toEqual(['grammi', 'r.c.a', '0,5']);
+});
+
 test('a query of more than 400 characters is rejected', () => {
   expect(parseSearchTerms('a'.repeat(400))).toHaveLength(1);
   expect(() => parseSearchTerms('a'.repeat(401))).toThrow('query has 401 characters');

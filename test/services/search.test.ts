@@ -84,6 +84,13 @@ test.each(['', '   ', "'", '\u0300', 'inesistente'])('%j has no results', async 
   });
 });
 
+test.each(['velocità,', "velocita',", 'velocità. ', 'velocità?'])(
+  '%j ignores the punctuation after the word',
+  async (query) => {
+    expect(await findQuestionIds(query)).toEqual(['A1', 'A2']);
+  },
+);
+
 test('a pasted statement of 400 characters finds its question', async () => {
   expect(LONG_TEXT).toHaveLength(400);
   expect(await findQuestionIds(LONG_TEXT)).toEqual(['B3']);
