@@ -96,6 +96,7 @@ const commands = [
   createCommand(actions.applyAbandonment, noParameter, hasExam),
   createCommand(actions.applyTopicStart, fc.constantFrom('A', 'B')),
   createCommand(actions.applyReviewStart, noParameter, hasReview),
+  createCommand(actions.applyWholeReview, fc.constantFrom(0, 1), hasReview),
   createCommand(actions.applyStudyAnswers, singleAnswer, isStudying),
   createCommand(actions.applyStudyAnswers, concurrentAnswers, isStudying),
   createCommand(actions.applyRestart, noParameter),

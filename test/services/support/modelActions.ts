@@ -19,6 +19,10 @@ export function indexCorrectAnswers({ tables }: TestApp) {
   return new Map(tables.questions.map(({ id, answer }) => [id, answer]));
 }
 
+function createChoices(session: ModelSession, wrongCount: number): AnswerChoice[] {
+  return session.items.map((_, index) => ({ index, isCorrect: index >= wrongCount }));
+}
+
 function resolveChoices(model: ReferenceModel, session: ModelSession, choices: AnswerChoice[]) {
   return choices.map(({ index, isCorrect }) => {
     const position = index % session.items.length;
@@ -55,8 +59,7 @@ export async function applySubmission(model: ReferenceModel, app: TestApp) {
 /** Reaches the scores around the pass mark, which single answers would almost never do. */
 export async function applyWholeExam(model: ReferenceModel, app: TestApp, wrongCount: number) {
   await applyExamStart(model, app, 20);
-  const choices = Array.from({ length: 30 }, (_, index) => ({ index, isCorrect: index >= wrongCount }));
-  await applyExamAnswers(model, app, choices);
+  await applyExamAnswers(model, app, createChoices(model.getLastExam()!, wrongCount));
 }
 
 export async function applyAbandonment(model: ReferenceModel, app: TestApp) {
@@ -81,6 +84,12 @@ export async function applyStudyAnswers(model: ReferenceModel, app: TestApp, cho
   const answers = resolveChoices(model, session, choices);
   await Promise.all(answers.map((answer) => recordStudyAnswer(app.context, answer)));
   for (const { position, givenAnswer } of answers) model.answerStudySession(session, position, givenAnswer);
+}
+
+/** Takes questions out of review, which single answers would almost never do. */
+export async function applyWholeReview(model: ReferenceModel, app: TestApp, wrongCount: number) {
+  await applyReviewStart(model, app);
+  await applyStudyAnswers(model, app, createChoices(model.getLastStudySession()!, wrongCount));
 }
 
 export async function applyRestart(model: ReferenceModel, app: TestApp) {
