@@ -75,7 +75,6 @@ export function fitLearnerProfile(rules: RuleHistory[]): LearnerProfile {
 
   return {
     unknownShare: computeMean('unknownShare'),
-    slipProbability: computeMean('slipProbability'),
     learningRate: computeMean('learningRate'),
     memorizationRate: computeMean('memorizationRate'),
   };
