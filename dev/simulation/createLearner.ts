@@ -1,9 +1,9 @@
+import { drawUniform, POPULATION_RANGES, type LearnerModel } from './learnerModels';
 import { groupBy, sumBy } from '../../domain/collections';
 import type { QuestionIndex } from '../../domain/questionIndex';
 import type { GradedAnswer } from '../../domain/questionStat';
 import type { RandomSource } from '../../domain/random';
 import { computePassProbability } from '../../domain/readiness/computePassProbability';
-import { drawUniform, POPULATION_RANGES, type LearnerModel } from './learnerModels';
 
 export interface Learner {
   /** Answers a question and learns from the feedback. */

@@ -1,7 +1,5 @@
 import { parseArgs } from 'node:util';
 
-import { sumBy } from '../../domain/collections';
-import { runCommand } from '../../scripts/runCommand';
 import { LEARNER_MODELS, RULE_MODEL, type LearnerModel } from './learnerModels';
 import { loadOfficialIndex } from './loadOfficialIndex';
 import { measureDurations } from './measureDurations';
@@ -17,6 +15,8 @@ import {
   summarizeCalibration,
   type CalibrationSummary,
 } from './summarizeCalibration';
+import { sumBy } from '../../domain/collections';
+import { runCommand } from '../../scripts/runCommand';
 
 type TableRow = Record<string, string | number | boolean>;
 type StrategyResults = Record<'targeted' | 'random' | 'examReview', StudyResult[]>;

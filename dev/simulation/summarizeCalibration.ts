@@ -1,5 +1,5 @@
-import { sumBy } from '../../domain/collections';
 import type { CalibrationSample, StudyResult } from './simulateStudy';
+import { sumBy } from '../../domain/collections';
 
 export interface CalibrationSummary {
   meanAbsoluteError: number;

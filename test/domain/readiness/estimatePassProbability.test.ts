@@ -1,9 +1,3 @@
-import { createSeededRandom } from '../../../dev/createSeededRandom';
-import { DAY_MS } from '../../../domain/readiness/assessRules';
-import {
-  estimatePassProbability,
-  type PassEstimate,
-} from '../../../domain/readiness/estimatePassProbability';
 import {
   createAnswerRecorder,
   createExamIndex,
@@ -12,6 +6,12 @@ import {
   START_TIME,
   type AnswerRecorder,
 } from './support/studyFixtures';
+import { createSeededRandom } from '../../../dev/createSeededRandom';
+import { DAY_MS } from '../../../domain/readiness/assessRules';
+import {
+  estimatePassProbability,
+  type PassEstimate,
+} from '../../../domain/readiness/estimatePassProbability';
 
 const index = createExamIndex();
 let recorder: AnswerRecorder;

@@ -1,6 +1,3 @@
-import { createSeededRandom } from '../../../dev/createSeededRandom';
-import type { QuestionIndex } from '../../../domain/questionIndex';
-import { selectTargetedQuestions } from '../../../domain/readiness/selectTargetedQuestions';
 import {
   createAnswerRecorder,
   createExamIndex,
@@ -8,6 +5,9 @@ import {
   getGroupId,
   listQuestionIds,
 } from './support/studyFixtures';
+import { createSeededRandom } from '../../../dev/createSeededRandom';
+import type { QuestionIndex } from '../../../domain/questionIndex';
+import { selectTargetedQuestions } from '../../../domain/readiness/selectTargetedQuestions';
 
 function selectIds(
   index: QuestionIndex,

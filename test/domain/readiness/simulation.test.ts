@@ -1,3 +1,4 @@
+import { createExamIndex } from './support/studyFixtures';
 import { LEARNER_MODELS, RULE_MODEL } from '../../../dev/simulation/learnerModels';
 import { simulateStudy, type CalibrationSample } from '../../../dev/simulation/simulateStudy';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../../dev/simulation/studyStrategies';
 import { meetsCalibrationTargets, summarizeCalibration } from '../../../dev/simulation/summarizeCalibration';
 import { sumBy } from '../../../domain/collections';
-import { createExamIndex } from './support/studyFixtures';
 
 const index = createExamIndex(4, 8);
 
