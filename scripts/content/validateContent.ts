@@ -90,6 +90,8 @@ export function validateContent(tables: ContentTables): void {
   validateUniqueness('Question code', listIds(tables.questions));
   validateUniqueness('Group', listIds(tables.questionGroups));
   validateUniqueness('Figure id', listIds(tables.figures));
+  const resourceNames = tables.figures.map(({ id }) => id.replaceAll('-', ''));
+  validateUniqueness('Android resource name', resourceNames);
 
   const figureIds = new Set(listIds(tables.figures));
   validateQuestions(tables, figureIds);
