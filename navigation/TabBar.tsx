@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabRoutes } from './routes';
 import { Icon, type IconName } from '../components/Icon';
@@ -18,6 +18,9 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const satisfies Record<keyof TabRoutes, IconName>;
 
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 interface TabProps {
   name: keyof TabRoutes;
   isSelected: boolean;
@@ -31,7 +34,7 @@ const Tab = memo(function Tab({ name, isSelected, onSelect }: TabProps): ReactNo
   const label = t(`tabs.${name}`);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       onPress={() => onSelect(name)}

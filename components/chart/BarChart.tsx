@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 
+import { FullWidthSvg } from './FullWidthSvg';
 import { textStyles, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 
@@ -61,7 +62,7 @@ export function BarChart({
         ))}
       </Svg>
       <View style={styles.plot}>
-        <Svg width="100%" height={CHART_HEIGHT}>
+        <FullWidthSvg height={CHART_HEIGHT}>
           {ticks.map((tick) => (
             <Line key={tick} x1={0} x2="100%" y1={getY(tick)} y2={getY(tick)} stroke={colors.divider} />
           ))}
@@ -96,7 +97,7 @@ export function BarChart({
                 </Text>
               ),
           )}
-        </Svg>
+        </FullWidthSvg>
       </View>
     </View>
   );

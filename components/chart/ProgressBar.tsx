@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
+import { FullWidthSvg } from './FullWidthSvg';
 import type { ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { useAnimatedNumber } from '../useAnimatedNumber';
+
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 const BAR_HEIGHT = 6;
 
@@ -23,11 +26,9 @@ export function ProgressBar({
   });
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.divider }]}>
-      <Animated.View style={{ width }}>
-        <Svg width="100%" height={BAR_HEIGHT}>
-          <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors[color]} />
-        </Svg>
-      </Animated.View>
+      <FullWidthSvg height={BAR_HEIGHT}>
+        <AnimatedRect width={width} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors[color]} />
+      </FullWidthSvg>
     </View>
   );
 }

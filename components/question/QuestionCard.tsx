@@ -48,7 +48,7 @@ export function QuestionCard({
 const styles = StyleSheet.create({
   upperHalf: {
     flexGrow: 1,
-    flexBasis: 132,
+    minHeight: 132,
     maxHeight: 250,
     paddingBottom: 1,
     borderBottomWidth: 0,

@@ -31,7 +31,7 @@ export function AutoReadRow(placement: RowPlacement): ReactNode {
         subtitle={t('settings.autoReadHint')}
         trailing={
           <Switch
-            aria-label={t('settings.autoRead')}
+            accessibilityLabel={t('settings.autoRead')}
             value={readsAutomatically}
             onValueChange={changeSetting}
             trackColor={{ false: colors.controlOutline, true: colors.button }}

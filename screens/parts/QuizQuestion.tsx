@@ -28,7 +28,9 @@ export function QuizQuestion({
 
   // The scroll view clamps the offset, so short feedback scrolls only as far as its last line.
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - spacing.lg, animated: isAnimated });
+    const y = nativeEvent.layout.y - spacing.lg;
+    // Android runs scrollTo before pending mounts, when the content does not yet include the feedback.
+    requestAnimationFrame(() => scrollView.current?.scrollTo({ y, animated: isAnimated }));
   }
 
   return (
