@@ -12,12 +12,23 @@ import type { ServiceContext } from '../services/serviceContext';
 export interface HistoryProfile {
   dayCount: number;
   examCount: number;
-  /** The fraction of each topic's questions that topic sessions answer. */
+  sessionsPerTopic: number;
+  /** The fraction of a topic's questions that each of its sessions answers. */
   studiedFraction: number;
 }
 
-export const TWO_WEEKS_OF_STUDY: HistoryProfile = { dayCount: 14, examCount: 12, studiedFraction: 0.3 };
-export const HEAVY_HISTORY: HistoryProfile = { dayCount: 730, examCount: 500, studiedFraction: 1 };
+export const TWO_WEEKS_OF_STUDY: HistoryProfile = {
+  dayCount: 14,
+  examCount: 12,
+  sessionsPerTopic: 1,
+  studiedFraction: 0.3,
+};
+export const HEAVY_HISTORY: HistoryProfile = {
+  dayCount: 730,
+  examCount: 500,
+  sessionsPerTopic: 1,
+  studiedFraction: 1,
+};
 
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const SESSION_DURATION_MS = 12.8 * MINUTE_MS;
@@ -35,7 +46,8 @@ function planSessions(
   profile: HistoryProfile,
   { random }: ServiceContext,
 ): SessionPlan[] {
-  const topicPlans = index.map(({ id, questions }): SessionPlan => {
+  const studiedTopics = Array.from({ length: profile.sessionsPerTopic }, () => index).flat();
+  const topicPlans = studiedTopics.map(({ id, questions }): SessionPlan => {
     const studiedQuestions = shuffleItems(questions, random).slice(
       0,
       Math.ceil(questions.length * profile.studiedFraction),

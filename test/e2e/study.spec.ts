@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+
+import { test } from './fixtures';
+
+test('an error in a topic quiz enters review and leaves it after two correct answers', async ({ app }) => {
+  await app.completeFirstLaunch();
+  await app.press('Argomenti', 'tab');
+  await app.press(/^2\. Segnali di pericolo, 662 domande/);
+  await app.press('10', 'radio');
+  await app.press('Inizia 10 domande');
+  for (let index = 0; index < 10; index += 1) await app.answerQuizQuestion(index !== 0);
+  await expect(app.getText('9 risposte giuste su 10')).toBeVisible();
+
+  await app.pressAfterReading('Riprova gli errori');
+  await app.answerQuizQuestion(true);
+  await app.pressAfterReading('Fine');
+  await app.press('Indietro');
+  await app.press('Ripasso', 'tab');
+  await app.press('Inizia 1 domanda');
+  await app.answerQuizQuestion(true);
+  await app.pressAfterReading('Fine');
+
+  await expect(app.getText('Nessun errore da ripassare')).toBeVisible();
+  await app.press('Statistiche', 'tab');
+  await expect(app.getControl('Segnali di pericolo, 10 di 662 viste · 1 errore, 91%')).toBeVisible();
+});
+
+test('a session of 662 questions resumes after a reload', async ({ app, page }) => {
+  await app.completeFirstLaunch();
+  await app.press('Argomenti', 'tab');
+  await app.press(/^2\. /);
+  await app.press('Tutto l’argomento', 'radio');
+  await app.press('Inizia 662 domande');
+  await app.answerQuizQuestion(true);
+
+  await page.reload();
+  await app.press(/^Continua · 1 di 662/);
+
+  await expect(app.getText('2/662')).toBeVisible();
+});
+
+test('a targeted quiz starts with one tap at the first launch', async ({ app }) => {
+  await app.completeFirstLaunch();
+  await app.press(/^Quiz mirato/);
+
+  await expect(app.getText('1/20')).toBeVisible();
+});
