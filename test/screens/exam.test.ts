@@ -6,6 +6,7 @@ import {
   launchOnNewDevice,
   MINUTE_MS,
   restartApp,
+  rotateDevice,
   SECOND_MS,
   selectValues,
 } from './support/app';
@@ -14,6 +15,7 @@ import {
   getButton,
   getHeading,
   getOption,
+  getTab,
   openTab,
   pressButton,
   pressDialogButton,
@@ -75,6 +77,12 @@ describe('answering', () => {
     await advanceTimers(50);
     await pressButton('Domanda 9, senza risposta');
     expect(getHeading('Domanda 9 di 30')).toBeOnTheScreen();
+  });
+
+  test('the position chips also work on a short window', async () => {
+    await rotateDevice();
+    await pressButton('Domanda 4, senza risposta');
+    expect(getHeading('Domanda 4 di 30')).toBeOnTheScreen();
   });
 
   test('a changed answer stays on its question and is the one that counts', async () => {
@@ -143,7 +151,7 @@ if (Platform.OS === 'android') {
     test('goes Home from the result', async () => {
       await submitExam();
       await pressHardwareBack();
-      expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+      expect(getTab('Home')).toBeSelected();
     });
   });
 }

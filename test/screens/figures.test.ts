@@ -72,6 +72,16 @@ describe('the figure viewer', () => {
 });
 
 describe.each(SESSION_MODES)('in $mode', ({ launchIntoSession, answerQuestions }) => {
+  test('the figure has a new image view, so the previous figure cannot linger', async () => {
+    const device = await createDevice();
+    await launchIntoSession(device);
+    const firstImage = screen.getByRole('img');
+    await answerQuestions(device, ['correct']);
+
+    expect(firstImage).not.toBeOnTheScreen();
+    expect(screen.getByRole('img')).toHaveProp('source', { uri: `full/${getShownQuestion(device).id}.webp` });
+  });
+
   test('a missing figure shows a placeholder without a magnifier, and the question is answerable', async () => {
     const device = await createDevice();
     device.dependencies.content.getFigureUri = () => null;

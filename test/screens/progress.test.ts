@@ -140,7 +140,7 @@ describe('the pass estimate', () => {
   test('says what is still needed, not a percentage, after one answer', async () => {
     await storeTopicSession(device, SMALL_TOPIC, ['wrong']);
     await renderApp(device);
-    await pressButton(/^A che punto sei/);
+    await pressButton(/Per la stima/);
 
     expect(screen.getByText(/^Per la stima rispondi ancora a \d+ domande/)).toBeOnTheScreen();
     expect(screen.queryByText(/%/)).toBeNull();

@@ -63,8 +63,13 @@ export function selectOption(name: Name) {
   return pressElement(getOption(name));
 }
 
+/** Queries by label, because a tab's role is "button" on iOS. */
+export function getTab(name: string) {
+  return within(screen.UNSAFE_getByProps({ role: 'tablist' })).getByLabelText(name);
+}
+
 export function openTab(name: string) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(getTab(name));
 }
 
 export function pressDialogButton(dialogTitle: string, name: string) {
