@@ -18,7 +18,7 @@ function measureMedianMs(action: () => unknown): number {
   return durations.sort((a, b) => a - b)[Math.floor(CALL_COUNT / 2)] ?? NaN;
 }
 
-/** Measures the worst case: every question answered, at random times and with random outcomes. */
+/** Measures with every question answered once, at random times and with random outcomes. */
 export function measureDurations(index: QuestionIndex): { estimateMs: number; selectionMs: number } {
   const random = createSeededRandom(0);
   const now = STUDY_DURATION_MS;

@@ -21,9 +21,9 @@ import { runCommand } from '../../scripts/runCommand';
 type TableRow = Record<string, string | number | boolean>;
 type StrategyResults = Record<'targeted' | 'random' | 'examReview', StudyResult[]>;
 
-/** Seeds below 2001 are reserved for tuning. */
+/** Seeds from 3001 are reserved for reporting: tune on those below 2001. */
 const OPTIONS = {
-  'first-seed': { type: 'string', default: '2001' },
+  'first-seed': { type: 'string', default: '3001' },
   'learner-count': { type: 'string', default: '12' },
   model: { type: 'string' },
 } as const;

@@ -23,8 +23,8 @@ function countEvidence(answerCountsByTopic: number[]): number {
   return Math.min(answerCount, REQUIRED_ANSWER_COUNT);
 }
 
-function countObservations({ rules }: TopicHistory): number {
-  return sumBy(rules, ({ observations }) => observations.length);
+function countAnsweredQuestions({ rules }: TopicHistory): number {
+  return sumBy(rules, ({ stats }) => stats.length);
 }
 
 /** Estimates the probability of passing a blueprint exam at `now`. docs/estimate.md explains the method. */
@@ -35,7 +35,7 @@ export function estimatePassProbability(
 ): PassEstimate {
   const histories = collectHistories(index, stats);
   const requiredAnswerCount = countEvidence(index.map(({ questions }) => questions.length));
-  const missingAnswerCount = requiredAnswerCount - countEvidence(histories.map(countObservations));
+  const missingAnswerCount = requiredAnswerCount - countEvidence(histories.map(countAnsweredQuestions));
   if (missingAnswerCount > 0) return { status: 'insufficient', missingAnswerCount, requiredAnswerCount };
 
   const profile = fitLearnerProfile(histories.flatMap(({ rules }) => rules));
@@ -43,10 +43,13 @@ export function estimatePassProbability(
     ...history.topic,
     rules: assessRules(history, profile, now),
   }));
-  const recencyFactor = computeRecencyFactor(topics.flatMap(({ rules }) => rules));
+  const recencyFactor = computeRecencyFactor(
+    topics.flatMap(({ rules }) => rules),
+    profile,
+  );
   const risks = topics.map(({ id, questionsPerExam, rules }) => {
     const guessProbability = sumBy(rules, (rule) => rule.guessProbability);
-    const errorProbability = Math.min(recencyFactor * getErrorProbability(guessProbability), 1);
+    const errorProbability = Math.min(recencyFactor * getErrorProbability(guessProbability, profile), 1);
     return {
       id,
       questionsPerExam,

@@ -1,81 +1,89 @@
 import { sumBy } from '../collections';
 import {
-  applyLearning,
-  getOutcomeProbability,
+  getErrorProbability,
+  getUnlearnedProbability,
   inferUnknownProbability,
   type LearnerProfile,
 } from './knowledgeTracing';
 import type { RuleHistory } from './ruleHistory';
 
-/** The whole range except 0 and 1, which no answer could revise. */
-const UNKNOWN_SHARES = [0.02, 0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9, 0.98];
-/** No learning at all, then from learning by statement to learning by rule. */
-const LEARNING_STYLES = [
-  { learningRate: 0, memorizationRate: 0 },
-  { learningRate: 0.05, memorizationRate: 0.8 },
-  { learningRate: 0.15, memorizationRate: 0.25 },
-  { learningRate: 0.3, memorizationRate: 0.25 },
-  { learningRate: 0.5, memorizationRate: 0.25 },
-  { learningRate: 0.7, memorizationRate: 0.25 },
-];
+/** The start of the search. With few answers the result stays near it. */
+const INITIAL_PROFILE: LearnerProfile = { unknownShare: 0.4, learningRate: 0.3, slipProbability: 0.025 };
+const PROFILE_KEYS = ['slipProbability', 'learningRate', 'unknownShare'] as const;
+/** The step of each search round, from coarse to fine, as a factor of a parameter's odds. */
+const SEARCH_ODDS_FACTORS = [3, 3, 2, 2, 1.5, 1.3, 1.2, 1.1];
 /** Most learning of a rule occurs within its first answers; the limit bounds the cost of the fit. */
 const FITTED_OBSERVATIONS_PER_RULE = 6;
 
-const CANDIDATE_PROFILES: LearnerProfile[] = UNKNOWN_SHARES.flatMap((unknownShare) =>
-  LEARNING_STYLES.map((style) => ({ unknownShare, ...style })),
-);
-
 /** A node of a prefix tree: rules whose outcomes begin alike are evaluated once. */
 interface OutcomeNode {
+  hasError: boolean;
   ruleCount: number;
-  afterError?: OutcomeNode;
-  afterCorrect?: OutcomeNode;
+  children: OutcomeNode[];
 }
 
-function buildOutcomeTree(rules: RuleHistory[]): OutcomeNode {
-  const root: OutcomeNode = { ruleCount: rules.length };
+/** Returns the root nodes of the first answers' outcomes. */
+function buildOutcomeTree(rules: RuleHistory[]): OutcomeNode[] {
+  const roots: OutcomeNode[] = [];
   for (const { observations } of rules) {
-    let node = root;
-    for (const { hasError } of observations.slice(0, FITTED_OBSERVATIONS_PER_RULE)) {
-      node = hasError ? (node.afterError ??= { ruleCount: 0 }) : (node.afterCorrect ??= { ruleCount: 0 });
+    let nodes = roots;
+    let depth = 0;
+    for (const { hasError, retestOf } of observations) {
+      if (retestOf) continue;
+      let node = nodes[0]?.hasError === hasError ? nodes[0] : nodes[1];
+      if (!node) {
+        node = { hasError, ruleCount: 0, children: [] };
+        nodes.push(node);
+      }
       node.ruleCount += 1;
+      nodes = node.children;
+      depth += 1;
+      if (depth === FITTED_OBSERVATIONS_PER_RULE) break;
     }
   }
-  return root;
+  return roots;
 }
 
-function computeLogLikelihood(root: OutcomeNode, profile: LearnerProfile): number {
-  function sumBranch(node: OutcomeNode | undefined, hasError: boolean, prior: number): number {
-    if (!node) return 0;
-    const nextPrior = applyLearning(inferUnknownProbability(prior, hasError), hasError, profile);
-    return node.ruleCount * Math.log(getOutcomeProbability(prior, hasError)) + sumChildren(node, nextPrior);
+function computeLogLikelihood(nodes: OutcomeNode[], prior: number, profile: LearnerProfile): number {
+  const errorProbability = getErrorProbability(prior, profile);
+  let logLikelihood = 0;
+  for (const { hasError, ruleCount, children } of nodes) {
+    logLikelihood += ruleCount * Math.log(hasError ? errorProbability : 1 - errorProbability);
+    if (children.length === 0) continue;
+    const nextPrior =
+      inferUnknownProbability(prior, hasError, 1, profile) *
+      getUnlearnedProbability(profile.learningRate, hasError);
+    logLikelihood += computeLogLikelihood(children, nextPrior, profile);
   }
-  function sumChildren({ afterError, afterCorrect }: OutcomeNode, prior: number): number {
-    return sumBranch(afterError, true, prior) + sumBranch(afterCorrect, false, prior);
-  }
-  return sumChildren(root, profile.unknownShare);
+  return logLikelihood;
 }
 
-/** Returns the mean of the candidate profiles, each weighted by the likelihood of the answers under it. */
+function multiplyOdds(probability: number, factor: number): number {
+  return (probability * factor) / (probability * factor + 1 - probability);
+}
+
+function computeWeightedMean(candidates: { value: number; logLikelihood: number }[]): number {
+  // Subtracting the maximum prevents underflow.
+  const maxLogLikelihood = Math.max(...candidates.map(({ logLikelihood }) => logLikelihood));
+  return (
+    sumBy(candidates, ({ value, logLikelihood }) => value * Math.exp(logLikelihood - maxLogLikelihood)) /
+    sumBy(candidates, ({ logLikelihood }) => Math.exp(logLikelihood - maxLogLikelihood))
+  );
+}
+
+/** Coordinate search: each parameter in turn becomes the likelihood-weighted mean of itself and two neighbours. */
 export function fitLearnerProfile(rules: RuleHistory[]): LearnerProfile {
   const tree = buildOutcomeTree(rules);
-  const fits = CANDIDATE_PROFILES.map((profile) => ({
-    profile,
-    logLikelihood: computeLogLikelihood(tree, profile),
-  }));
-  // Subtracting the maximum prevents underflow.
-  const maxLogLikelihood = Math.max(...fits.map(({ logLikelihood }) => logLikelihood));
-  const candidates = fits.map(({ profile, logLikelihood }) => ({
-    profile,
-    weight: Math.exp(logLikelihood - maxLogLikelihood),
-  }));
-  const totalWeight = sumBy(candidates, ({ weight }) => weight);
-  const computeMean = (key: keyof LearnerProfile): number =>
-    sumBy(candidates, ({ profile, weight }) => weight * profile[key]) / totalWeight;
-
-  return {
-    unknownShare: computeMean('unknownShare'),
-    learningRate: computeMean('learningRate'),
-    memorizationRate: computeMean('memorizationRate'),
-  };
+  const profile = { ...INITIAL_PROFILE };
+  for (const oddsFactor of SEARCH_ODDS_FACTORS) {
+    for (const key of PROFILE_KEYS) {
+      const candidates = [1 / oddsFactor, 1, oddsFactor].map((factor) => {
+        const value = multiplyOdds(profile[key], factor);
+        const candidate = { ...profile, [key]: value };
+        return { value, logLikelihood: computeLogLikelihood(tree, candidate.unknownShare, candidate) };
+      });
+      profile[key] = computeWeightedMean(candidates);
+    }
+  }
+  return profile;
 }

@@ -5,36 +5,37 @@ export interface LearnerProfile {
   unknownShare: number;
   /** The probability that the feedback on an error teaches the rule. */
   learningRate: number;
-  /** The probability that an answer makes the learner remember the statement, without its rule. */
-  memorizationRate: number;
+  /** The probability of an error on a known rule or a memorized statement. */
+  slipProbability: number;
 }
 
 /** A statement is true or false, so half the guesses are wrong. */
-const GUESS_PROBABILITY = 0.5;
-/** Errors on a known rule, from misreading: fewer than one per exam. */
-const SLIP_PROBABILITY = 0.025;
+const GUESS_ERROR_PROBABILITY = 0.5;
 /** A correct guess teaches less than an error: its explanation is often skipped. */
 const CORRECT_ANSWER_LEARNING_WEIGHT = 0.5;
 
-export function getOutcomeProbability(unknownProbability: number, hasError: boolean): number {
-  const probabilityIfKnown = hasError ? SLIP_PROBABILITY : 1 - SLIP_PROBABILITY;
-  return unknownProbability * GUESS_PROBABILITY + (1 - unknownProbability) * probabilityIfKnown;
+export function getErrorProbability(guessProbability: number, { slipProbability }: LearnerProfile): number {
+  return guessProbability * GUESS_ERROR_PROBABILITY + (1 - guessProbability) * slipProbability;
 }
 
-export function getErrorProbability(unknownProbability: number): number {
-  return getOutcomeProbability(unknownProbability, true);
-}
-
-/** Returns the probability that the rule was unknown when the answer was given (Bayes' rule). */
-export function inferUnknownProbability(prior: number, hasError: boolean): number {
-  return (prior * GUESS_PROBABILITY) / getOutcomeProbability(prior, hasError);
-}
-
-/** Returns the probability that the rule is still unknown after the feedback on an answer. */
-export function applyLearning(
-  unknownProbability: number,
+/**
+ * Returns the probability that the rule was unknown when the answer was given (Bayes' rule).
+ * `unmemorizedProbability` is 1 for the first answer to a statement.
+ */
+export function inferUnknownProbability(
+  prior: number,
   hasError: boolean,
+  unmemorizedProbability: number,
   profile: LearnerProfile,
 ): number {
-  return unknownProbability * (1 - profile.learningRate * (hasError ? 1 : CORRECT_ANSWER_LEARNING_WEIGHT));
+  const errorProbabilityIfUnknown = getErrorProbability(unmemorizedProbability, profile);
+  const errorProbability = prior * errorProbabilityIfUnknown + (1 - prior) * profile.slipProbability;
+  return hasError
+    ? (prior * errorProbabilityIfUnknown) / errorProbability
+    : (prior * (1 - errorProbabilityIfUnknown)) / (1 - errorProbability);
+}
+
+/** Returns the probability that the feedback on an answer teaches nothing, where that on an error teaches at `rate`. */
+export function getUnlearnedProbability(rate: number, hasError: boolean): number {
+  return 1 - (hasError ? rate : rate * CORRECT_ANSWER_LEARNING_WEIGHT);
 }

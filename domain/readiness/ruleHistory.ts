@@ -1,23 +1,22 @@
 import type { IndexedQuestion, IndexedTopic, QuestionIndex } from '../questionIndex';
 import type { QuestionStat } from '../questionStat';
 
-/** One answered statement. It is a single observation however often it was repeated. */
+/** An answer that is evidence about its rule: the first answer to a statement, or its last retest. */
 export interface Observation {
-  question: IndexedQuestion;
-  timesAnswered: number;
-  lastAnsweredAt: number;
-  isLastAnswerCorrect: boolean;
-  /** Whether any answer was wrong: a correct repetition does not cancel an error. */
+  answeredAt: number;
   hasError: boolean;
-  /** The estimated time of the answer that determined `hasError`. */
-  observedAt: number;
+  /** The first answer to the same statement if this is a retest, otherwise null. */
+  retestOf: Observation | null;
 }
 
 export interface RuleHistory {
-  /** In ascending order of `observedAt`. */
+  questions: IndexedQuestion[];
+  /** The statistics of the answered `questions`. */
+  stats: QuestionStat[];
+  /** In ascending order of `answeredAt`. */
   observations: Observation[];
-  unseenQuestions: IndexedQuestion[];
-  lastAnsweredAt: number | null;
+  /** The answers after the first, summed over `questions`. */
+  repetitionCount: number;
 }
 
 export interface TopicHistory {
@@ -25,54 +24,54 @@ export interface TopicHistory {
   rules: RuleHistory[];
 }
 
-function addQuestion(
-  rule: RuleHistory,
-  question: IndexedQuestion,
-  stat: QuestionStat | undefined,
-  studyStartedAt: number,
-): void {
-  if (!stat || stat.lastAnsweredAt === null) {
-    rule.unseenQuestions.push(question);
-    return;
+/** Keeps `observations` sorted. On Hermes this is faster than Array.prototype.sort for a rule's few elements. */
+function insertObservation(observations: Observation[], observation: Observation): void {
+  let index = observations.length;
+  for (; index > 0; index -= 1) {
+    const previous = observations[index - 1];
+    if (!previous || previous.answeredAt <= observation.answeredAt) break;
+    observations[index] = previous;
   }
-  const { timesAnswered, lastAnsweredAt } = stat;
-  const isLastAnswerCorrect = stat.lastAnswer === question.answer;
-  // Only the last time is stored, so repetitions are assumed to be evenly spaced since `studyStartedAt`.
-  const firstAnsweredAt = studyStartedAt + (lastAnsweredAt - studyStartedAt) / timesAnswered;
-  rule.observations.push({
-    question,
-    timesAnswered,
-    lastAnsweredAt,
-    isLastAnswerCorrect,
-    hasError: stat.timesWrong > 0,
-    observedAt: isLastAnswerCorrect ? firstAnsweredAt : lastAnsweredAt,
-  });
-  if (rule.lastAnsweredAt === null || lastAnsweredAt > rule.lastAnsweredAt)
-    rule.lastAnsweredAt = lastAnsweredAt;
+  observations[index] = observation;
 }
 
-/** Groups `stats` by topic and rule. Those of questions that are not in `index` produce no observation. */
+function addStat(rule: RuleHistory, stat: QuestionStat, correctAnswer: boolean): void {
+  if (stat.firstAnsweredAt === null) return;
+  rule.stats.push(stat);
+  rule.repetitionCount += stat.timesAnswered - 1;
+  const firstObservation = {
+    answeredAt: stat.firstAnsweredAt,
+    hasError: stat.firstAnswer !== correctAnswer,
+    retestOf: null,
+  };
+  insertObservation(rule.observations, firstObservation);
+  if (stat.lastRetestedAt === null) return;
+  insertObservation(rule.observations, {
+    answeredAt: stat.lastRetestedAt,
+    hasError: stat.lastRetestAnswer !== correctAnswer,
+    retestOf: firstObservation,
+  });
+}
+
+/** Groups `stats` by topic and rule. Those of questions that are not in `index` are ignored. */
 export function collectHistories(index: QuestionIndex, stats: QuestionStat[]): TopicHistory[] {
   const statsByQuestionId = new Map<string, QuestionStat>();
-  let studyStartedAt = Infinity;
-  for (const stat of stats) {
-    statsByQuestionId.set(stat.questionId, stat);
-    if (stat.lastAnsweredAt !== null && stat.lastAnsweredAt < studyStartedAt)
-      studyStartedAt = stat.lastAnsweredAt;
-  }
+  for (const stat of stats) statsByQuestionId.set(stat.questionId, stat);
 
   return index.map((topic) => {
     const rulesByGroupId = new Map<string, RuleHistory>();
+    let rule: RuleHistory | undefined;
     for (const question of topic.questions) {
-      let rule = rulesByGroupId.get(question.groupId);
+      // A rule's questions are usually adjacent, which saves most lookups.
+      if (rule?.questions[0]?.groupId !== question.groupId) rule = rulesByGroupId.get(question.groupId);
       if (!rule) {
-        rule = { observations: [], unseenQuestions: [], lastAnsweredAt: null };
+        rule = { questions: [], stats: [], observations: [], repetitionCount: 0 };
         rulesByGroupId.set(question.groupId, rule);
       }
-      addQuestion(rule, question, statsByQuestionId.get(question.id), studyStartedAt);
+      rule.questions.push(question);
+      const stat = statsByQuestionId.get(question.id);
+      if (stat) addStat(rule, stat, question.answer);
     }
-    const rules = [...rulesByGroupId.values()];
-    for (const rule of rules) rule.observations.sort((a, b) => a.observedAt - b.observedAt);
-    return { topic, rules };
+    return { topic, rules: [...rulesByGroupId.values()] };
   });
 }

@@ -1,4 +1,3 @@
-import { sumBy } from '../collections';
 import type { IndexedQuestion, QuestionIndex } from '../questionIndex';
 import type { QuestionStat } from '../questionStat';
 import { shuffleItems, type RandomSource } from '../random';
@@ -12,13 +11,12 @@ export interface TargetedSelectionOptions {
   random: RandomSource;
 }
 
-/** A repetition cannot prove a rule known, so without a discount an exhausted rule would return forever. */
+/** A review cannot prove a rule known, so without a discount an exhausted rule would return forever. */
 const REPETITION_DISCOUNT = 0.3;
 
 /** Returns 1 for a rule without repetitions, times REPETITION_DISCOUNT for each repetition of all its statements. */
-function getRepetitionFactor({ observations, unseenQuestions }: RuleHistory): number {
-  const repetitionCount = sumBy(observations, ({ timesAnswered }) => timesAnswered - 1);
-  return REPETITION_DISCOUNT ** (repetitionCount / (observations.length + unseenQuestions.length));
+function getRepetitionFactor({ questions, repetitionCount }: RuleHistory): number {
+  return REPETITION_DISCOUNT ** (repetitionCount / questions.length);
 }
 
 /** Returns the rules in descending order of the guesses that they are expected to cause in an exam. */
@@ -28,11 +26,11 @@ function rankRules(histories: TopicHistory[], now: number, random: RandomSource)
     assessRules(topicHistory, profile, now).map(({ history, guessProbability }) => ({
       history,
       priority: topicHistory.topic.questionsPerExam * guessProbability * getRepetitionFactor(history),
+      tieBreaker: random(),
     })),
   );
-  // The shuffle breaks ties.
-  return shuffleItems(candidates, random)
-    .sort((a, b) => b.priority - a.priority)
+  return candidates
+    .sort((a, b) => b.priority - a.priority || a.tieBreaker - b.tieBreaker)
     .map(({ history }) => history);
 }
 
@@ -40,12 +38,11 @@ function rankRules(histories: TopicHistory[], now: number, random: RandomSource)
  * Returns a rule's unseen questions in random order, then the others from the least recently answered.
  * The order is independent of whether a statement is true, so it reveals no answer.
  */
-function orderQuestions(
-  { unseenQuestions, observations }: RuleHistory,
-  random: RandomSource,
-): IndexedQuestion[] {
-  const oldestFirst = [...observations].sort((a, b) => a.lastAnsweredAt - b.lastAnsweredAt);
-  return [...shuffleItems(unseenQuestions, random), ...oldestFirst.map(({ question }) => question)];
+function orderQuestions({ questions, stats }: RuleHistory, random: RandomSource): IndexedQuestion[] {
+  const answerTimesById = new Map(stats.map((stat) => [stat.questionId, stat.lastAnsweredAt]));
+  const getAnswerTime = ({ id }: IndexedQuestion): number =>
+    answerTimesById.get(id) ?? Number.MIN_SAFE_INTEGER;
+  return shuffleItems(questions, random).sort((a, b) => getAnswerTime(a) - getAnswerTime(b));
 }
 
 /** Returns the shuffled ids of up to `count` distinct statements, one from each of the highest-ranked rules. */

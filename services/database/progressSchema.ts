@@ -48,6 +48,10 @@ export const questionStats = sqliteTable('question_stats', {
   lastAnsweredAt: integer('last_answered_at'),
   inReview: integer('in_review', { mode: 'boolean' }).notNull(),
   reviewStreak: integer('review_streak').notNull(),
+  firstAnswer: integer('first_answer', { mode: 'boolean' }),
+  firstAnsweredAt: integer('first_answered_at'),
+  lastRetestAnswer: integer('last_retest_answer', { mode: 'boolean' }),
+  lastRetestedAt: integer('last_retested_at'),
 });
 
 export const savedQuestions = sqliteTable('saved_questions', {

@@ -7,6 +7,24 @@ import { questionStats, savedQuestions, sessionItems, sessions } from './progres
 import type { QuestionStat } from '../../domain/questionStat';
 import type { TopicProgress } from '../../domain/topicProgress';
 
+type StatTuple = [
+  questionId: string,
+  timesAnswered: number,
+  timesWrong: number,
+  lastAnswer: number | null,
+  lastAnsweredAt: number | null,
+  inReview: number,
+  reviewStreak: number,
+  firstAnswer: number | null,
+  firstAnsweredAt: number | null,
+  lastRetestAnswer: number | null,
+  lastRetestedAt: number | null,
+];
+
+function parseAnswer(value: number | null): boolean | null {
+  return value === null ? null : value === 1;
+}
+
 /** Returns the stored statistics of `questionIds`, or of every answered question. */
 export async function selectQuestionStats(
   executor: Executor,
@@ -14,7 +32,7 @@ export async function selectQuestionStats(
 ): Promise<QuestionStat[]> {
   const rows = await executor
     .select({
-      tuples: aggregateTuples<[string, number, number, number | null, number | null, number, number]>(
+      tuples: aggregateTuples<StatTuple>(
         questionStats.questionId,
         questionStats.timesAnswered,
         questionStats.timesWrong,
@@ -22,6 +40,10 @@ export async function selectQuestionStats(
         questionStats.lastAnsweredAt,
         questionStats.inReview,
         questionStats.reviewStreak,
+        questionStats.firstAnswer,
+        questionStats.firstAnsweredAt,
+        questionStats.lastRetestAnswer,
+        questionStats.lastRetestedAt,
       ),
     })
     .from(questionStats)
@@ -29,14 +51,30 @@ export async function selectQuestionStats(
 
   return rows.flatMap(({ tuples }) =>
     tuples.map(
-      ([questionId, timesAnswered, timesWrong, lastAnswer, lastAnsweredAt, inReview, reviewStreak]) => ({
+      ([
         questionId,
         timesAnswered,
         timesWrong,
-        lastAnswer: lastAnswer === null ? null : lastAnswer === 1,
+        lastAnswer,
+        lastAnsweredAt,
+        inReview,
+        reviewStreak,
+        firstAnswer,
+        firstAnsweredAt,
+        lastRetestAnswer,
+        lastRetestedAt,
+      ]) => ({
+        questionId,
+        timesAnswered,
+        timesWrong,
+        lastAnswer: parseAnswer(lastAnswer),
         lastAnsweredAt,
         inReview: inReview === 1,
         reviewStreak,
+        firstAnswer: parseAnswer(firstAnswer),
+        firstAnsweredAt,
+        lastRetestAnswer: parseAnswer(lastRetestAnswer),
+        lastRetestedAt,
       }),
     ),
   );

@@ -110,6 +110,10 @@ describe('answering', () => {
       lastAnsweredAt: app.clock.now,
       inReview: true,
       reviewStreak: 1,
+      firstAnswer: true,
+      firstAnsweredAt: app.clock.now - 1234,
+      lastRetestAnswer: null,
+      lastRetestedAt: null,
     });
   });
 

@@ -7,6 +7,7 @@ import {
   type AnswerRecorder,
 } from './support/studyFixtures';
 import { createSeededRandom } from '../../../dev/createSeededRandom';
+import { shuffleItems } from '../../../domain/random';
 import { DAY_MS } from '../../../domain/readiness/assessRules';
 import {
   estimatePassProbability,
@@ -82,8 +83,7 @@ describe('probability', () => {
   );
 
   test('is about 0 after guessing every question', () => {
-    const random = createSeededRandom(1);
-    for (const questionId of listQuestionIds(index)) recorder.recordAnswers([questionId], random() < 0.5);
+    recorder.recordWholeList(0.5);
     expect(getProbability()).toBeLessThan(0.001);
   });
 
@@ -98,6 +98,69 @@ describe('probability', () => {
     const wrongIds = recorder.getStats().flatMap(({ inReview, questionId }) => (inReview ? questionId : []));
     for (let repetition = 0; repetition < 10; repetition += 1) recorder.recordAnswers(wrongIds, true);
     expect(Math.abs(getProbability() - initialProbability)).toBeLessThan(0.05);
+  });
+
+  test('changes by less than 5 points when five exams are repeated correctly on the next day', () => {
+    recorder.recordExams(5, 6);
+    const initialProbability = getProbability();
+    recorder.recordReview();
+    recorder.advanceClock(DAY_MS);
+    recorder.recordAnswers(
+      recorder.getStats().map(({ questionId }) => questionId),
+      true,
+    );
+    expect(Math.abs(getProbability() - initialProbability)).toBeLessThan(0.05);
+  });
+
+  test('is within 10 points of 12% after fifty exams with 6 errors, each reviewed at once', () => {
+    for (let examIndex = 0; examIndex < 50; examIndex += 1) {
+      recorder.recordExams(1, 6);
+      recorder.recordReview();
+    }
+    expect(Math.abs(getProbability() - 0.12)).toBeLessThan(0.1);
+  });
+
+  test('does not decrease when old errors are reviewed correctly', () => {
+    recorder.recordExams(20, 10);
+    recorder.recordExams(5, 2);
+    recorder.advanceClock(DAY_MS);
+    const now = recorder.getNow();
+    const initialProbability = getProbability(now);
+    recorder.recordReview();
+    expect(getProbability(now)).toBeGreaterThanOrEqual(initialProbability);
+  });
+
+  test('decreases by less than 1 point with any correct answer', () => {
+    recorder.recordExams(30, 9);
+    recorder.recordExams(8, 3);
+    for (const questionId of shuffleItems(listQuestionIds(index), createSeededRandom(1)).slice(0, 40)) {
+      const previousProbability = getProbability();
+      recorder.recordAnswers([questionId], true);
+      expect(getProbability()).toBeGreaterThan(previousProbability - 0.01);
+    }
+  });
+
+  test.each([
+    { errorCounts: [2, 3, 2, 3, 2], expectedProbability: 0.78 },
+    { errorCounts: [4, 5, 4, 5], expectedProbability: 0.32 },
+  ])(
+    'is within 10 points of $expectedProbability when every exam question is a repetition',
+    ({ errorCounts, expectedProbability }) => {
+      recorder.recordWholeList(0.25);
+      recorder.recordReview();
+      for (const errorCount of new Array<number[]>(12).fill(errorCounts).flat()) {
+        recorder.advanceClock(DAY_MS);
+        recorder.recordExams(1, errorCount);
+        recorder.recordReview();
+      }
+      expect(Math.abs(getProbability() - expectedProbability)).toBeLessThan(0.1);
+    },
+  );
+
+  test('is above 80% after a poor start and ten passed exams', () => {
+    recorder.recordExams(30, 9);
+    for (const errorCount of [3, 2, 1, 2, 3, 0, 2, 1, 2, 1]) recorder.recordExams(1, errorCount);
+    expect(getProbability()).toBeGreaterThan(0.8);
   });
 
   test('follows a recent improvement', () => {

@@ -1,7 +1,8 @@
 import { createSeededRandom } from '../../../../dev/createSeededRandom';
 import { drawExamQuestions } from '../../../../domain/drawExamQuestions';
 import type { IndexedTopic, QuestionIndex } from '../../../../domain/questionIndex';
-import { applyAnswer, type QuestionStat } from '../../../../domain/questionStat';
+import { applyAnswer, REVIEW_EXIT_STREAK, type QuestionStat } from '../../../../domain/questionStat';
+import { shuffleItems } from '../../../../domain/random';
 
 export const START_TIME = Date.UTC(2026, 0, 1);
 const ANSWER_DURATION_MS = 10_000;
@@ -40,6 +41,11 @@ export interface AnswerRecorder {
   getNow(): number;
   recordAnswers(questionIds: string[], isCorrect: boolean): void;
   recordExams(examCount: number, errorsPerExam: number): void;
+  /** Answers every question once, in random order. */
+  recordWholeList(errorProbability: number): void;
+  /** Answers correctly until no question is in review. */
+  recordReview(): void;
+  advanceClock(durationMs: number): void;
 }
 
 export function createAnswerRecorder(index: QuestionIndex): AnswerRecorder {
@@ -69,5 +75,29 @@ export function createAnswerRecorder(index: QuestionIndex): AnswerRecorder {
     }
   }
 
-  return { getStats: () => [...stats.values()], getNow: () => now, recordAnswers, recordExams };
+  function recordWholeList(errorProbability: number): void {
+    for (const questionId of shuffleItems(listQuestionIds(index), random))
+      recordAnswers([questionId], random() >= errorProbability);
+  }
+
+  function recordReview(): void {
+    const questionIds = [...stats.values()].flatMap(({ inReview, questionId }) =>
+      inReview ? questionId : [],
+    );
+    for (let streak = 0; streak < REVIEW_EXIT_STREAK; streak += 1) recordAnswers(questionIds, true);
+  }
+
+  function advanceClock(durationMs: number): void {
+    now += durationMs;
+  }
+
+  return {
+    getStats: () => [...stats.values()],
+    getNow: () => now,
+    recordAnswers,
+    recordExams,
+    recordWholeList,
+    recordReview,
+    advanceClock,
+  };
 }
