@@ -2,16 +2,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DependencyContext } from './context/DependencyContext';
 import { LaunchContext } from './context/LaunchContext';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
+import { TranslationProvider } from './context/TranslationContext';
 import { useAppFonts } from './hooks/useAppFonts';
 import { useLaunch } from './hooks/useLaunch';
-import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FailureScreen } from './screens/FailureScreen';
 import { ImportScreen } from './screens/ImportScreen';
@@ -41,7 +40,7 @@ function LaunchGate(): ReactNode {
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactNode {
   return (
     <DependencyContext value={dependencies}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             <StatusBar style="light" />
@@ -56,7 +55,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
             </ErrorBoundary>
           </ThemeProvider>
         </SafeAreaProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </DependencyContext>
   );
 }

@@ -20,7 +20,7 @@ const ALLOWED_IMPORTS = {
   navigation: ['screens', 'context', 'components', 'constants'],
   screens: ['hooks', 'context', 'components', 'i18n', 'constants', 'domain'],
   hooks: ['context', 'services', 'constants', 'domain'],
-  context: ['components', 'constants'],
+  context: ['components', 'i18n', 'constants'],
   components: ['context', 'i18n', 'constants', 'domain'],
   services: ['domain'],
   i18n: [],

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { radius, sizes, spacing } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
+import { useTranslator } from '../context/TranslationContext';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -15,7 +15,7 @@ interface BottomSheetProps extends PropsWithChildren {
 }
 
 export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const insets = useSafeAreaInsets();
   return (
     <Overlay

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,10 +9,11 @@ import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
 import { maxFontScale, sizes, spacing } from '../constants/theme';
+import { useTranslator } from '../context/TranslationContext';
 
 /** Appears below the header, so that it covers neither the timer nor the answers. */
 export function ErrorToast({ message, onDismiss }: { message: string; onDismiss: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const top = useSafeAreaInsets().top + sizes.header + spacing.sm;
   useAnnouncement(message);
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Dialog } from './Dialog';
+import { useTranslator } from '../context/TranslationContext';
 
 export function MissingVoiceDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Dialog
       icon="volume-mute-outline"

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { maxFontScale, radius, sizes, spacing, textStyles } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
+import { useTranslator } from '../context/TranslationContext';
 import { MAX_QUERY_LENGTH } from '../domain/search';
 
 export function SearchField({
@@ -15,7 +15,7 @@ export function SearchField({
   value: string;
   onChange: (value: string) => void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface }]}>

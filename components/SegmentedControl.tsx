@@ -15,7 +15,7 @@ export interface ChoiceProps<Value> {
 }
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
-  /** Gives segments equal widths. Without it, widths follow the labels. */
+  /** Gives segments equal widths. Without it, more than two segments follow their labels. */
   columnCount?: number;
 }
 
@@ -24,9 +24,10 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  columnCount = options.length === 2 ? 2 : undefined,
+  columnCount,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  const equalColumnCount = options.length === 2 ? 2 : columnCount;
   const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.accent };
   return (
     <View
@@ -43,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, columnCount ? { flexBasis: `${100 / columnCount}%` } : null]}
+            style={[styles.segment, equalColumnCount ? { flexBasis: `${100 / equalColumnCount}%` } : null]}
           >
             <View style={[styles.thumb, isSelected && selectedStyle]}>
               <ThemedText

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from './SegmentedControl';
+import { useTranslator } from '../context/TranslationContext';
 import { getSessionSizeOptions, type SessionSize } from '../domain/studySelection';
 
 interface SessionSizePickerProps {
@@ -17,7 +17,7 @@ export function SessionSizePicker({
   allLabel,
   onChange,
 }: SessionSizePickerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const sizeOptions = getSessionSizeOptions(availableCount);
   return (
     <SegmentedControl

@@ -1,8 +1,11 @@
-import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from './TranslationContext';
 import { ErrorToast } from '../components/ErrorToast';
+
+// The default is setTimeout, which delays each update by up to a frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 function createQueryClient(onWriteSettled: (hasFailed: boolean) => void): QueryClient {
   return new QueryClient({
@@ -17,7 +20,7 @@ function createQueryClient(onWriteSettled: (hasFailed: boolean) => void): QueryC
 
 /** Provides the query cache, and reports every failed mutation until it is dismissed or a later one succeeds. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const [queryClient] = useState(() => createQueryClient(setHasWriteFailed));
   useEffect(() => () => queryClient.clear(), [queryClient]);

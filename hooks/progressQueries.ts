@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
@@ -9,6 +9,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { QUERY_SCOPES } from './queryKeys';
 import { useServiceContext } from '../context/LaunchContext';
@@ -25,35 +26,57 @@ import {
   type ProgressOverview,
 } from '../services/progressService';
 
-/** A hidden screen is unsubscribed: it refetches an invalidated query only when it gains focus again. */
-function useProgressOptions(...keyParts: string[]): {
-  queryKey: QueryKey;
-  subscribed: boolean;
-  gcTime: number;
-} {
-  return { queryKey: [QUERY_SCOPES.progress, ...keyParts], subscribed: useIsFocused(), gcTime: Infinity };
+function createProgressKey(name: string, id?: string): QueryKey {
+  return [QUERY_SCOPES.progress, name, id];
+}
+
+/** Returns the key of a query that refetches, once invalidated, only while its screen has focus. */
+function useProgressKey(name: string, id?: string): QueryKey {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  // Listeners instead of useIsFocused, which would re-render the screen at each navigation.
+  useEffect(() => {
+    function refetchIfFocused(): void {
+      if (!navigation.isFocused()) return;
+      void queryClient.refetchQueries(
+        { queryKey: createProgressKey(name, id), stale: true },
+        { cancelRefetch: false },
+      );
+    }
+    const unsubscribeFromFocus = navigation.addListener('focus', refetchIfFocused);
+    const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'invalidate') refetchIfFocused();
+    });
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromCache();
+    };
+  }, [navigation, queryClient, name, id]);
+
+  return createProgressKey(name, id);
 }
 
 export function useProgressOverview(): UseQueryResult<ProgressOverview> {
   const context = useServiceContext();
-  return useQuery({ ...useProgressOptions('overview'), queryFn: () => loadProgressOverview(context) });
+  return useQuery({ queryKey: useProgressKey('overview'), queryFn: () => loadProgressOverview(context) });
 }
 
 /** Reads the overview that an earlier screen loaded. Titles never change, so an answer causes no refetch. */
 export function useTopicTitle(topicId: string | null): string | undefined {
-  const overview = useQueryClient().getQueryData<ProgressOverview>([QUERY_SCOPES.progress, 'overview']);
+  const overview = useQueryClient().getQueryData<ProgressOverview>(createProgressKey('overview'));
   return overview?.topics.find((topic) => topic.id === topicId)?.title;
 }
 
 export function usePassEstimate(): UseQueryResult<PassEstimate> {
   const context = useServiceContext();
-  return useQuery({ ...useProgressOptions('estimate'), queryFn: () => loadPassEstimate(context) });
+  return useQuery({ queryKey: useProgressKey('estimate'), queryFn: () => loadPassEstimate(context) });
 }
 
 export function useQuestionStat(questionId: string): UseQueryResult<QuestionStat | null> {
   const context = useServiceContext();
   return useQuery({
-    ...useProgressOptions('stat', questionId),
+    queryKey: useProgressKey('stat', questionId),
     queryFn: () => loadQuestionStat(context, questionId),
   });
 }
@@ -62,7 +85,7 @@ export function useQuestionStat(questionId: string): UseQueryResult<QuestionStat
 export function useExamHistory(isEnabled: boolean): UseInfiniteQueryResult<ExamRecord[]> {
   const context = useServiceContext();
   return useInfiniteQuery({
-    ...useProgressOptions('history'),
+    queryKey: useProgressKey('history'),
     enabled: isEnabled,
     queryFn: ({ pageParam }) => loadExamHistoryPage(context, pageParam),
     initialPageParam: undefined as number | undefined,

@@ -51,12 +51,14 @@ export function useSessionCache(): SessionCache {
     queryClient.setQueryData([QUERY_SCOPES.session, session.id], session);
   }
 
+  function invalidateProgress(): void {
+    void queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress], refetchType: 'none' });
+  }
+
   return {
     storeSession,
     storeNewSession(session) {
       storeSession(session);
-      // The focused screen is about to be covered, so it refetches only when it gains focus again.
-      void queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress], refetchType: 'none' });
       return queryClient.prefetchQuery(createQuestionsQuery(context, listPageQuestionIds(session, 0)));
     },
     storeItem(sessionId, item) {
@@ -65,6 +67,6 @@ export function useSessionCache(): SessionCache {
         (session) => session && replaceItem(session, item),
       );
     },
-    invalidateProgress: () => void queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress] }),
+    invalidateProgress,
   };
 }

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useSessionCache } from './sessionQueries';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { usePreferences } from './usePreferences';
 import { useServiceContext } from '../context/LaunchContext';
 import { getExamMinutes } from '../domain/examTime';
@@ -9,7 +9,6 @@ import type { SessionWithItems } from '../domain/session';
 import { startExam } from '../services/examService';
 import { startStudySession, type StudyRequest } from '../services/studyService';
 
-const MUTATION_KEY = ['startSession'];
 /** A new session takes the place of the screen that shows the outcome of the previous one. */
 const REPLACED_SCREEN_NAMES = ['ExamResult', 'Quiz'];
 
@@ -20,19 +19,19 @@ function useSessionStarter<Request>(
 ): (request: Request) => void {
   const navigation = useNavigation();
   const actionName = REPLACED_SCREEN_NAMES.includes(useRoute().name) ? 'replace' : 'push';
-  const queryClient = useQueryClient();
   const cache = useSessionCache();
-  const { mutate } = useMutation({
-    mutationKey: MUTATION_KEY,
+  const startSession = useExclusiveMutation({
+    mutationKey: ['startSession'],
     mutationFn: createSession,
     onSuccess: async (session) => {
       await cache.storeNewSession(session);
       navigation.dispatch(StackActions[actionName](screenName, { sessionId: session.id }));
+      // After navigating, so that the screen just covered does not refetch.
+      cache.invalidateProgress();
     },
   });
   return (request) => {
-    if (navigation.isFocused() && queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0)
-      mutate(request);
+    if (navigation.isFocused()) startSession(request);
   };
 }
 

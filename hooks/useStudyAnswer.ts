@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useSessionCache } from './sessionQueries';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useDependencies } from '../context/DependencyContext';
 import { useServiceContext } from '../context/LaunchContext';
 import type { AnswerInput } from '../domain/session';
@@ -11,7 +10,8 @@ export function useStudyAnswer(): (input: AnswerInput) => void {
   const context = useServiceContext();
   const { playAnswerHaptic } = useDependencies();
   const cache = useSessionCache();
-  const { mutate, isPending } = useMutation({
+  return useExclusiveMutation({
+    mutationKey: ['studyAnswer'],
     mutationFn: (input: AnswerInput) => recordStudyAnswer(context, input),
     onSuccess: (item, { sessionId }) => {
       cache.storeItem(sessionId, item);
@@ -19,7 +19,4 @@ export function useStudyAnswer(): (input: AnswerInput) => void {
       playAnswerHaptic(item.isCorrect === true);
     },
   });
-  return (input) => {
-    if (!isPending) mutate(input);
-  };
 }

@@ -220,7 +220,6 @@ export const it = {
     inReview_other: 'È nel ripasso: esce dopo {{count}} risposte giuste di fila.',
     save: 'Salva la domanda',
     unsave: 'Togli dalle domande salvate',
-    glossaryHint: 'Mostra il significato',
   },
   speech: {
     read: 'Leggi ad alta voce',

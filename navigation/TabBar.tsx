@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { TabRoutes } from './routes';
@@ -9,6 +8,7 @@ import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
 import { maxFontScale, radius, sizes, spacing } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
+import { useTranslator } from '../context/TranslationContext';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -28,7 +28,7 @@ interface TabProps {
 }
 
 const Tab = memo(function Tab({ name, isSelected, onSelect }: TabProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const color = isSelected ? 'accent' : 'tertiaryText';
   const label = t(`tabs.${name}`);

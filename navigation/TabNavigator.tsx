@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -11,9 +11,19 @@ import { TopicsScreen } from '../screens/TopicsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** Leaves Home time to load before the other tabs render. */
+const PRELOAD_DELAY_MS = 1000;
+
 export function TabNavigator(): ReactNode {
+  // The hidden tabs mount in an interruptible render, so that opening one only has to show it.
+  const [lazy, setLazy] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => startTransition(() => setLazy(false)), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator screenOptions={{ headerShown: false, lazy }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Topics" component={TopicsScreen} />
       <Tabs.Screen name="Review" component={ReviewScreen} />

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ButtonPair } from '../components/ButtonPair';
 import { ExamVerdict } from '../components/exam/ExamVerdict';
@@ -8,6 +7,7 @@ import { Footer } from '../components/layout/Footer';
 import { Note } from '../components/Note';
 import { QueryFallback } from '../components/QueryFallback';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useTranslator } from '../context/TranslationContext';
 import { isMissed, type SessionWithItems } from '../domain/session';
 import { useQuestions } from '../hooks/contentQueries';
 import { useSession } from '../hooks/sessionQueries';
@@ -19,7 +19,7 @@ import { CorrectionCard } from './parts/CorrectionCard';
 import { StackFrame } from './parts/StackFrame';
 
 function ExamCorrection({ exam }: { exam: SessionWithItems }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [filter, setFilter] = useState<'all' | 'errors'>('all');
   const questionsQuery = useQuestions(exam.items.map((item) => item.questionId));
   const questions = questionsQuery.data;
@@ -54,7 +54,7 @@ function ExamCorrection({ exam }: { exam: SessionWithItems }): ReactNode {
 }
 
 export function ExamResultScreen({ route }: RootScreenProps<'ExamResult'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const examQuery = useSession(route.params.sessionId);
   const startExam = useStartExam();
   const returnHome = useReturnHome();

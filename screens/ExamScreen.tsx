@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { ExamControls } from '../components/exam/ExamControls';
@@ -16,6 +15,7 @@ import { QueryFallback } from '../components/QueryFallback';
 import { AnswerButtons } from '../components/question/AnswerButtons';
 import { ThemedText } from '../components/ThemedText';
 import { maxFontScale, spacing } from '../constants/theme';
+import { useTranslator } from '../context/TranslationContext';
 import { isExtendedExam } from '../domain/examTime';
 import { isBlank, type Session, type SessionWithItems } from '../domain/session';
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
@@ -35,7 +35,7 @@ function Countdown({ exam, onExpire }: { exam: Session; onExpire: () => void }):
 
 function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { t } = useTranslation();
+  const t = useTranslator();
   const PositionPicker = useIsCompactHeight() ? PositionStrip : PositionGrid;
   const { position, givenAnswer, showQuestion, answerQuestion } = useExamAnswers(exam);
   const { pendingAction, setPendingAction, endExam } = useExamEnding(exam);
@@ -101,7 +101,7 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
 }
 
 export function ExamScreen({ route }: RootScreenProps<'Exam'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const examQuery = useSession(route.params.sessionId);
   return examQuery.data ? (
     <RunningExam exam={examQuery.data} />

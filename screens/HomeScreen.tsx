@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExamCard } from '../components/home/ExamCard';
 import { ReadinessCard } from '../components/home/ReadinessCard';
@@ -8,6 +7,7 @@ import { ScrollColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { Note } from '../components/Note';
 import { QueryFallback } from '../components/QueryFallback';
+import { useTranslator } from '../context/TranslationContext';
 import { getExamMinutes } from '../domain/examTime';
 import { useContentMeta } from '../hooks/contentQueries';
 import { usePassEstimate, useProgressOverview } from '../hooks/progressQueries';
@@ -19,7 +19,7 @@ import { HomeShortcuts } from './parts/HomeShortcuts';
 import { SearchButton } from './parts/SearchButton';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { listVersion } = useContentMeta();
   const { hasExtraTime } = usePreferences();
   const overviewQuery = useProgressOverview();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../components/Card';
 import { InfoRow } from '../components/InfoRow';
@@ -8,9 +7,10 @@ import { BottomInset } from '../components/layout/Footer';
 import { ThemedText } from '../components/ThemedText';
 import { useImageCredits } from '../hooks/contentQueries';
 import { PendingFrame, StackFrame } from './parts/StackFrame';
+import { useTranslator } from '../context/TranslationContext';
 
 export function ImageCreditsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const creditsQuery = useImageCredits();
   if (!creditsQuery.data) return <PendingFrame title={t('settings.credits')} query={creditsQuery} />;
   return (

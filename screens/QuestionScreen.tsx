@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../components/Card';
@@ -18,9 +17,10 @@ import type { RootScreenProps } from '../navigation/routes';
 import { BookmarkButton } from './parts/BookmarkButton';
 import { PendingFrame, StackFrame } from './parts/StackFrame';
 import { StudyQuestionCard } from './parts/StudyQuestionCard';
+import { useTranslator } from '../context/TranslationContext';
 
 export function QuestionScreen({ route }: RootScreenProps<'Question'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { questionId } = route.params;
   const questionsQuery = useQuestions([questionId]);
   const statQuery = useQuestionStat(questionId);

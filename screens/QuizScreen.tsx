@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
@@ -10,6 +9,7 @@ import { QueryFallback } from '../components/QueryFallback';
 import { AnswerButtons } from '../components/question/AnswerButtons';
 import { ThemedText } from '../components/ThemedText';
 import { maxFontScale, spacing } from '../constants/theme';
+import { useTranslator } from '../context/TranslationContext';
 import { isBlank, type SessionItem, type SessionWithItems } from '../domain/session';
 import { useTopicTitle } from '../hooks/progressQueries';
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
@@ -28,7 +28,7 @@ interface QuizStepProps {
 }
 
 function QuizStep({ session, item, onNext }: QuizStepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { position } = item;
   const isAnswered = !isBlank(item);
   const topicTitle = useTopicTitle(session.topicId);
@@ -92,7 +92,7 @@ function Quiz({ session }: { session: SessionWithItems }): ReactNode {
 }
 
 export function QuizScreen({ route }: RootScreenProps<'Quiz'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const sessionQuery = useSession(route.params.sessionId);
   return sessionQuery.data ? (
     <Quiz session={sessionQuery.data} />

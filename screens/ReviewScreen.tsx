@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PinnedColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { QueryFallback } from '../components/QueryFallback';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useTranslator } from '../context/TranslationContext';
 import { sumProgress } from '../domain/topicProgress';
 import { useProgressOverview } from '../hooks/progressQueries';
 import { useSavedQuestionIds } from '../hooks/savedQuestionQueries';
@@ -13,7 +13,7 @@ import { ErrorReview } from './parts/ErrorReview';
 import { SavedQuestions } from './parts/SavedQuestions';
 
 export function ReviewScreen({ navigation, route }: TabScreenProps<'Review'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const overviewQuery = useProgressOverview();
   const savedQuery = useSavedQuestionIds();
   const topics = overviewQuery.data?.topics;

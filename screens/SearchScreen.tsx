@@ -1,5 +1,4 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { BottomInset } from '../components/layout/Footer';
@@ -8,12 +7,13 @@ import { MessagePanel } from '../components/MessagePanel';
 import { QueryFallback } from '../components/QueryFallback';
 import { SearchField } from '../components/SearchField';
 import { sizes, spacing } from '../constants/theme';
+import { useTranslator } from '../context/TranslationContext';
 import { useSearch } from '../hooks/useSearch';
 import { SearchResultList } from './parts/SearchResultList';
 import { BackButton } from './parts/StackFrame';
 
 function SearchOutcome({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const searchQuery = useSearch(query);
   const results = searchQuery.data;
   if (!results) return <QueryFallback query={searchQuery} />;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../components/Card';
@@ -12,6 +11,7 @@ import { Note } from '../components/Note';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { ThemedText } from '../components/ThemedText';
 import { useDependencies } from '../context/DependencyContext';
+import { useTranslator } from '../context/TranslationContext';
 import { STUDY_CATEGORIES } from '../domain/preferences';
 import { useContentMeta } from '../hooks/contentQueries';
 import { usePreferences, useSavePreferences } from '../hooks/usePreferences';
@@ -27,7 +27,7 @@ const CATEGORY_OPTIONS = STUDY_CATEGORIES.map((category) => ({ value: category, 
 const SINGLE_ROW_MIN_WIDTH = 380;
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { appVersion } = useDependencies();
   const { listVersion } = useContentMeta();
   const categoryColumnCount = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH ? 4 : undefined;

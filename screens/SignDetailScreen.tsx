@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../components/Card';
@@ -12,6 +11,7 @@ import { Note } from '../components/Note';
 import { QueryFallback } from '../components/QueryFallback';
 import { ThemedText } from '../components/ThemedText';
 import { spacing } from '../constants/theme';
+import { useTranslator } from '../context/TranslationContext';
 import { useFigure, useQuestions } from '../hooks/contentQueries';
 import type { RootScreenProps } from '../navigation/routes';
 import type { FigureDetail } from '../services/contentService';
@@ -20,7 +20,7 @@ import { PendingFrame, StackFrame } from './parts/StackFrame';
 import { StudyStartFooter } from './parts/StudyStartFooter';
 
 function SignDetail({ figure }: { figure: FigureDetail }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const questionsQuery = useQuestions(figure.questionIds);
   const questionCount = figure.questionIds.length;
@@ -67,7 +67,7 @@ function SignDetail({ figure }: { figure: FigureDetail }): ReactNode {
 }
 
 export function SignDetailScreen({ route }: RootScreenProps<'SignDetail'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const figureQuery = useFigure(route.params.figureId);
   return figureQuery.data ? (
     <SignDetail figure={figureQuery.data} />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccuracyChart } from '../components/chart/AccuracyChart';
 import { ExamErrorChart } from '../components/chart/ExamErrorChart';
@@ -14,6 +13,7 @@ import { QueryFallback } from '../components/QueryFallback';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { OverallMetrics } from '../components/topic/OverallMetrics';
 import { TopicStatRow } from '../components/topic/TopicStatRow';
+import { useTranslator } from '../context/TranslationContext';
 import type { ExamRecord } from '../domain/exam';
 import { rankTopics, sumProgress, type TopicProgress } from '../domain/topicProgress';
 import { useExamHistory, useProgressOverview } from '../hooks/progressQueries';
@@ -21,7 +21,7 @@ import type { TabScreenProps } from '../navigation/routes';
 import type { ProgressOverview } from '../services/progressService';
 
 function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOverview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation<TabScreenProps<'Stats'>['navigation']>();
   const [section, setSection] = useState<'topics' | 'history'>('topics');
   const showsHistory = section === 'history';
@@ -93,7 +93,7 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
 }
 
 export function StatsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const overviewQuery = useProgressOverview();
   return (
     <ScreenFrame title={t('tabs.Stats')}>

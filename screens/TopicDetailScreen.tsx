@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Heading } from '../components/Heading';
 import { ListColumn } from '../components/layout/Column';
@@ -8,6 +7,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { SessionSizePicker } from '../components/SessionSizePicker';
 import { LessonBlockView } from '../components/topic/LessonBlockView';
 import { TopicMetrics } from '../components/topic/TopicMetrics';
+import { useTranslator } from '../context/TranslationContext';
 import type { SessionOrder } from '../domain/session';
 import { countSessionQuestions, DEFAULT_SESSION_SIZE } from '../domain/studySelection';
 import type { TopicProgress } from '../domain/topicProgress';
@@ -20,7 +20,7 @@ import { StudyStartFooter } from './parts/StudyStartFooter';
 const SESSION_ORDERS: SessionOrder[] = ['random', 'unseen'];
 
 function TopicStartFooter({ topic }: { topic: TopicProgress }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [size, setSize] = useState(DEFAULT_SESSION_SIZE);
   const [order, setOrder] = useState<SessionOrder>('unseen');
   const orderOptions = SESSION_ORDERS.map((value) => ({ value, label: t(`study.orders.${value}`) }));
@@ -41,7 +41,7 @@ function TopicStartFooter({ topic }: { topic: TopicProgress }): ReactNode {
 }
 
 export function TopicDetailScreen({ navigation, route }: RootScreenProps<'TopicDetail'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const overviewQuery = useProgressOverview();
   const lessonQuery = useLesson(route.params.topicId);
   const topic = overviewQuery.data?.topics.find(({ id }) => id === route.params.topicId);

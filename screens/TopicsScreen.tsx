@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListColumn, PinnedColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
@@ -10,6 +9,7 @@ import { TopicCard } from '../components/topic/TopicCard';
 import { useProgressOverview } from '../hooks/progressQueries';
 import type { TabScreenProps } from '../navigation/routes';
 import { SearchButton } from './parts/SearchButton';
+import { useTranslator } from '../context/TranslationContext';
 import { SignLibrary } from './parts/SignLibrary';
 
 function TopicList(): ReactNode {
@@ -27,7 +27,7 @@ function TopicList(): ReactNode {
 }
 
 export function TopicsScreen({ navigation, route }: TabScreenProps<'Topics'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const section = route.params?.section ?? 'topics';
   return (
     <ScreenFrame title={t('tabs.Topics')} trailing={<SearchButton />}>

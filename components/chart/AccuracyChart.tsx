@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ColorName } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import {
   getAccuracyPercent,
   getTopicLevel,
@@ -23,7 +23,7 @@ const BAR_COLORS: Record<TopicLevel, ColorName> = {
 };
 
 export function AccuracyChart({ topics }: { topics: TopicProgress[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const weakTopicCount = topics.filter((topic) => getTopicLevel(topic) === 'weak').length;
   const bars = topics.map((topic) => ({
     value: getAccuracyPercent(topic) ?? 0,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../context/TranslationContext';
 import { EXAM_MAX_ERROR_COUNT, type ExamRecord } from '../../domain/exam';
 import { Card } from '../Card';
 import { Heading } from '../Heading';
@@ -10,7 +10,7 @@ const CHARTED_EXAM_COUNT = 12;
 
 /** `exams` is ordered newest first. */
 export function ExamErrorChart({ exams }: { exams: ExamRecord[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const bars = exams
     .slice(0, CHARTED_EXAM_COUNT)
     .reverse()

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 
@@ -22,7 +22,7 @@ export function ExamControls({
   onSelect,
   onSubmit,
 }: ExamControlsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const arrowProps = { color: 'text', background: 'surfaceVariant', style: styles.arrow } as const;
   return (
     <View style={styles.row}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../context/TranslationContext';
 import { Dialog } from '../Dialog';
 
 interface ExamEndDialogProps {
@@ -11,7 +11,7 @@ interface ExamEndDialogProps {
 }
 
 export function ExamEndDialog({ action, blankCount, onConfirm, onCancel }: ExamEndDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return action === 'submit' ? (
     <Dialog
       icon="paper-plane-outline"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../context/TranslationContext';
 import type { ExamRecord } from '../../domain/exam';
 import { isExtendedExam } from '../../domain/examTime';
 import { formatTimestamp } from '../../i18n/format';
@@ -13,7 +13,7 @@ interface ExamHistoryRowProps extends RowPlacement {
 }
 
 export function ExamHistoryRow({ exam, ...rowProps }: ExamHistoryRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const verdict = t(exam.passed ? 'result.passed' : 'result.failed');
   const date = formatTimestamp(exam.startedAt);
   return (

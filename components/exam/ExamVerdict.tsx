@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { maxFontScale } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { EXAM_MAX_ERROR_COUNT } from '../../domain/exam';
 import { getElapsedMs } from '../../domain/examTime';
 import { isBlank, isMissed, type SessionWithItems } from '../../domain/session';
@@ -12,7 +12,7 @@ import { ScoreHeader } from '../ScoreHeader';
 import { ThemedText } from '../ThemedText';
 
 export function ExamVerdict({ exam }: { exam: SessionWithItems }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const errorCount = exam.items.filter(isMissed).length;
   const blankCount = exam.items.filter(isBlank).length;
   const wrongCount = errorCount - blankCount;

@@ -1,9 +1,9 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { maxFontScale, radius, spacing, tones } from '../../constants/theme';
 import { useColors, useMotionDuration } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
 import { splitIntoChunks } from '../../domain/collections';
 import { isBlank, type SessionItem } from '../../domain/session';
 import { ThemedText } from '../ThemedText';
@@ -32,7 +32,7 @@ const PositionChip = memo(function PositionChip({
   isCurrent,
   onSelect,
 }: PositionChipProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const answerState = isAnswered ? 'answered' : 'blank';
   const { foreground, background, border } = CHIP_COLORS[isCurrent ? 'current' : answerState];
@@ -60,6 +60,9 @@ interface PositionGridProps extends Pick<PositionChipProps, 'onSelect'> {
 }
 
 function PositionChips({ items, currentPosition, onSelect }: PositionGridProps): ReactNode {
+  // The chips are most of the screen's views, so they mount after its first frame.
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return null;
   return items.map((item) => (
     <PositionChip
       key={item.position}
@@ -111,10 +114,9 @@ export function PositionStrip(props: PositionGridProps): ReactNode {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   grid: { gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { height: 30, flexDirection: 'row', gap: spacing.xs },
   chip: {
     flex: 1,
-    height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScale, radius, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
 import { MINUTE_MS } from '../../domain/examTime';
 import { formatDuration } from '../../i18n/format';
 import { Icon } from '../Icon';
@@ -12,7 +12,7 @@ import { ThemedText } from '../ThemedText';
 const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
 
 export function TimerBadge({ remainingMs }: { remainingMs: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const time = formatDuration(remainingMs);
   const isEnding = remainingMs <= WARNING_THRESHOLD_MS;
   const backgroundColor = useColors()[isEnding ? 'destructiveFill' : 'fillOverlay'];

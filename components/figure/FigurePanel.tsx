@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing } from '../../constants/theme';
-import { useColors } from '../../context/ThemeContext';
-import type { QuestionFigure } from '../../domain/content';
-import { IconButton } from '../IconButton';
 import { FigurePlaceholder } from './FigurePlaceholder';
 import { useFigureImage } from './useFigureImage';
+import { radius, sizes, spacing } from '../../constants/theme';
+import { useColors } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
+import type { QuestionFigure } from '../../domain/content';
+import { IconButton } from '../IconButton';
 
 interface FigurePanelProps {
   figure: QuestionFigure;
@@ -16,7 +16,7 @@ interface FigurePanelProps {
 
 /** A figure on white with its magnifier. It fills the height that its parent gives it. */
 export function FigurePanel({ figure, onEnlarge }: FigurePanelProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const backgroundColor = useColors().figureBackground;
   const imageProps = useFigureImage(figure.assetName, 'full');
   if (!imageProps) return <FigurePlaceholder />;

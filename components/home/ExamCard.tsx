@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScale, radius } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
 import { EXAM_QUESTION_COUNT } from '../../domain/exam';
 import { TouchableCard } from '../Card';
 import { Icon } from '../Icon';
@@ -12,7 +12,7 @@ import { useIsNarrow } from '../layout/windowSize';
 import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 
 export function ExamCard({ minutes, onPress }: { minutes: number; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const hasArrow = !useIsNarrow();
   const format = t('home.examFormat', { total: EXAM_QUESTION_COUNT, minutes });

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScale, spacing } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import type { PassEstimate } from '../../domain/readiness/estimatePassProbability';
 import { getPassPercent, getReadinessLevel } from '../../domain/readinessLevel';
 import { TouchableCard } from '../Card';
-import { RingGauge } from '../chart/RingGauge';
-import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 import { ReadinessDots } from './ReadinessDots';
+import { RingGauge } from '../chart/RingGauge';
 import { useIsNarrow } from '../layout/windowSize';
+import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 
 interface ReadinessCardProps {
   /** Undefined until it is computed. */
@@ -28,7 +28,7 @@ interface EstimateDisplay {
 }
 
 function useEstimateDisplay(estimate: PassEstimate | undefined): EstimateDisplay {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (!estimate) return { headline: t('readiness.sheetTitle'), ringFraction: 0, value: t('common.noValue') };
   if (estimate.status === 'insufficient') {
     const count = estimate.missingAnswerCount;
@@ -49,7 +49,7 @@ function useEstimateDisplay(estimate: PassEstimate | undefined): EstimateDisplay
 }
 
 export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { headline, ringFraction, value, description } = useEstimateDisplay(estimate);
   const ringSize = useIsNarrow() ? 84 : 96;
   const examSummary =

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslator } from '../../context/TranslationContext';
 import type { StudySessionSummary } from '../../domain/session';
 import { ProgressBar } from '../chart/ProgressBar';
 import { FigureThumbnail } from '../figure/FigureThumbnail';
@@ -16,7 +16,7 @@ export function ResumeCard({
   session: StudySessionSummary;
   onPress: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { answeredCount, size, thumbnailAssetName } = session;
   const progress = t('home.resume', { value: answeredCount, total: size });
   const title = session.subject ?? t(`study.modes.${session.mode}`);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing, tones, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
 import { Icon, type IconName } from '../Icon';
 import { ThemedText } from '../ThemedText';
 import { Touchable, type PressHandlers } from '../Touchable';
@@ -36,7 +36,7 @@ function getAppearance(answer: boolean, { givenAnswer, correctAnswer }: AnswerBu
 }
 
 export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   return (
     <View role="radiogroup" style={styles.row}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../context/TranslationContext';
 import { REVIEW_EXIT_STREAK, type QuestionStat } from '../../domain/questionStat';
 import { MetricCard } from '../MetricCard';
 import { Note } from '../Note';
@@ -8,7 +8,7 @@ import { getAnswerKey } from './getAnswerKey';
 
 /** The learner's record on one question. */
 export function AnswerRecord({ stat }: { stat: QuestionStat | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (!stat || stat.lastAnswer === null) return <Note text={t('question.neverAnswered')} />;
 
   const metrics = [

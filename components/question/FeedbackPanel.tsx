@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { getAnswerReason, type QuestionDetail } from '../../domain/content';
 import { Card } from '../Card';
 import { Heading } from '../Heading';
@@ -21,7 +21,7 @@ interface FeedbackPanelProps {
 }
 
 export function FeedbackPanel({ question, isCorrect, accessory, onReadRule }: FeedbackPanelProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { foreground, background } = tones[isCorrect ? 'success' : 'error'];
   const outcome = t(isCorrect ? 'quiz.correct' : 'quiz.wrong');
   const correctAnswer = t('quiz.correctAnswer', { answer: t(getAnswerKey(question.answer)) });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { fontFamilies, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
 import { splitIntoChunks } from '../../domain/collections';
 import type { FigureSummary } from '../../domain/content';
 import { parseBoldSpans, type LessonBlock } from '../../domain/lesson';
@@ -40,7 +40,7 @@ interface LessonBlockViewProps {
 }
 
 export function LessonBlockView({ block, figures, onOpenFigure }: LessonBlockViewProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
 
   switch (block.kind) {

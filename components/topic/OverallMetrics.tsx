@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../context/TranslationContext';
 import type { ExamTotals } from '../../domain/exam';
 import type { ProgressCounts } from '../../domain/topicProgress';
 import { formatGroupedNumber } from '../../i18n/format';
@@ -14,7 +14,7 @@ export function OverallMetrics({
   totals: ProgressCounts;
   examTotals: ExamTotals;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { passedCount, examCount } = examTotals;
   const passedExams =
     examCount === 0 ? t('common.noValue') : t('stats.passedValue', { value: passedCount, total: examCount });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { fontFamilies, spacing, tones } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { getAccuracyPercent, getTopicLevel, type TopicProgress } from '../../domain/topicProgress';
 import { ProgressBar } from '../chart/ProgressBar';
 import { FigureThumbnail } from '../figure/FigureThumbnail';
@@ -12,7 +12,7 @@ import { LEVEL_TONES } from './levelTones';
 import { useAccuracyLabel } from './useAccuracyLabel';
 
 export function TopicCard({ topic, onPress }: { topic: TopicProgress; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const level = getTopicLevel(topic);
   const percent = getAccuracyPercent(topic) ?? 0;
   const color = tones[LEVEL_TONES[level]].foreground;

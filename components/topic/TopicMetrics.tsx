@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '../../context/TranslationContext';
 import type { TopicProgress } from '../../domain/topicProgress';
 import { MetricCard } from '../MetricCard';
 import { useAccuracyLabel } from './useAccuracyLabel';
 
 export function TopicMetrics({ topic }: { topic: TopicProgress }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const metrics = [
     { label: t('topics.questions'), value: String(topic.questionCount) },
     { label: t('topics.seen'), value: String(topic.seenCount) },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sizes } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { getTopicLevel, type TopicProgress } from '../../domain/topicProgress';
 import { Badge } from '../Badge';
 import { FigureThumbnail } from '../figure/FigureThumbnail';
@@ -15,7 +15,7 @@ interface TopicStatRowProps extends RowPlacement {
 }
 
 export function TopicStatRow({ topic, ...rowProps }: TopicStatRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const accuracy = useAccuracyLabel(topic);
   const errors = t('common.errorCount', { count: topic.wrongCount });
   const counts = t('stats.topicCounts', { value: topic.seenCount, total: topic.questionCount, errors });

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslator } from '../../context/TranslationContext';
 import { getAccuracyPercent, type ProgressCounts } from '../../domain/topicProgress';
 
 /** Returns the accuracy as "93%", or a dash without answers. */
 export function useAccuracyLabel(counts: ProgressCounts): string {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const percent = getAccuracyPercent(counts);
   return percent === null ? t('common.noValue') : t('common.percent', { percent });
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
@@ -7,10 +6,11 @@ import { ListRow, type RowPlacement } from '../../components/ListRow';
 import { MissingVoiceDialog } from '../../components/MissingVoiceDialog';
 import { useDependencies } from '../../context/DependencyContext';
 import { useColors } from '../../context/ThemeContext';
+import { useTranslator } from '../../context/TranslationContext';
 import { usePreferences, useSavePreferences } from '../../hooks/usePreferences';
 
 export function AutoReadRow(placement: RowPlacement): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const { speech } = useDependencies();
   const { readsAutomatically } = usePreferences();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import type { ColorName } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { useSavedQuestionIds, useSetQuestionSaved } from '../../hooks/savedQuestionQueries';
 
 export function BookmarkButton({ questionId, color }: { questionId: string; color?: ColorName }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isSaved = useSavedQuestionIds().data?.includes(questionId) ?? false;
   const setSaved = useSetQuestionSaved(questionId);
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QuestionActions } from './QuestionActions';
@@ -12,11 +11,12 @@ import { getAnswerKey } from '../../components/question/getAnswerKey';
 import { QuestionSummary } from '../../components/question/QuestionSummary';
 import { ThemedText } from '../../components/ThemedText';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { getAnswerReason, type QuestionDetail } from '../../domain/content';
 import { isGradeOutdated, isMissed, type SessionItem } from '../../domain/session';
 
 function GivenAnswerBadge({ item }: { item: SessionItem }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (item.givenAnswer === null) return <Badge label={t('result.blank')} tone="error" icon="remove" />;
   return (
     <OutcomeBadge
@@ -37,7 +37,7 @@ export const CorrectionCard = memo(function CorrectionCard({
   item,
   question,
 }: CorrectionCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const overline = t('result.position', { value: item.position + 1 });
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StudyStartFooter } from './StudyStartFooter';
@@ -13,12 +12,13 @@ import { MessagePanel } from '../../components/MessagePanel';
 import { SessionSizePicker } from '../../components/SessionSizePicker';
 import { ThemedText } from '../../components/ThemedText';
 import { sizes } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { countSessionQuestions, DEFAULT_SESSION_SIZE } from '../../domain/studySelection';
 import { sumProgress, type TopicProgress } from '../../domain/topicProgress';
 import type { TabScreenProps } from '../../navigation/routes';
 
 export function ErrorReview({ topics }: { topics: TopicProgress[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation<TabScreenProps<'Review'>['navigation']>();
   const [size, setSize] = useState(DEFAULT_SESSION_SIZE);
   const [selectedTopicId, setSelectedTopicId] = useState<string>();

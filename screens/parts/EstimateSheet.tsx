@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -9,6 +8,7 @@ import { getRowPlacement } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ThemedText } from '../../components/ThemedText';
 import { TopicStatRow } from '../../components/topic/TopicStatRow';
+import { useTranslator } from '../../context/TranslationContext';
 import type { TopicProgress } from '../../domain/topicProgress';
 import { usePassEstimate } from '../../hooks/progressQueries';
 
@@ -18,7 +18,7 @@ interface EstimateSheetProps {
 }
 
 function EstimateDetails({ topics, onDismiss }: EstimateSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const estimateQuery = usePassEstimate();
   const estimate = estimateQuery.data;
@@ -61,7 +61,7 @@ function EstimateDetails({ topics, onDismiss }: EstimateSheetProps): ReactNode {
 }
 
 export function EstimateSheet(props: EstimateSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <BottomSheet title={t('readiness.sheetTitle')} onDismiss={props.onDismiss}>
       <ThemedText color="secondaryText">{t('readiness.explanation')}</ThemedText>

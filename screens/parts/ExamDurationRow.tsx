@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { IconTile } from '../../components/IconTile';
 import { ListRow, RadioRow, type RowPlacement } from '../../components/ListRow';
 import { ThemedText } from '../../components/ThemedText';
+import { useTranslator } from '../../context/TranslationContext';
 import { getExamMinutes } from '../../domain/examTime';
 import { usePreferences, useSavePreferences } from '../../hooks/usePreferences';
 
 export function ExamDurationRow(placement: RowPlacement): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const preferences = usePreferences();
   const { mutate: savePreferences } = useSavePreferences();
   const [isOpen, setIsOpen] = useState(false);

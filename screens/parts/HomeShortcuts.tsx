@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Heading } from '../../components/Heading';
 import { ShortcutTile } from '../../components/home/ShortcutTile';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { sumProgress } from '../../domain/topicProgress';
 import { useStartStudySession } from '../../hooks/useStartSession';
 import type { TabScreenProps } from '../../navigation/routes';
 import type { ProgressOverview } from '../../services/progressService';
 
 export function HomeShortcuts({ overview }: { overview: ProgressOverview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const startStudySession = useStartStudySession();
   const { reviewCount, seenCount } = sumProgress(overview.topics);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QuestionActions } from './QuestionActions';
@@ -8,6 +7,7 @@ import { OutcomeBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { getAnswerKey } from '../../components/question/getAnswerKey';
 import { QuestionSummary } from '../../components/question/QuestionSummary';
+import { useTranslator } from '../../context/TranslationContext';
 import type { QuestionDetail } from '../../domain/content';
 
 interface QuestionListCardProps {
@@ -20,7 +20,7 @@ export const QuestionListCard = memo(function QuestionListCard({
   question,
   highlightedTerms,
 }: QuestionListCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   return (
     <Card>

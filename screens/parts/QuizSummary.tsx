@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CorrectionCard } from './CorrectionCard';
 import { StackFrame } from './StackFrame';
@@ -13,6 +12,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { ScoreHeader } from '../../components/ScoreHeader';
 import { ThemedText } from '../../components/ThemedText';
 import { maxFontScale } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { isMissed, type SessionItem, type SessionWithItems } from '../../domain/session';
 import { getTopicLevel } from '../../domain/topicProgress';
 import { useQuestions } from '../../hooks/contentQueries';
@@ -26,7 +26,7 @@ function MissedQuestionList({
   missedItems: SessionItem[];
   questionCount: number;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const questionsQuery = useQuestions(missedItems.map((item) => item.questionId));
   const questions = questionsQuery.data;
   if (!questions) return <QueryFallback query={questionsQuery} />;
@@ -63,7 +63,7 @@ function MissedQuestionList({
 }
 
 export function QuizSummary({ session }: { session: SessionWithItems }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const startSession = useStartStudySession();
   const guardPress = usePressGuard();

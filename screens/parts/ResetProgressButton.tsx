@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useTranslator } from '../../context/TranslationContext';
 import { useResetProgress } from '../../hooks/progressQueries';
 import { usePressGuard } from '../../hooks/usePressGuard';
 
 /** One Dialog shows all three steps: iOS cannot present a modal while it dismisses another. */
 function ResetDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { mutate: resetProgress, isPending } = useResetProgress();
   const [step, setStep] = useState<'first' | 'second' | 'done'>('first');
   // A double tap must not count as both confirmations.
@@ -52,7 +52,7 @@ function ResetDialog({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 export function ResetProgressButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QuestionListCard } from './QuestionListCard';
 import { StudyStartFooter } from './StudyStartFooter';
@@ -8,11 +7,12 @@ import { ListColumn } from '../../components/layout/Column';
 import { MessagePanel } from '../../components/MessagePanel';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SessionSizePicker } from '../../components/SessionSizePicker';
+import { useTranslator } from '../../context/TranslationContext';
 import { countSessionQuestions, DEFAULT_SESSION_SIZE } from '../../domain/studySelection';
 import { useQuestions } from '../../hooks/contentQueries';
 
 export function SavedQuestions({ questionIds }: { questionIds: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const [size, setSize] = useState(DEFAULT_SESSION_SIZE);
   const questionsQuery = useQuestions(questionIds);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { QuestionListCard } from './QuestionListCard';
@@ -12,6 +11,7 @@ import { HighlightedText } from '../../components/HighlightedText';
 import { ListColumn } from '../../components/layout/Column';
 import { ThemedText } from '../../components/ThemedText';
 import { sizes, spacing } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import type { LoadedSearchResults } from '../../hooks/useSearch';
 import { capitalizeText } from '../../i18n/format';
 
@@ -22,7 +22,7 @@ function GlossaryMatches({
 }: {
   results: LoadedSearchResults;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = isExpanded
     ? glossaryEntries
@@ -51,7 +51,7 @@ function GlossaryMatches({
 }
 
 function FigureMatches({ results: { figures, terms } }: { results: LoadedSearchResults }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   return (
     <>
@@ -85,7 +85,7 @@ export function SearchResultList({
   results: LoadedSearchResults;
   onEndReached: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const questionCount = results.questionIds.length;
   return (
     <ListColumn

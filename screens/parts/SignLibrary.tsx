@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { ChipSelector } from '../../components/ChipSelector';
 import { FigureTileRow } from '../../components/figure/FigureTile';
 import { ListColumn } from '../../components/layout/Column';
 import { QueryFallback } from '../../components/QueryFallback';
+import { useTranslator } from '../../context/TranslationContext';
 import { splitIntoChunks } from '../../domain/collections';
 import { FIGURE_FAMILIES, type FigureFamily } from '../../domain/content';
 import { useFigureSummaries } from '../../hooks/contentQueries';
@@ -14,7 +14,7 @@ import { useFigureSummaries } from '../../hooks/contentQueries';
 const TABLET_MIN_WIDTH = 600;
 
 export function SignLibrary(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const columnCount = useWindowDimensions().width >= TABLET_MIN_WIDTH ? 4 : 2;
   const [family, setFamily] = useState<FigureFamily>('danger');

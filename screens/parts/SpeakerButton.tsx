@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { MissingVoiceDialog } from '../../components/MissingVoiceDialog';
+import { useTranslator } from '../../context/TranslationContext';
 import { useReadAloud } from '../../hooks/useReadAloud';
 
 export function SpeakerButton({
@@ -12,7 +12,7 @@ export function SpeakerButton({
   text: string;
   startsAutomatically?: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { isSpeaking, isVoiceMissing, startReading, stopReading } = useReadAloud(text, startsAutomatically);
   return (
     <>

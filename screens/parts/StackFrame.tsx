@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame, type ScreenFrameProps } from '../../components/layout/ScreenFrame';
 import { QueryFallback, type QueryStatus } from '../../components/QueryFallback';
+import { useTranslator } from '../../context/TranslationContext';
 
 export function BackButton({
   label,
@@ -13,7 +13,7 @@ export function BackButton({
   label?: string;
   icon?: 'chevron-back' | 'close';
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   return (
     <IconButton

@@ -1,5 +1,4 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -9,6 +8,7 @@ import { Footer } from '../../components/layout/Footer';
 import { useIsCompactHeight } from '../../components/layout/windowSize';
 import { ThemedText } from '../../components/ThemedText';
 import { sizes, spacing } from '../../constants/theme';
+import { useTranslator } from '../../context/TranslationContext';
 import { useProgressOverview } from '../../hooks/progressQueries';
 import { useStartStudySession } from '../../hooks/useStartSession';
 import type { StudyRequest } from '../../services/studyService';
@@ -26,7 +26,7 @@ export function StudyStartFooter({
   isAboveTabBar,
   children,
 }: StudyStartFooterProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const startSession = useStartStudySession();
   const hasActiveSession = Boolean(useProgressOverview().data?.activeStudySession);
   const hasOptionsSheet = useIsCompactHeight() && Boolean(children);
