@@ -11,23 +11,24 @@ import { TopicsScreen } from '../screens/TopicsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** Leaves Home time to load before the other tabs render. */
+/** Leaves Home time to load before Stats renders. */
 const PRELOAD_DELAY_MS = 1000;
 
 export function TabNavigator(): ReactNode {
-  // The hidden tabs mount in an interruptible render, so that opening one only has to show it.
-  const [lazy, setLazy] = useState(true);
+  // Stats is the slowest tab to mount, so it mounts hidden in an interruptible render.
+  // Preloading every tab would delay the first taps on Home.
+  const [isStatsPreloaded, setIsStatsPreloaded] = useState(false);
   useEffect(() => {
-    const timeout = setTimeout(() => startTransition(() => setLazy(false)), PRELOAD_DELAY_MS);
+    const timeout = setTimeout(() => startTransition(() => setIsStatsPreloaded(true)), PRELOAD_DELAY_MS);
     return () => clearTimeout(timeout);
   }, []);
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false, lazy }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Topics" component={TopicsScreen} />
       <Tabs.Screen name="Review" component={ReviewScreen} />
-      <Tabs.Screen name="Stats" component={StatsScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} options={{ lazy: !isStatsPreloaded }} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -42,7 +42,8 @@ export function ListColumn<Item>({
   return (
     <FlatList
       initialNumToRender={7}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       {...listProps}
       ListHeaderComponentStyle={[styles.listHeader, ListHeaderComponentStyle]}
       contentContainerStyle={[styles.column, styles.scrolling, contentContainerStyle]}
