@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { usePressGuard } from './usePressGuard';
 import { useColors, useMotionDuration } from '../context/ThemeContext';
 
 interface OverlayProps extends PropsWithChildren {
@@ -13,6 +14,8 @@ interface OverlayProps extends PropsWithChildren {
 /** A modal layer over a scrim, visible while it is mounted. */
 export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactNode {
   const backgroundColor = useColors().scrim;
+  // The second tap of a double tap lands on the scrim.
+  const guardPress = usePressGuard();
   const animationType = useMotionDuration() === 0 ? 'none' : 'fade';
   return (
     <Modal
@@ -24,7 +27,13 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
       onRequestClose={onDismiss}
     >
       <View onAccessibilityEscape={onDismiss} style={[styles.scrim, { backgroundColor }, style]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable
+          testID="scrim"
+          aria-hidden
+          tabIndex={-1}
+          {...guardPress(onDismiss)}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </View>
     </Modal>

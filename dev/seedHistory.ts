@@ -4,6 +4,7 @@ import { MINUTE_MS, STANDARD_EXAM_MINUTES } from '../domain/examTime';
 import type { QuestionIndex } from '../domain/questionIndex';
 import { applyAnswer, type QuestionStat } from '../domain/questionStat';
 import { shuffleItems } from '../domain/random';
+import { DAY_MS } from '../domain/readiness/assessRules';
 import { createSession, type Session } from '../domain/session';
 import { insertSession } from '../services/database/sessionRepository';
 import { upsertQuestionStats } from '../services/database/statRepository';
@@ -30,7 +31,6 @@ export const HEAVY_HISTORY: HistoryProfile = {
   studiedFraction: 1,
 };
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const SESSION_DURATION_MS = 12.8 * MINUTE_MS;
 const WEAK_TOPIC_IDS = ['3', '5', '14', '20'];
 const WEAK_TOPIC_ACCURACY = 0.76;

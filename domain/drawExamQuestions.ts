@@ -1,10 +1,5 @@
-import type { IndexedQuestion, QuestionIndex } from './questionIndex';
+import { getStatementId, type IndexedQuestion, type QuestionIndex } from './questionIndex';
 import { pickRandomItem, shuffleItems, type RandomSource } from './random';
-
-/** Questions with the same text and figure share a statement id. */
-function getStatementId(question: IndexedQuestion): string {
-  return question.duplicateOfId ?? question.id;
-}
 
 /**
  * Returns the question ids of one exam, shuffled. No two share a group or a statement,

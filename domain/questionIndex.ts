@@ -10,3 +10,8 @@ export interface IndexedTopic {
 
 /** The structure of the question list without its text: all that selecting questions requires. */
 export type QuestionIndex = IndexedTopic[];
+
+/** Questions with the same text and figure share a statement id. */
+export function getStatementId(question: IndexedQuestion): string {
+  return question.duplicateOfId ?? question.id;
+}

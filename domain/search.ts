@@ -1,5 +1,7 @@
 export const MAX_QUERY_LENGTH = 400;
 const TRAILING_PUNCTUATION_PATTERN = /[,.;:!?]+(?=\s|$)/g;
+/** Beside other terms, a shorter one (the "l" of "l'incrocio") is highlighted only as a whole word. */
+const MIN_PARTIAL_HIGHLIGHT_LENGTH = 3;
 
 export interface HighlightSegment {
   text: string;
@@ -28,12 +30,22 @@ export function parseSearchTerms(query: string): string[] {
   return [...new Set(words)].sort((a, b) => b.length - a.length);
 }
 
+function isWholeWord(foldedText: string, start: number, end: number): boolean {
+  return !/[a-z]/.test(foldedText.charAt(start - 1) + foldedText.charAt(end));
+}
+
 export function highlightTerms(text: string, terms: string[]): HighlightSegment[] {
   const foldedText = foldText(text);
   const matchFlags = new Array<boolean>(text.length).fill(false);
   for (const term of terms) {
     for (let start = foldedText.indexOf(term); start !== -1; start = foldedText.indexOf(term, start + 1)) {
-      matchFlags.fill(true, start, start + term.length);
+      const end = start + term.length;
+      if (
+        terms.length === 1 ||
+        term.length >= MIN_PARTIAL_HIGHLIGHT_LENGTH ||
+        isWholeWord(foldedText, start, end)
+      )
+        matchFlags.fill(true, start, end);
     }
   }
 

@@ -1,7 +1,7 @@
 /** Geometry of the figure viewer. The functions are worklets: gestures call them on the UI thread. */
 
 export const MIN_ZOOM = 1;
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 export const DOUBLE_TAP_ZOOM = 2.5;
 
 export interface Size {
@@ -25,7 +25,7 @@ export interface ZoomLayout {
   figure: Size;
 }
 
-export function fitInside(content: Size, bounds: Size): Size {
+export function fitSize(content: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
   return { width: content.width * scale, height: content.height * scale };
 }
@@ -37,7 +37,7 @@ function clampOffset(offset: number, figureLength: number, viewportLength: numbe
 }
 
 /** Moves the figure by `change`, stopping at its edges. */
-export function panBy(state: ZoomState, change: Point, { figure, viewport }: ZoomLayout): ZoomState {
+export function panFigure(state: ZoomState, change: Point, { figure, viewport }: ZoomLayout): ZoomState {
   'worklet';
   return {
     scale: state.scale,
@@ -47,7 +47,7 @@ export function panBy(state: ZoomState, change: Point, { figure, viewport }: Zoo
 }
 
 /** Zooms to `requestedScale`, clamped, keeping `focalPoint` (in viewport coordinates) in place. */
-export function zoomAround(
+export function zoomFigure(
   state: ZoomState,
   requestedScale: number,
   focalPoint: Point,
@@ -60,5 +60,5 @@ export function zoomAround(
     x: (focalPoint.x - layout.viewport.width / 2 - state.x) * shrinkRatio,
     y: (focalPoint.y - layout.viewport.height / 2 - state.y) * shrinkRatio,
   };
-  return panBy({ ...state, scale }, change, layout);
+  return panFigure({ ...state, scale }, change, layout);
 }

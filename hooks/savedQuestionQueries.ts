@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tan
 
 import { QUERY_SCOPES } from './queryKeys';
 import { useServiceContext } from '../context/LaunchContext';
-import { loadSavedQuestionIds, setQuestionSaved } from '../services/progressService';
+import { loadSavedQuestionIds, setQuestionSaved } from '../services/savedQuestionService';
 
 const QUERY_KEY = [QUERY_SCOPES.savedQuestions];
 

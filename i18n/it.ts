@@ -3,6 +3,7 @@ export const it = {
   common: {
     appName: 'Trenta',
     tagline: 'Quiz per la patente A e B',
+    answer: 'Risposta',
     true: 'Vero',
     false: 'Falso',
     back: 'Indietro',
@@ -58,7 +59,7 @@ export const it = {
   },
   import: {
     title: 'Prepariamo le domande',
-    message: 'Succede una volta sola e non serve la rete.',
+    message: 'Ci vuole poco e non serve la rete.',
     progress: '{{value, number}} di {{total, number}}',
   },
   welcome: {
@@ -66,13 +67,12 @@ export const it = {
     officialMessage: 'Il listato ministeriale del {{date}}.',
     unofficialTitle: '{{total, number}} domande di esempio',
     offlineTitle: 'Gratis, anche senza rete',
-    offlineMessage: 'Nessun account. I progressi restano sul telefono.',
+    offlineMessage: 'Nessun account. Trenta non invia i tuoi dati.',
     categoryTitle: 'Un solo listato per A e B',
     categoryMessage:
       'Anche per la B trovi domande su casco, motocicli e ciclomotori: fanno parte dell’esame.',
   },
   home: {
-    exam: 'Simulazione esame',
     examFormat: '{{total}} domande · {{minutes}} minuti',
     resume: 'Continua · {{value}} di {{total}}',
     study: 'Studia',
@@ -101,12 +101,13 @@ export const it = {
     estimate: 'stima',
     remainingAnswers_one: 'Stima tra 1 risposta',
     remainingAnswers_other: 'Stima tra {{count}} risposte',
+    breadthHint: 'Servono argomenti diversi',
     unknownValue: '?',
     estimateLabel: 'Probabilità stimata di superare l’esame: {{percent}}%',
     missingAnswers_one: 'Per la stima rispondi ancora a 1 domanda nuova.',
     missingAnswers_other: 'Per la stima rispondi ancora a {{count}} domande nuove.',
     missingAnswersHint:
-      'Servono risposte su argomenti diversi: una simulazione o il quiz mirato sono la via più breve.',
+      'Di ogni argomento contano solo le prime risposte: fai prima con una simulazione o con il quiz mirato.',
     sheetTitle: 'La tua stima',
     explanation:
       'È la probabilità di fare al massimo 3 errori se l’esame fosse oggi, calcolata dalle tue risposte: contano di più quelle recenti e pesa anche ciò che non hai ancora visto. È solo una stima, non una garanzia.',
@@ -125,7 +126,8 @@ export const it = {
     next: 'Domanda successiva',
     submit: 'Consegna',
     submitTitle: 'Vuoi consegnare?',
-    submitMessage_zero: 'Hai risposto a tutte le domande. Dopo la consegna non puoi più cambiarle.',
+    submitMessage_zero:
+      'Hai risposto a tutte le domande. Dopo la consegna non puoi più cambiare le risposte.',
     submitMessage_one: 'C’è 1 domanda senza risposta: conta come errore.',
     submitMessage_other: 'Ci sono {{count}} domande senza risposta: contano come errori.',
     abandonTitle: 'Vuoi uscire dall’esame?',
@@ -205,7 +207,7 @@ export const it = {
     score_one: '1 risposta giusta su {{total}}',
     score_other: '{{count}} risposte giuste su {{total}}',
     missed: 'Domande sbagliate',
-    retryMissed: 'Riprova gli errori',
+    retryMissed: 'Ripeti gli errori',
     done: 'Fine',
   },
   question: {
@@ -236,7 +238,6 @@ export const it = {
     count_one: '1 domanda da ripassare',
     count_other: '{{count, number}} domande da ripassare',
     rule: 'Escono quando le indovini due volte di fila.',
-    byTopic: 'Per argomento',
     allTopics: 'Tutti gli argomenti',
     emptyTitle: 'Nessun errore da ripassare',
     emptyMessage: 'Le domande che sbagli finiscono qui. Escono quando le indovini due volte di fila.',
@@ -259,10 +260,10 @@ export const it = {
     weakestFirst: 'Dal più debole',
     history: 'Storico esami',
     topicCounts: '{{value}} di {{total}} viste · {{errors}}',
-    extraTime: 'Tempo esteso',
+    extraTime: 'Tempo aggiuntivo',
     emptyTitle: 'Nessun dato: inizia un quiz',
     emptyMessage: 'Dopo le prime risposte vedi qui i tuoi punti forti e quelli da rinforzare.',
-    noExams: 'Non hai ancora consegnato una simulazione. Puoi iniziarne una dalla Home.',
+    noExams: 'Gli esami che consegni compaiono qui, con i loro errori.',
   },
   signs: {
     family: 'Famiglia',
@@ -293,7 +294,7 @@ export const it = {
     introTitle: 'Cosa cerchi?',
     introMessage: 'Scrivi qualche parola, il nome di un segnale o il numero di una domanda.',
     noMatchTitle: 'Nessun risultato',
-    noMatchMessage: 'Controlla come hai scritto, oppure prova con meno parole o solo con il loro inizio.',
+    noMatchMessage: 'Controlla di aver scritto bene, oppure usa meno parole o solo le prime lettere.',
     glossary: 'Glossario',
     showAll: 'Mostra tutte ({{total}})',
     signs: 'Segnali ({{total}})',
@@ -324,7 +325,7 @@ export const it = {
     first: {
       title: 'Vuoi azzerare i progressi?',
       message:
-        'Cancelli statistiche, ripasso, storico degli esami e domande salvate. Le impostazioni restano.',
+        'Verranno cancellati statistiche, ripasso, storico degli esami e domande salvate. Le impostazioni restano.',
       confirm: 'Continua',
     },
     second: {
@@ -342,7 +343,7 @@ export const it = {
     explanations:
       'Lezioni, regole, correzioni e glossario non sono ufficiali: li ha scritti un modello di intelligenza artificiale e possono contenere errori. All’esame vale sempre la risposta del Ministero.',
     examTitle: 'Simulazione',
-    exam: 'Ogni simulazione ha una domanda per argomento e una seconda per cinque argomenti. È un’approssimazione: il decreto dice solo che le domande sono estratte a caso.',
+    exam: 'Ogni simulazione ha una domanda per argomento; cinque argomenti ne hanno due. È un’approssimazione: il decreto dice solo che le domande sono estratte a caso.',
     privacyTitle: 'I tuoi dati',
     privacy: 'Trenta non invia nulla e non chiede permessi. I progressi sono salvati sul telefono.',
   },

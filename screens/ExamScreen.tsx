@@ -14,6 +14,7 @@ import { useIsCompactHeight } from '../components/layout/windowSize';
 import { QueryFallback } from '../components/QueryFallback';
 import { AnswerButtons } from '../components/question/AnswerButtons';
 import { ThemedText } from '../components/ThemedText';
+import { usePressGuard } from '../components/usePressGuard';
 import { maxFontScale, spacing } from '../constants/theme';
 import { useTranslator } from '../context/TranslationContext';
 import { isExtendedExam } from '../domain/examTime';
@@ -21,12 +22,12 @@ import { isBlank, type Session, type SessionWithItems } from '../domain/session'
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
 import { useExamAnswers } from '../hooks/useExamAnswers';
 import { useExamEnding } from '../hooks/useExamEnding';
-import { usePressGuard } from '../hooks/usePressGuard';
 import { useRemainingTime } from '../hooks/useRemainingTime';
 import type { RootScreenProps } from '../navigation/routes';
+import { BackButton } from './parts/BackButton';
 import { ExamQuestionCard } from './parts/ExamQuestionCard';
 import { NextFigurePreloader } from './parts/NextFigurePreloader';
-import { BackButton, PendingFrame } from './parts/StackFrame';
+import { PendingFrame } from './parts/StackFrame';
 
 /** A component of its own, so that a tick re-renders nothing else. */
 function Countdown({ exam, onExpire }: { exam: Session; onExpire: () => void }): ReactNode {

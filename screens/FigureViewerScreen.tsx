@@ -11,7 +11,7 @@ import { useTranslator } from '../context/TranslationContext';
 import type { Size } from '../domain/zoom';
 import { useFigure } from '../hooks/contentQueries';
 import type { RootScreenProps } from '../navigation/routes';
-import { BackButton } from './parts/StackFrame';
+import { BackButton } from './parts/BackButton';
 
 /** The title is generic: the figure's name would give an exam answer away. */
 export function FigureViewerScreen({ route }: RootScreenProps<'FigureViewer'>): ReactNode {

@@ -9,8 +9,8 @@ import { SearchField } from '../components/SearchField';
 import { sizes, spacing } from '../constants/theme';
 import { useTranslator } from '../context/TranslationContext';
 import { useSearch } from '../hooks/useSearch';
+import { BackButton } from './parts/BackButton';
 import { SearchResultList } from './parts/SearchResultList';
-import { BackButton } from './parts/StackFrame';
 
 function SearchOutcome({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
   const t = useTranslator();

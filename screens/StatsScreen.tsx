@@ -8,7 +8,6 @@ import { RowListColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { getRowPlacement } from '../components/ListRow';
 import { MessagePanel } from '../components/MessagePanel';
-import { Note } from '../components/Note';
 import { QueryFallback } from '../components/QueryFallback';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { OverallMetrics } from '../components/topic/OverallMetrics';
@@ -17,8 +16,22 @@ import { useTranslator } from '../context/TranslationContext';
 import type { ExamRecord } from '../domain/exam';
 import { rankTopics, sumProgress, type TopicProgress } from '../domain/topicProgress';
 import { useExamHistory, useProgressOverview } from '../hooks/progressQueries';
+import { useStartExam } from '../hooks/useStartSession';
 import type { TabScreenProps } from '../navigation/routes';
 import type { ProgressOverview } from '../services/progressService';
+
+function NoExamsPanel(): ReactNode {
+  const t = useTranslator();
+  const startExam = useStartExam();
+  return (
+    <MessagePanel
+      icon="timer-outline"
+      title={t('readiness.noExams')}
+      message={t('stats.noExams')}
+      action={{ label: t('study.modes.exam'), onPress: startExam }}
+    />
+  );
+}
 
 function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOverview }): ReactNode {
   const t = useTranslator();
@@ -42,15 +55,18 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
     );
   }
 
+  function loadOlderExams(): void {
+    // Fetching a page marks the query fresh, which would cancel a pending invalidation of a hidden list.
+    if (navigation.isFocused()) void historyQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
   const exams = historyQuery.data ?? [];
   const rows: (TopicProgress | ExamRecord)[] = showsHistory ? exams : rankTopics(topics);
   return (
     <RowListColumn
       data={rows}
       initialNumToRender={4}
-      onEndReached={
-        showsHistory ? () => void historyQuery.fetchNextPage({ cancelRefetch: false }) : undefined
-      }
+      onEndReached={showsHistory ? loadOlderExams : undefined}
       renderItem={({ item, index }) =>
         'passed' in item ? (
           <ExamHistoryRow
@@ -66,9 +82,7 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
           />
         )
       }
-      ListEmptyComponent={
-        historyQuery.data ? <Note text={t('stats.noExams')} /> : <QueryFallback query={historyQuery} />
-      }
+      ListEmptyComponent={historyQuery.data ? <NoExamsPanel /> : <QueryFallback query={historyQuery} />}
       ListHeaderComponent={
         <>
           <OverallMetrics totals={totals} examTotals={examTotals} />

@@ -3,7 +3,7 @@ import type { RandomSource } from '../domain/random';
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. Only `createDatabase` calls it, and never concurrently. */
+/** One SQLite connection. Calls to it are never concurrent. */
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */
   runQuery: (sql: string, parameters: SqlValue[]) => Promise<unknown[][]>;

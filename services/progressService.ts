@@ -4,11 +4,6 @@ import { estimatePassProbability, type PassEstimate } from '../domain/readiness/
 import type { SessionWithItems, StudySessionSummary } from '../domain/session';
 import type { TopicProgress } from '../domain/topicProgress';
 import { selectActiveStudySession, selectExamRecords, selectExamTotals } from './database/historyRepository';
-import {
-  deleteSavedQuestion,
-  insertSavedQuestion,
-  selectSavedQuestionIds,
-} from './database/savedQuestionRepository';
 import { selectSession } from './database/sessionRepository';
 import { deleteProgress, selectQuestionStats, selectTopicProgress } from './database/statRepository';
 import type { ServiceContext } from './serviceContext';
@@ -62,20 +57,6 @@ export async function loadPassEstimate(context: ServiceContext): Promise<PassEst
     index,
     await context.database.read(selectQuestionStats),
     context.getCurrentTime(),
-  );
-}
-
-export function loadSavedQuestionIds({ database }: ServiceContext): Promise<string[]> {
-  return database.read(selectSavedQuestionIds);
-}
-
-export function setQuestionSaved(
-  { database }: ServiceContext,
-  questionId: string,
-  isSaved: boolean,
-): Promise<void> {
-  return database.write((executor) =>
-    isSaved ? insertSavedQuestion(executor, questionId) : deleteSavedQuestion(executor, questionId),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { maxFontScale, radius, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
@@ -10,10 +10,13 @@ import { Icon } from '../Icon';
 import { ThemedText } from '../ThemedText';
 
 const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
+/** Fits the widest time. Poppins has no tabular digits, so the badge would otherwise change width. */
+const TIME_WIDTH = 46;
 
 export function TimerBadge({ remainingMs }: { remainingMs: number }): ReactNode {
   const t = useTranslator();
   const time = formatDuration(remainingMs);
+  const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, maxFontScale.pinned);
   const isEnding = remainingMs <= WARNING_THRESHOLD_MS;
   const backgroundColor = useColors()[isEnding ? 'destructiveFill' : 'fillOverlay'];
   return (
@@ -28,7 +31,8 @@ export function TimerBadge({ remainingMs }: { remainingMs: number }): ReactNode 
         variant="button"
         color="onFill"
         maxFontSizeMultiplier={maxFontScale.pinned}
-        style={styles.time}
+        isCentered
+        style={{ minWidth: timeWidth }}
       >
         {time}
       </ThemedText>
@@ -45,6 +49,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md - 2,
     borderRadius: radius.round,
   },
-  // Poppins has no tabular digits, so the badge would change width with the time.
-  time: { minWidth: 46, textAlign: 'center' },
 });

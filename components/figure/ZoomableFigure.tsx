@@ -8,25 +8,25 @@ import { useFigureImage } from './useFigureImage';
 import { spacing } from '../../constants/theme';
 import { useMotionDuration } from '../../context/ThemeContext';
 import type { Figure } from '../../domain/content';
-import { DOUBLE_TAP_ZOOM, fitInside, MIN_ZOOM, panBy, zoomAround, type Size } from '../../domain/zoom';
+import { DOUBLE_TAP_ZOOM, fitSize, MIN_ZOOM, panFigure, zoomFigure, type Size } from '../../domain/zoom';
 
 export function ZoomableFigure({ figure, viewport }: { figure: Figure; viewport: Size }): ReactNode {
   const imageProps = useFigureImage(figure.assetName, 'full');
   const duration = useMotionDuration();
   const bounds = { width: viewport.width - 2 * spacing.md, height: viewport.height - 2 * spacing.md };
-  const layout = { viewport, figure: fitInside(figure, bounds) };
+  const layout = { viewport, figure: fitSize(figure, bounds) };
   const zoom = useSharedValue({ scale: MIN_ZOOM, x: 0, y: 0 });
 
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
-      zoom.set(zoomAround(zoom.get(), zoom.get().scale * scaleChange, { x: focalX, y: focalY }, layout));
+      zoom.set(zoomFigure(zoom.get(), zoom.get().scale * scaleChange, { x: focalX, y: focalY }, layout));
     });
   const pan = Gesture.Pan()
     .withTestId('pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      zoom.set(panBy(zoom.get(), { x: changeX, y: changeY }, layout));
+      zoom.set(panFigure(zoom.get(), { x: changeX, y: changeY }, layout));
     });
   const doubleTap = Gesture.Tap()
     .withTestId('double-tap')
@@ -34,7 +34,7 @@ export function ZoomableFigure({ figure, viewport }: { figure: Figure; viewport:
     .maxDistance(spacing.xxl)
     .onEnd(({ x, y }) => {
       const scale = zoom.get().scale > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM;
-      zoom.set(withTiming({ ...zoomAround(zoom.get(), scale, { x, y }, layout) }, { duration }));
+      zoom.set(withTiming({ ...zoomFigure(zoom.get(), scale, { x, y }, layout) }, { duration }));
     });
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();

@@ -18,7 +18,7 @@ export function ExamCard({ minutes, onPress }: { minutes: number; onPress: () =>
   const format = t('home.examFormat', { total: EXAM_QUESTION_COUNT, minutes });
   return (
     <TouchableCard
-      label={t('home.exam')}
+      label={t('study.modes.exam')}
       accessibilityHint={format}
       fill="button"
       onPress={onPress}
@@ -28,7 +28,7 @@ export function ExamCard({ minutes, onPress }: { minutes: number; onPress: () =>
       <View style={styles.texts}>
         <MaxFontScaleContext value={maxFontScale.pinned}>
           <ThemedText variant="title" color="onFill">
-            {t('home.exam')}
+            {t('study.modes.exam')}
           </ThemedText>
           <ThemedText variant="caption" color="onFill">
             {format}

@@ -54,7 +54,11 @@ export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCa
   const ringSize = useIsNarrow() ? 84 : 96;
   const examSummary =
     recentVerdicts.length === 0
-      ? t('readiness.noExams')
+      ? t(
+          estimate?.status === 'insufficient' && ringFraction > 0
+            ? 'readiness.breadthHint'
+            : 'readiness.noExams',
+        )
       : t('readiness.passedCount', {
           count: recentVerdicts.filter(Boolean).length,
           total: recentVerdicts.length,

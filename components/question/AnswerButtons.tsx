@@ -39,7 +39,7 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
   const t = useTranslator();
   const colors = useColors();
   return (
-    <View role="radiogroup" style={styles.row}>
+    <View role="radiogroup" aria-label={t('common.answer')} style={styles.row}>
       {[true, false].map((answer) => {
         const { foreground, background, border, icon } = getAppearance(answer, props);
         const label = t(getAnswerKey(answer));

@@ -4,6 +4,8 @@ import type { Question } from '../../domain/content';
 
 /** Longer than the app's double-tap guard. */
 const READING_TIME_MS = 400;
+const SCROLL_STEP = 200;
+const MAX_SCROLL_STEPS = 500;
 const STATEMENT_TEST_ID = /^statement-/;
 
 type ControlRole = 'button' | 'radio' | 'tab' | 'link' | 'switch';
@@ -99,6 +101,15 @@ export class AppDriver {
     const { width, height } = await this.page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
     await this.page.mouse.move(width / 2, height / 2);
     await this.page.mouse.wheel(0, distance);
+  }
+
+  /** Scrolls a virtualised list until it renders the control. */
+  async scrollToControl(name: RegExp): Promise<Locator> {
+    const control = this.getControl(name);
+    for (let stepCount = 0; stepCount < MAX_SCROLL_STEPS && !(await control.isVisible()); stepCount += 1) {
+      await this.scrollBy(SCROLL_STEP);
+    }
+    return control;
   }
 
   private async waitUntilReplaced(question: Question): Promise<void> {

@@ -23,6 +23,14 @@ const tourFirstLaunch: Tour = async (app, capture) => {
   await capture('saved-empty');
   await app.press('Statistiche', 'tab');
   await capture('stats-empty');
+  await app.press('Home', 'tab');
+  await app.press(/^Quiz mirato/);
+  await app.answerQuizQuestion(true);
+  await app.press('Indietro');
+  await app.press('Statistiche', 'tab');
+  await app.press('Storico esami', 'radio');
+  await app.scrollBy(400);
+  await capture('stats-history-empty');
 };
 
 const tourTabs: Tour = async (app, capture) => {
@@ -99,7 +107,7 @@ const tourStudy: Tour = async (app, capture) => {
   await capture('topic-detail');
   await app.scrollBy(700);
   await capture('topic-lesson');
-  await app.press('Inizia 20 domande');
+  await app.pressAfterReading('Inizia 20 domande');
   await capture('quiz');
   await app.answerQuestion(true);
   await capture('quiz-correct');
@@ -128,10 +136,10 @@ const tourLookup: Tour = async (app, capture) => {
   await capture('signs');
   await app.press('Strada deformata');
   await capture('sign-detail');
-  await app.press(/^Inizia 1 /);
+  await app.pressAfterReading(/^Inizia 1 /);
   await app.answerQuizQuestion(false);
   await capture('quiz-summary');
-  await app.pressAfterReading('Riprova gli errori');
+  await app.pressAfterReading('Ripeti gli errori');
   await app.answerQuizQuestion(true);
   await capture('quiz-summary-perfect');
   await app.pressAfterReading('Fine');
@@ -177,7 +185,7 @@ const tourFailures: Tour = async (app, capture) => {
     await app.openScenario(scenarioName);
     await app.press('Argomenti', 'tab');
     await app.press(/^2\. Segnali di pericolo/);
-    await app.press('Inizia 20 domande');
+    await app.pressAfterReading('Inizia 20 domande');
     await app.answerQuestion(true);
     await capture(scenarioName);
   }

@@ -66,7 +66,7 @@ export const tourLongestTexts: Tour = async (app, capture) => {
   }
   await app.press('Indietro');
   await app.press('Argomenti', 'tab');
-  while (!(await app.getControl(/^17\. /).isVisible())) await app.scrollBy(200);
+  await app.scrollToControl(/^17\. /);
   await app.press(/^17\. /);
   await capture('official-longest-title');
 };

@@ -1,5 +1,4 @@
 /** Writes test/fixtures/format-<FORMAT_VERSION>.sql and .json. An existing fixture is never overwritten. */
-import { randomUUID } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -13,6 +12,7 @@ import type { SessionWithItems } from '../../domain/session';
 import { joinContent } from '../../scripts/content/joinContent';
 import { readAuthoredContent } from '../../scripts/content/readAuthoredContent';
 import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/paths';
+import { runCommand } from '../../scripts/runCommand';
 import { loadQuestions } from '../../services/contentService';
 import { deleteContent } from '../../services/database/contentRepository';
 import { FORMAT_VERSION } from '../../services/database/openDatabase';
@@ -20,13 +20,11 @@ import type { AppDependencies, PreferenceStore } from '../../services/dependenci
 import { recordExamAnswer, startExam, submitExam } from '../../services/examService';
 import { launchApp } from '../../services/launchApp';
 import { savePreferences } from '../../services/preferenceService';
-import { setQuestionSaved } from '../../services/progressService';
+import { setQuestionSaved } from '../../services/savedQuestionService';
 import type { ServiceContext } from '../../services/serviceContext';
 import { recordStudyAnswer, startStudySession } from '../../services/studyService';
 import { summarizeProgress, type ProgressFixture } from '../../test/fixtures/summarizeProgress';
-import { createSeededRandom } from '../createSeededRandom';
-import { createMemoryPreferenceStore } from '../stand-ins/createMemoryPreferenceStore';
-import { createSqlJsConnection } from '../stand-ins/createSqlJsConnection';
+import { createNodeDependencies } from '../stand-ins/createNodeDependencies';
 
 /** No value is a default, so that a lost one is detected. */
 const PREFERENCES: Preferences = {
@@ -41,20 +39,10 @@ function createDependencies(sqlite: Database): AppDependencies {
   const authored = readAuthoredContent(CONTENT_DIRECTORY);
   const tables = joinContent(authored, readSampleQuestions(), () => ({ width: 1, height: 1 }));
   let now = Date.UTC(2027, 0, 8, 9);
+  const meta = { listVersion: null, contentVersion: 1, questionTotal: tables.questions.length };
   return {
-    openConnection: () => Promise.resolve(createSqlJsConnection(sqlite)),
-    preferenceStore: createMemoryPreferenceStore(),
-    content: {
-      meta: { listVersion: null, contentVersion: 1, questionTotal: tables.questions.length },
-      loadTables: () => Promise.resolve(tables),
-      getFigureUri: () => null,
-    },
+    ...createNodeDependencies(sqlite, { meta, tables }),
     getCurrentTime: () => (now += CLOCK_STEP_MS),
-    random: createSeededRandom(FORMAT_VERSION),
-    generateId: randomUUID,
-    speech: { hasItalianVoice: () => Promise.resolve(false), speak: () => {}, stop: () => {} },
-    playAnswerHaptic: () => {},
-    appVersion: '0.0.0',
   };
 }
 
@@ -156,7 +144,4 @@ async function writeProgressFixture(): Promise<void> {
   console.log(`Wrote ${basePath}.sql and .json.`);
 }
 
-writeProgressFixture().catch((error: unknown) => {
-  console.error(String(error));
-  process.exitCode = 1;
-});
+runCommand(writeProgressFixture);

@@ -2,7 +2,6 @@ import { parseArgs } from 'node:util';
 
 import { LEARNER_MODELS, RULE_MODEL, type LearnerModel } from './learnerModels';
 import { loadOfficialIndex } from './loadOfficialIndex';
-import { measureDurations } from './measureDurations';
 import { MAX_ANSWER_COUNT, simulateStudy, type StudyResult } from './simulateStudy';
 import {
   createExamReviewSelector,
@@ -118,10 +117,6 @@ async function runSimulation(): Promise<void> {
   console.table(modelRows);
   console.log('\nCalibration by model and strategy');
   console.table(strategyRows);
-  const { estimateMs, selectionMs } = measureDurations(index);
-  console.log(
-    `\nMedian with every question answered: estimate ${estimateMs.toFixed(1)} ms, selection ${selectionMs.toFixed(1)} ms`,
-  );
 }
 
 runCommand(runSimulation);

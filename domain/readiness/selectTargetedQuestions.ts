@@ -1,4 +1,4 @@
-import type { IndexedQuestion, QuestionIndex } from '../questionIndex';
+import { getStatementId, type IndexedQuestion, type QuestionIndex } from '../questionIndex';
 import type { QuestionStat } from '../questionStat';
 import { shuffleItems, type RandomSource } from '../random';
 import { assessRules } from './assessRules';
@@ -58,10 +58,10 @@ export function selectTargetedQuestions(
     const rule = ruleQueue.shift();
     if (!rule) break;
     const question = orderQuestions(rule, random).find(
-      ({ id, duplicateOfId }) => !questionIdsByStatementId.has(duplicateOfId ?? id),
+      (candidate) => !questionIdsByStatementId.has(getStatementId(candidate)),
     );
     if (!question) continue;
-    questionIdsByStatementId.set(question.duplicateOfId ?? question.id, question.id);
+    questionIdsByStatementId.set(getStatementId(question), question.id);
     // The rule is dequeued again only if `index` has fewer rules than `count`.
     ruleQueue.push(rule);
   }

@@ -37,7 +37,7 @@ export function ExamDurationRow(placement: RowPlacement): ReactNode {
       />
       {isOpen && (
         <BottomSheet title={t('settings.duration')} onDismiss={() => setIsOpen(false)}>
-          <View role="radiogroup">
+          <View role="radiogroup" aria-label={t('settings.duration')}>
             {[false, true].map((hasExtraTime) => (
               <RadioRow
                 key={String(hasExtraTime)}

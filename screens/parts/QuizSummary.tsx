@@ -11,12 +11,12 @@ import { MessagePanel } from '../../components/MessagePanel';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScoreHeader } from '../../components/ScoreHeader';
 import { ThemedText } from '../../components/ThemedText';
+import { usePressGuard } from '../../components/usePressGuard';
 import { maxFontScale } from '../../constants/theme';
 import { useTranslator } from '../../context/TranslationContext';
 import { isMissed, type SessionItem, type SessionWithItems } from '../../domain/session';
 import { getTopicLevel } from '../../domain/topicProgress';
 import { useQuestions } from '../../hooks/contentQueries';
-import { usePressGuard } from '../../hooks/usePressGuard';
 import { useStartStudySession } from '../../hooks/useStartSession';
 
 function MissedQuestionList({

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { usePressGuard } from '../../components/usePressGuard';
 import { useTranslator } from '../../context/TranslationContext';
 import { useResetProgress } from '../../hooks/progressQueries';
-import { usePressGuard } from '../../hooks/usePressGuard';
 
 /** One Dialog shows all three steps: iOS cannot present a modal while it dismisses another. */
 function ResetDialog({ onClose }: { onClose: () => void }): ReactNode {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { QuestionListCard } from './QuestionListCard';
@@ -15,7 +15,10 @@ export function SavedQuestions({ questionIds }: { questionIds: string[] }): Reac
   const t = useTranslator();
   const navigation = useNavigation();
   const [size, setSize] = useState(DEFAULT_SESSION_SIZE);
-  const questionsQuery = useQuestions(questionIds);
+  // A card whose bookmark is removed stays while the list is in view, so that a second tap undoes the first.
+  const [listedIds, setListedIds] = useState(questionIds);
+  if (!useIsFocused() && listedIds !== questionIds) setListedIds(questionIds);
+  const questionsQuery = useQuestions([...questionIds.filter((id) => !listedIds.includes(id)), ...listedIds]);
 
   if (questionIds.length === 0) {
     return (

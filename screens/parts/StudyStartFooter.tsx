@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Footer } from '../../components/layout/Footer';
 import { useIsCompactHeight } from '../../components/layout/windowSize';
 import { ThemedText } from '../../components/ThemedText';
+import { usePressGuard } from '../../components/usePressGuard';
 import { sizes, spacing } from '../../constants/theme';
 import { useTranslator } from '../../context/TranslationContext';
 import { useProgressOverview } from '../../hooks/progressQueries';
@@ -30,6 +32,8 @@ export function StudyStartFooter({
   const startSession = useStartStudySession();
   const hasActiveSession = Boolean(useProgressOverview().data?.activeStudySession);
   const hasOptionsSheet = useIsCompactHeight() && Boolean(children);
+  // The last button of a quiz is at the same position, so its double tap must not start another.
+  const guardPress = usePressGuard(useIsFocused());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -53,7 +57,7 @@ export function StudyStartFooter({
         )}
         <Button
           label={t('study.start', { count: questionCount })}
-          onPress={() => startSession(request)}
+          {...guardPress(() => startSession(request))}
           style={styles.startButton}
         />
       </View>

@@ -1,3 +1,4 @@
+/** Read-only summaries of sessions, for the tabs and the exam draw. */
 import { and, count, desc, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm/sql';
 
 import { figures, topics } from './contentSchema';

@@ -37,6 +37,7 @@ test.each([
   ['overlapping terms as one segment', 'autostrada', 'autos strada', '[autostrada]'],
   ['pattern characters as plain text', 'a.* ab', '.*', 'a[.*] ab'],
   ['nothing without terms', 'luce', '', 'luce'],
+  ['an elided article only as a whole word', 'Lascia l’incrocio', "l'incrocio", 'Lascia [l]’[incrocio]'],
 ])('highlights %s', (_name, text, query, expected) => {
   expect(formatHighlights(text, query)).toBe(expected);
 });

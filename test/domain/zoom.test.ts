@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { DOUBLE_TAP_ZOOM, fitInside, panBy, zoomAround } from '../../domain/zoom';
+import { DOUBLE_TAP_ZOOM, fitSize, panFigure, zoomFigure } from '../../domain/zoom';
 
 const layout = { viewport: { width: 400, height: 800 }, figure: { width: 400, height: 300 } };
 const INITIAL_STATE = { scale: 1, x: 0, y: 0 };
@@ -17,7 +17,7 @@ test.each([
     { width: 200, height: 800 },
   ],
 ])('%j fits the viewport as %j', (content, expected) => {
-  expect(fitInside(content, layout.viewport)).toEqual(expected);
+  expect(fitSize(content, layout.viewport)).toEqual(expected);
 });
 
 test.each([
@@ -26,26 +26,30 @@ test.each([
   [4.01, 4],
   [Infinity, 4],
 ])('requestedScale %d gives scale %d', (requestedScale, expected) => {
-  expect(zoomAround(INITIAL_STATE, requestedScale, { x: 0, y: 0 }, layout).scale).toBe(expected);
+  expect(zoomFigure(INITIAL_STATE, requestedScale, { x: 0, y: 0 }, layout).scale).toBe(expected);
 });
 
 test('a double tap zooms to 2.5 and keeps the tapped point fixed', () => {
   const fullScreenLayout = { ...layout, figure: layout.viewport };
-  const state = zoomAround(INITIAL_STATE, DOUBLE_TAP_ZOOM, { x: 300, y: 200 }, fullScreenLayout);
+  const state = zoomFigure(INITIAL_STATE, DOUBLE_TAP_ZOOM, { x: 300, y: 200 }, fullScreenLayout);
   expect(state).toEqual({ scale: 2.5, x: -150, y: 300 });
 });
 
 test('zooming a panned figure around the viewport centre scales its offset', () => {
-  expect(zoomAround({ scale: 2, x: 50, y: 0 }, 4, { x: 200, y: 400 }, layout).x).toBe(100);
+  expect(zoomFigure({ scale: 2, x: 50, y: 0 }, 4, { x: 200, y: 400 }, layout).x).toBe(100);
 });
 
 test('a pinch beyond the maximum does not move the figure', () => {
   const state = { scale: 4, x: 50, y: 20 };
-  expect(zoomAround(state, 9, { x: 10, y: 10 }, layout)).toEqual(state);
+  expect(zoomFigure(state, 9, { x: 10, y: 10 }, layout)).toEqual(state);
 });
 
 test('panning stops at the edges of the figure', () => {
-  expect(panBy({ scale: 4, x: 0, y: 0 }, { x: 900, y: -900 }, layout)).toEqual({ scale: 4, x: 600, y: -200 });
+  expect(panFigure({ scale: 4, x: 0, y: 0 }, { x: 900, y: -900 }, layout)).toEqual({
+    scale: 4,
+    x: 600,
+    y: -200,
+  });
 });
 
 test('no sequence of gestures moves the figure past its edges', () => {
@@ -53,7 +57,7 @@ test('no sequence of gestures moves the figure past its edges', () => {
   const property = fc.property(gestures, (sequence) => {
     let state = INITIAL_STATE;
     for (const [change, scaleTenths, focalPoint] of sequence) {
-      state = zoomAround(panBy(state, change, layout), scaleTenths / 10, focalPoint, layout);
+      state = zoomFigure(panFigure(state, change, layout), scaleTenths / 10, focalPoint, layout);
       expect(Math.abs(state.x)).toBeLessThanOrEqual((400 * state.scale - 400) / 2);
       expect(Math.abs(state.y)).toBeLessThanOrEqual(Math.max((300 * state.scale - 800) / 2, 0));
     }

@@ -13,7 +13,7 @@ test('a question found by its code is saved, survives a reload and is practised'
   await page.reload();
   await app.press('Ripasso', 'tab');
   await app.press('Salvate (1)', 'radio');
-  await app.press('Inizia 1 domanda');
+  await app.pressAfterReading('Inizia 1 domanda');
 
   expect((await app.answerQuestion(true)).id).toBe('20985');
   await expect(app.getText('Giusto')).toBeVisible();
@@ -37,7 +37,7 @@ test('practice from the sign library asks about that sign', async ({ app }) => {
   await app.completeFirstLaunch();
   await app.press(/^Segnali, /);
   await app.press('Dosso');
-  await app.press(/^Inizia \d+ domande/);
+  await app.pressAfterReading(/^Inizia \d+ domande/);
 
   expect((await app.readCurrentQuestion()).figureId).toBe('road-hump');
 });
@@ -63,4 +63,13 @@ test('the speaker button sends the statement to the synthesizer in Italian', asy
   await app.press('Leggi ad alta voce');
 
   await expect.poll(() => page.evaluate('window.lastUtterance')).toEqual({ text, lang: 'it' });
+});
+
+test('scrolling loads further search results', async ({ app }) => {
+  await app.completeFirstLaunch();
+  await app.press('Cerca');
+  await app.enterQuery('209');
+  await app.getControl(/^Domanda 20900/).waitFor();
+
+  await expect(await app.scrollToControl(/^Domanda 20945/)).toBeVisible();
 });

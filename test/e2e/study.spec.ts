@@ -7,16 +7,16 @@ test('an error in a topic quiz enters review and leaves it after two correct ans
   await app.press('Argomenti', 'tab');
   await app.press(/^2\. Segnali di pericolo, 662 domande/);
   await app.press('10', 'radio');
-  await app.press('Inizia 10 domande');
+  await app.pressAfterReading('Inizia 10 domande');
   for (let index = 0; index < 10; index += 1) await app.answerQuizQuestion(index !== 0);
   await expect(app.getText('9 risposte giuste su 10')).toBeVisible();
 
-  await app.pressAfterReading('Riprova gli errori');
+  await app.pressAfterReading('Ripeti gli errori');
   await app.answerQuizQuestion(true);
   await app.pressAfterReading('Fine');
   await app.press('Indietro');
   await app.press('Ripasso', 'tab');
-  await app.press('Inizia 1 domanda');
+  await app.pressAfterReading('Inizia 1 domanda');
   await app.answerQuizQuestion(true);
   await app.pressAfterReading('Fine');
 
@@ -30,7 +30,7 @@ test('a session of 662 questions resumes after a reload', async ({ app, page }) 
   await app.press('Argomenti', 'tab');
   await app.press(/^2\. /);
   await app.press('Tutto l’argomento', 'radio');
-  await app.press('Inizia 662 domande');
+  await app.pressAfterReading('Inizia 662 domande');
   await app.answerQuizQuestion(true);
 
   await page.reload();
@@ -44,4 +44,14 @@ test('a targeted quiz starts with one tap at the first launch', async ({ app }) 
   await app.press(/^Quiz mirato/);
 
   await expect(app.getText('1/20')).toBeVisible();
+});
+
+test('scrolling loads older exams', async ({ sampleApp: app, page }) => {
+  await page.clock.setSystemTime('2027-01-08');
+  await app.openScenario('heavy-history');
+  await app.press('Statistiche', 'tab');
+  await app.press('Storico esami', 'radio');
+
+  // The first page of 50 exams ends in late October.
+  await expect(await app.scrollToControl(/set 2026/)).toBeVisible();
 });

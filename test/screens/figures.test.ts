@@ -72,7 +72,7 @@ describe('the figure viewer', () => {
 });
 
 describe.each(SESSION_MODES)('in $mode', ({ launchIntoSession, answerQuestions }) => {
-  test('the figure has a new image view, so the previous figure cannot linger', async () => {
+  test('the figure has a new image view, so the previous figure is not displayed', async () => {
     const device = await createDevice();
     await launchIntoSession(device);
     const firstImage = screen.getByRole('img');

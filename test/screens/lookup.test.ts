@@ -167,6 +167,21 @@ describe('saved questions', () => {
     expect(getShownQuestion(device).id).toBe('10301');
   });
 
+  test('a second tap on a bookmark restores its question and removes no other', async () => {
+    await launchIntoSearch('1030');
+    for (const button of screen.getAllByRole('button', { name: 'Salva la domanda' }))
+      await pressElement(button);
+    await pressButton('Indietro');
+    await openSavedQuestions();
+    const pressFirstBookmark = () =>
+      pressElement(screen.getAllByRole('button', { name: /^(Salva|Togli)/ })[0]!);
+
+    await pressFirstBookmark();
+    expect(getOption('Salvate (2)')).toBeOnTheScreen();
+    await pressFirstBookmark();
+    expect(getOption('Salvate (3)')).toBeOnTheScreen();
+  });
+
   test('removing the last one shows the empty state', async () => {
     await saveFromSearch();
     await openSavedQuestions();
@@ -178,7 +193,7 @@ describe('saved questions', () => {
     await renderApp(device);
     await openTab('Impostazioni');
     await pressButton('Azzera progressi');
-    expect(screen.getByText(/^Cancelli .* domande salvate/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Verranno cancellati .* domande salvate/)).toBeOnTheScreen();
   });
 
   test('reset clears them', async () => {

@@ -11,6 +11,7 @@ import {
   selectValues,
   suspendApp,
 } from './support/app';
+import { SMALL_TOPIC } from './support/createTables';
 import {
   advanceTimers,
   beginPress,
@@ -36,6 +37,7 @@ import {
   listAnsweredPositions,
   SESSION_MODES,
   startExam,
+  startTopicQuiz,
   submitExam,
 } from './support/sessions';
 import { Icon } from '../../components/Icon';
@@ -169,6 +171,15 @@ describe('in a quiz', () => {
     expect(getHeading('Tutte giuste!')).toBeOnTheScreen();
   });
 
+  test('the second tap of a double tap does not close the rule', async () => {
+    await answerQuestion(device, 'correct');
+    pressWithoutWaiting(getButton('Leggi la regola'));
+    await advanceTimers(100);
+
+    fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+    expect(getButton('Chiudi')).toBeOnTheScreen();
+  });
+
   test('two presses during a slow write count as the first answer only', async () => {
     const releaseCommit = blockCommit(device);
     await answerQuestion(device, 'wrong');
@@ -243,4 +254,15 @@ test('a double tap on "Simulazione esame" opens one exam', async () => {
   pressWithoutWaiting(getButton('Simulazione esame'));
   await startExam();
   expect(screen.getAllByRole('timer', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('a double tap on "Fine" does not start another quiz', async () => {
+  await renderApp(device);
+  await startTopicQuiz(SMALL_TOPIC);
+  await answerQuizQuestions(device, ['correct', 'correct', 'correct']);
+  pressWithoutWaiting(getButton('Fine'));
+  await advanceTimers(100);
+
+  await pressButton(/^Inizia/);
+  expect(selectValues(device, 'select state from sessions')).toEqual(['submitted']);
 });

@@ -176,14 +176,14 @@ describe('a quiz', () => {
     expect(screen.getByText(/^La frase/)).toHaveTextContent(missedQuestion!.text);
   });
 
-  test('"Riprova gli errori" asks exactly the missed questions', async () => {
+  test('"Ripeti gli errori" asks exactly the missed questions', async () => {
     const [first, , third] = await answerQuizQuestions(device, ['wrong', 'correct', 'wrong']);
-    await pressButton('Riprova gli errori');
+    await pressButton('Ripeti gli errori');
 
     const retriedQuestions = await answerQuizQuestions(device, ['correct', 'correct']);
     expect(new Set(retriedQuestions)).toEqual(new Set([first, third]));
     expect(getHeading('Tutte giuste!')).toBeOnTheScreen();
-    expect(screen.queryByText('Riprova gli errori')).toBeNull();
+    expect(screen.queryByText('Ripeti gli errori')).toBeNull();
   });
 });
 
@@ -215,7 +215,7 @@ describe('Review', () => {
     expect(listSizeOptions()).toEqual(['Tutto']);
   });
 
-  test('drills the errors of the selected topic', async () => {
+  test('starts a session with the errors of the selected topic', async () => {
     await selectOption('Tema 3, 1 domanda');
     await pressButton('Inizia 1 domanda');
     expect(screen.getByText('1/1')).toBeOnTheScreen();

@@ -137,7 +137,7 @@ describe('extra time', () => {
     await openTab('Statistiche');
     await selectOption('Storico esami');
 
-    expect(getButton(/^Bocciato/)).toHaveAccessibleName(/Tempo esteso/);
-    expect(getButton(/^Promosso/)).not.toHaveAccessibleName(/Tempo esteso/);
+    expect(getButton(/^Bocciato/)).toHaveAccessibleName(/Tempo aggiuntivo/);
+    expect(getButton(/^Promosso/)).not.toHaveAccessibleName(/Tempo aggiuntivo/);
   });
 });

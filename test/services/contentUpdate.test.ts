@@ -17,12 +17,8 @@ import {
 import { launchTestApp, restartApp, updateContent, type TestApp } from './support/testApp';
 import { loadQuestions, searchContent } from '../../services/contentService';
 import { startExam, submitExam } from '../../services/examService';
-import {
-  loadProgressOverview,
-  loadSavedQuestionIds,
-  loadSession,
-  setQuestionSaved,
-} from '../../services/progressService';
+import { loadProgressOverview, loadSession } from '../../services/progressService';
+import { loadSavedQuestionIds, setQuestionSaved } from '../../services/savedQuestionService';
 import { recordStudyAnswer, startStudySession } from '../../services/studyService';
 import { readSampleTables } from '../support/sampleTables';
 

@@ -64,7 +64,7 @@ describe('with stored progress', () => {
     expect((await launchApp(app.dependencies)).interruptedExam).toMatchObject({ state: 'active' });
   });
 
-  test('a session that does not fit is reported and changes nothing', async () => {
+  test('a session that exceeds the free space is reported and changes nothing', async () => {
     const progressBefore = dumpProgress(app);
     await expect(startWholeTopicSession(app)).rejects.toMatchObject(DISK_FULL_ERROR);
     expect(dumpProgress(app)).toEqual(progressBefore);
@@ -77,7 +77,7 @@ describe('with stored progress', () => {
     expect((await searchContent(app.context, 'B99')).questionIds).toEqual(['B99']);
   });
 
-  test('a content update that does not fit keeps the progress', async () => {
+  test('a content update that exceeds the free space keeps the progress', async () => {
     const progressBefore = dumpProgress(app);
     bundleContent(app, createSyntheticTables(200));
     expect(await captureLaunchFailure(app)).toBe('import');
@@ -109,7 +109,7 @@ describe('when the statistics table has no free space', () => {
     return { app, exam, session };
   }
 
-  test('a refused study answer leaves the question answerable', async () => {
+  test('a failed study answer leaves the question answerable', async () => {
     const { app, session } = await launchWithFullStatistics();
     const answers = session.items
       .slice(0, 5)
@@ -125,7 +125,7 @@ describe('when the statistics table has no free space', () => {
     expect((await loadProgressOverview(app.context)).topics[0].answerCount).toBe(5);
   });
 
-  test('a refused submission keeps every answer', async () => {
+  test('a failed submission keeps every answer', async () => {
     const { app, exam } = await launchWithFullStatistics();
     await expect(submitExam(app.context, exam.id)).rejects.toMatchObject(DISK_FULL_ERROR);
     await restartApp(app);

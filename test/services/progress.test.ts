@@ -9,10 +9,9 @@ import {
   loadExamHistoryPage,
   loadPassEstimate,
   loadProgressOverview,
-  loadSavedQuestionIds,
   resetProgress,
-  setQuestionSaved,
 } from '../../services/progressService';
+import { loadSavedQuestionIds, setQuestionSaved } from '../../services/savedQuestionService';
 import { startStudySession } from '../../services/studyService';
 import { readSampleTables } from '../support/sampleTables';
 

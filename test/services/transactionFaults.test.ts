@@ -6,7 +6,8 @@ import { createSeededRandom } from '../../dev/createSeededRandom';
 import { failStatement } from '../../dev/stand-ins/interceptStatements';
 import { abandonExam, recordExamAnswer, startExam, submitExam } from '../../services/examService';
 import { launchApp } from '../../services/launchApp';
-import { loadSavedQuestionIds, resetProgress, setQuestionSaved } from '../../services/progressService';
+import { resetProgress } from '../../services/progressService';
+import { loadSavedQuestionIds, setQuestionSaved } from '../../services/savedQuestionService';
 import { recordStudyAnswer, startStudySession } from '../../services/studyService';
 import type { TestDevice } from '../support/createTestDevice';
 
@@ -19,7 +20,7 @@ beforeEach(async () => {
 });
 
 /** Restarts the random sequence and the ids too, so that each run of an operation writes the same rows. */
-function launchRepeatably({ dependencies }: TestDevice) {
+function launchDeterministicApp({ dependencies }: TestDevice) {
   let idCount = 0;
   const generateId = () => `id-${(idCount += 1)}`;
   return launchApp({ ...dependencies, random: createSeededRandom(1), generateId });
@@ -27,7 +28,7 @@ function launchRepeatably({ dependencies }: TestDevice) {
 
 async function launchCopy(source: TestApp): Promise<TestApp> {
   const device = await copyDevice(source);
-  return { ...device, ...(await launchRepeatably(device)) };
+  return { ...device, ...(await launchDeterministicApp(device)) };
 }
 
 /** Fails each statement of `runOperation` in turn, each on its own copy of the database. */

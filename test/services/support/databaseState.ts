@@ -1,6 +1,6 @@
 import type { TestDevice } from '../../support/createTestDevice';
 
-export const PROGRESS_TABLE_NAMES = ['sessions', 'session_items', 'question_stats', 'saved_questions'];
+const PROGRESS_TABLE_NAMES = ['sessions', 'session_items', 'question_stats', 'saved_questions'];
 
 export function selectRows({ sqlite }: TestDevice, sql: string) {
   return sqlite.exec(sql)[0]?.values ?? [];

@@ -1,7 +1,7 @@
 import type { TestApp } from './testApp';
 import type { SessionWithItems } from '../../../domain/session';
 import { recordExamAnswer, startExam, submitExam } from '../../../services/examService';
-import { setQuestionSaved } from '../../../services/progressService';
+import { setQuestionSaved } from '../../../services/savedQuestionService';
 import { recordStudyAnswer, startStudySession } from '../../../services/studyService';
 
 export function listQuestionIds(session: SessionWithItems) {
