@@ -39,7 +39,7 @@ export function Dialog({
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size={58} />
           <Heading isCentered>{title}</Heading>
-          <ThemedText color="secondaryText" isCentered>
+          <ThemedText color="secondaryText" isCentered maxFontSizeMultiplier={maxFontScale.heading}>
             {message}
           </ThemedText>
         </ScrollView>

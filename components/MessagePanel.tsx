@@ -5,10 +5,10 @@ import { Button, type ButtonProps } from './Button';
 import { Heading } from './Heading';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { spacing, type Tone } from '../constants/theme';
+import { maxFontScale, spacing, type Tone } from '../constants/theme';
 import { ScrollColumn } from './layout/Column';
 import { useIsCompactHeight } from './layout/windowSize';
-import { ThemedText } from './ThemedText';
+import { MaxFontScaleContext, ThemedText } from './ThemedText';
 
 interface MessagePanelProps {
   icon: IconName;
@@ -26,10 +26,12 @@ export function MessagePanel({ icon, tone, title, message, action }: MessagePane
       <Heading variant="heading" isCentered style={styles.title}>
         {title}
       </Heading>
-      <ThemedText color="secondaryText" isCentered style={styles.message}>
-        {message}
-      </ThemedText>
-      {action && <Button {...action} style={styles.action} />}
+      <MaxFontScaleContext value={maxFontScale.heading}>
+        <ThemedText color="secondaryText" isCentered style={styles.message}>
+          {message}
+        </ThemedText>
+        {action && <Button {...action} style={styles.action} />}
+      </MaxFontScaleContext>
     </ScrollColumn>
   );
 }

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ColorName } from '../constants/theme';
+import { maxFontScale, spacing, type ColorName } from '../constants/theme';
 import { useTranslator } from '../context/TranslationContext';
 import { RingGauge } from './chart/RingGauge';
 import { useIsCompactHeight } from './layout/windowSize';
-import { ThemedText } from './ThemedText';
+import { MaxFontScaleContext, ThemedText } from './ThemedText';
 
 interface ScoreHeaderProps extends PropsWithChildren {
   correctCount: number;
@@ -29,7 +29,9 @@ export function ScoreHeader({ correctCount, questionCount, color, children }: Sc
           {t('common.outOf', { total: questionCount })}
         </ThemedText>
       </RingGauge>
-      <View style={styles.verdict}>{children}</View>
+      <View style={styles.verdict}>
+        <MaxFontScaleContext value={maxFontScale.pinned}>{children}</MaxFontScaleContext>
+      </View>
     </View>
   );
 }

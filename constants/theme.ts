@@ -88,6 +88,7 @@ export const sizes = {
   /** Below this window height, in points per unit of font scale, screens use their compact layout. */
   compactHeight: 700,
   narrowWidth: 350,
+  tabletWidth: 600,
 } as const;
 
 export const MOTION_DURATION_MS = 200;

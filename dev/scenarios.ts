@@ -79,7 +79,7 @@ export const SCENARIOS: Record<string, () => Promise<AppDependencies>> = {
   'slow-import': () => createMemoryDependencies(delayStatements(/into "questions"/, 1)),
   'slow-read': () => createMemoryDependencies(delayStatements(/^select .* from "topics"/)),
   'failing-import': () => createMemoryDependencies(failStatement(/into "questions"/, 2)),
-  'failing-read': () => createMemoryDependencies(failStatement(/^select .* from "topics"/)),
+  'failing-read': () => createMemoryDependencies(failStatement(/^select "explanation"/)),
   'failing-write': () => createMemoryDependencies(failStatement(/^update "session_items"/)),
   'unreadable-database': () => createMemoryDependencies(failStatement(/^pragma user_version/)),
   'newer-database': createDependenciesWithNewerDatabase,

@@ -23,7 +23,7 @@ export function BrandHeader(): ReactNode {
         >
           {t('common.appName')}
         </Heading>
-        <ThemedText color="onFill" maxFontSizeMultiplier={maxFontScale.pinned}>
+        <ThemedText color="onFill" maxFontSizeMultiplier={maxFontScale.fixed}>
           {t('common.tagline')}
         </ThemedText>
       </View>

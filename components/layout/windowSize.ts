@@ -11,3 +11,7 @@ export function useIsCompactHeight(): boolean {
 export function useIsNarrow(): boolean {
   return useWindowDimensions().width < sizes.narrowWidth;
 }
+
+export function useIsTablet(): boolean {
+  return useWindowDimensions().width >= sizes.tabletWidth;
+}

@@ -6,6 +6,7 @@ import type { QuestionDetail } from '../../domain/content';
 import { Card } from '../Card';
 import { FadeIn } from '../FadeIn';
 import { FigurePanel } from '../figure/FigurePanel';
+import { useIsTablet } from '../layout/windowSize';
 import { useAnnouncement } from '../useAnnouncement';
 
 interface QuestionCardProps extends PropsWithChildren {
@@ -26,12 +27,13 @@ export function QuestionCard({
   children,
 }: QuestionCardProps): ReactNode {
   const { figure, text } = question;
+  const isTablet = useIsTablet();
   // The screen reader's focus stays on the pinned buttons when the question changes.
   useAnnouncement(figure ? `${figure.description} ${text}` : text);
   return (
     <>
       {figure && (
-        <Card style={styles.upperHalf}>
+        <Card style={[styles.upperHalf, isTablet && styles.tabletUpperHalf]}>
           <FigurePanel figure={figure} onEnlarge={onEnlargeFigure} />
         </Card>
       )}
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
+  tabletUpperHalf: { maxHeight: 440 },
   // The margin cancels the column's gap, plus one point so that no seam shows.
   lowerHalf: {
     marginTop: -spacing.md - 1,

@@ -169,8 +169,13 @@ const TEXTS_BY_LAUNCH_SCENARIO = {
   'unreadable-database': 'Impossibile aprire i tuoi dati',
   'newer-database': 'Aggiorna Trenta',
   'slow-read': 'Home',
-  'failing-read': 'Lettura non riuscita',
 };
+
+async function openTopicInScenario(app: AppDriver, scenarioName: string): Promise<void> {
+  await app.openScenario(scenarioName);
+  await app.press('Argomenti', 'tab');
+  await app.press(/^2\. Segnali di pericolo/);
+}
 
 const tourFailures: Tour = async (app, capture) => {
   for (const [scenarioName, expectedText] of Object.entries(TEXTS_BY_LAUNCH_SCENARIO)) {
@@ -181,10 +186,11 @@ const tourFailures: Tour = async (app, capture) => {
   await app.openScenario('render-error');
   await app.press('Argomenti', 'tab');
   await capture('render-error');
+  await openTopicInScenario(app, 'failing-read');
+  await app.getText('Lettura non riuscita').waitFor();
+  await capture('failing-read');
   for (const scenarioName of ['failing-write', 'missing-figure']) {
-    await app.openScenario(scenarioName);
-    await app.press('Argomenti', 'tab');
-    await app.press(/^2\. Segnali di pericolo/);
+    await openTopicInScenario(app, scenarioName);
     await app.pressAfterReading('Inizia 20 domande');
     await app.answerQuestion(true);
     await capture(scenarioName);

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ChipSelector } from '../../components/ChipSelector';
 import { FigureTileRow } from '../../components/figure/FigureTile';
 import { ListColumn } from '../../components/layout/Column';
+import { useIsTablet } from '../../components/layout/windowSize';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useTranslator } from '../../context/TranslationContext';
 import { splitIntoChunks } from '../../domain/collections';
 import { FIGURE_FAMILIES, type FigureFamily } from '../../domain/content';
 import { useFigureSummaries } from '../../hooks/contentQueries';
 
-const TABLET_MIN_WIDTH = 600;
-
 export function SignLibrary(): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
-  const columnCount = useWindowDimensions().width >= TABLET_MIN_WIDTH ? 4 : 2;
+  const columnCount = useIsTablet() ? 4 : 2;
   const [family, setFamily] = useState<FigureFamily>('danger');
   const figuresQuery = useFigureSummaries();
   if (!figuresQuery.data) return <QueryFallback query={figuresQuery} />;
