@@ -58,7 +58,7 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
       leading={<BackButton label={t('exam.leave')} icon="close" />}
       trailing={<Countdown exam={exam} onExpire={() => endExam('submit')} />}
     >
-      <ScrollColumn ref={scrollView}>
+      <ScrollColumn ref={scrollView} persistentScrollbar>
         <View style={styles.status}>
           <Heading maxFontSizeMultiplier={maxFontScale.pinned}>
             {t('exam.position', { value: position + 1, total: exam.size })}

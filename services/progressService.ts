@@ -62,5 +62,5 @@ export async function loadPassEstimate(context: ServiceContext): Promise<PassEst
 
 /** Deletes sessions, statistics and saved questions. Preferences and content stay. */
 export function resetProgress({ database }: ServiceContext): Promise<void> {
-  return database.write(deleteProgress);
+  return database.writeWithoutForeignKeys(deleteProgress);
 }

@@ -12,6 +12,8 @@ export interface Database {
   read: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Runs `operation` in one transaction, and rolls it back if it throws. */
   write: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Like `write`, for emptying tables: with foreign keys enforced, SQLite deletes row by row. */
+  writeWithoutForeignKeys: (operation: Operation<void>) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -36,9 +38,20 @@ export function createDatabase(connection: SqlConnection): Database {
     }
   }
 
+  async function runWithoutForeignKeys(operation: Operation<void>): Promise<void> {
+    await connection.runScript('pragma foreign_keys = off');
+    try {
+      await runTransaction(operation);
+    } finally {
+      // A failure here must not report a committed write as failed. The next launch sets the pragma again.
+      await connection.runScript('pragma foreign_keys = on').catch(() => undefined);
+    }
+  }
+
   return {
     read: (operation) => mutex.runExclusive(() => operation(executor)),
     write: (operation) => mutex.runExclusive(() => runTransaction(operation)),
+    writeWithoutForeignKeys: (operation) => mutex.runExclusive(() => runWithoutForeignKeys(operation)),
     close: () => mutex.runExclusive(connection.close),
   };
 }

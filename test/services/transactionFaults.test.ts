@@ -31,7 +31,7 @@ async function launchCopy(source: TestApp): Promise<TestApp> {
   return { ...device, ...(await launchDeterministicApp(device)) };
 }
 
-/** Fails each statement of `runOperation` in turn, each on its own copy of the database. */
+/** Fails each statement of `runOperation` up to its commit, each on its own copy of the database. */
 async function expectAtomicity(runOperation: (copy: TestApp) => Promise<unknown>) {
   const control = await launchCopy(app);
   const progressBefore = dumpProgress(control);
@@ -40,7 +40,7 @@ async function expectAtomicity(runOperation: (copy: TestApp) => Promise<unknown>
   expect(progressAfter).not.toEqual(progressBefore);
   expect(statements).toEqual(expect.arrayContaining(['begin immediate', 'commit']));
 
-  for (const [index, failedSql] of statements.entries()) {
+  for (const [index, failedSql] of statements.slice(0, statements.lastIndexOf('commit') + 1).entries()) {
     const expectProgress = (device: TestDevice, expected: object) =>
       expect({ failedSql, ...dumpProgress(device) }).toEqual({ failedSql, ...expected });
 
@@ -86,6 +86,12 @@ describe('whichever statement fails, nothing changes and a retry succeeds', () =
   test('saving a question', () => expectAtomicity(({ context }) => setQuestionSaved(context, 'B1', true)));
 
   test('resetting the progress', () => expectAtomicity(({ context }) => resetProgress(context)));
+});
+
+test('a reset succeeds when restoring foreign keys fails after its commit', async () => {
+  app.setInterceptor(failStatement(/foreign_keys = on/));
+  await resetProgress(app.context);
+  expect(await loadSavedQuestionIds(app.context)).toEqual([]);
 });
 
 describe('concurrently with a transaction whose commit fails', () => {
