@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { Rect } from 'react-native-svg';
 
+import { AnimatedRect } from './animatedShapes';
 import { FullWidthSvg } from './FullWidthSvg';
 import type { ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { useAnimatedNumber } from '../useAnimatedNumber';
-
-const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 const BAR_HEIGHT = 6;
 

@@ -2,12 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { AnimatedCircle } from './animatedShapes';
 import { maxFontScale, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { MaxFontScaleContext } from '../ThemedText';
 import { useAnimatedNumber } from '../useAnimatedNumber';
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const RING = { cx: 50, cy: 50, r: 45.5, strokeWidth: 9, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
