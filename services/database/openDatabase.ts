@@ -7,6 +7,14 @@ import migrations from './migrations/statements.json';
 /** The storage format version: `PRAGMA user_version` holds the number of migrations applied. */
 export const FORMAT_VERSION = migrations.length;
 
+const PRAGMAS = [
+  'pragma journal_mode = wal',
+  'pragma synchronous = full',
+  'pragma foreign_keys = on',
+  // In KiB. The default of 2,000 is smaller than the questions table, which each search would then read from disk.
+  'pragma cache_size = -8000',
+];
+
 export class NewerDatabaseError extends Error {}
 
 async function migrateDatabase(database: Database): Promise<void> {
@@ -29,9 +37,7 @@ export async function openDatabase(openConnection: () => Promise<SqlConnection>)
   try {
     await migrateDatabase(database);
     // After the version check, because changing the journal mode writes to the file.
-    await connection.runScript(
-      'pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on',
-    );
+    await connection.runScript(PRAGMAS.join('; '));
     return database;
   } catch (error) {
     await database.close();
