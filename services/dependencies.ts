@@ -3,7 +3,7 @@ import type { RandomSource } from '../domain/random';
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. Calls to it are never concurrent. */
+/** One SQLite connection. Only reads with different SQL texts may be pending at the same time. */
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */
   runQuery: (sql: string, parameters: SqlValue[]) => Promise<unknown[][]>;

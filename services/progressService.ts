@@ -21,13 +21,13 @@ export interface ProgressOverview {
 
 export function loadProgressOverview({ database }: ServiceContext): Promise<ProgressOverview> {
   return database.read(async (executor) => {
-    const recentExams = await selectExamRecords(executor, READINESS_EXAM_COUNT);
-    return {
-      topics: await selectTopicProgress(executor),
-      activeStudySession: await selectActiveStudySession(executor),
-      recentVerdicts: recentExams.map((exam) => exam.passed),
-      examTotals: await selectExamTotals(executor),
-    };
+    const [topics, activeStudySession, recentExams, examTotals] = await Promise.all([
+      selectTopicProgress(executor),
+      selectActiveStudySession(executor),
+      selectExamRecords(executor, READINESS_EXAM_COUNT),
+      selectExamTotals(executor),
+    ]);
+    return { topics, activeStudySession, recentVerdicts: recentExams.map((exam) => exam.passed), examTotals };
   });
 }
 
