@@ -2,6 +2,7 @@ import { and, eq, exists, inArray, isNotNull, isNull, ne, sql } from 'drizzle-or
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import { upsertRows } from './bulkRows';
+import { cacheQuery } from './cacheQuery';
 import { questions } from './contentSchema';
 import type { Executor } from './createDatabase';
 import { questionStats, sessionItems, sessions } from './progressSchema';
@@ -17,6 +18,7 @@ const itemColumns = {
   isCorrect: sessionItems.isCorrect,
 };
 
+const isInSession = eq(sessionItems.sessionId, sql.placeholder('sessionId'));
 export const isActiveStudySession = and(eq(sessions.state, 'active'), ne(sessions.mode, 'exam'));
 
 export async function insertSession(
@@ -29,25 +31,38 @@ export async function insertSession(
   await upsertRows(executor, sessionItems, itemRows);
 }
 
+const getItemsQuery = cacheQuery((executor) =>
+  executor.select(itemColumns).from(sessionItems).where(isInSession).orderBy(sessionItems.position).prepare(),
+);
+
 export function selectItems(executor: Executor, sessionId: string): Promise<SessionItem[]> {
-  return executor
-    .select(itemColumns)
-    .from(sessionItems)
-    .where(eq(sessionItems.sessionId, sessionId))
-    .orderBy(sessionItems.position);
+  return getItemsQuery(executor).all({ sessionId });
 }
 
+const getSessionQuery = cacheQuery((executor) =>
+  executor
+    .select(sessionColumns)
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare(),
+);
+
 export async function selectSession(executor: Executor, sessionId: string): Promise<SessionWithItems> {
-  const [session] = await executor.select(sessionColumns).from(sessions).where(eq(sessions.id, sessionId));
+  const [session] = await getSessionQuery(executor).all({ sessionId });
   if (!session) throw new Error(`No session has id ${sessionId}.`);
   return { ...session, items: await selectItems(executor, sessionId) };
 }
 
-export async function selectActiveExam(executor: Executor): Promise<SessionWithItems | null> {
-  const [exam] = await executor
+const getActiveExamQuery = cacheQuery((executor) =>
+  executor
     .select({ id: sessions.id })
     .from(sessions)
-    .where(and(eq(sessions.state, 'active'), eq(sessions.mode, 'exam')));
+    .where(and(eq(sessions.state, 'active'), eq(sessions.mode, 'exam')))
+    .prepare(),
+);
+
+export async function selectActiveExam(executor: Executor): Promise<SessionWithItems | null> {
+  const [exam] = await getActiveExamQuery(executor).all();
   return exam ? selectSession(executor, exam.id) : null;
 }
 
@@ -60,13 +75,8 @@ export interface AnswerTarget {
   blankCount: number;
 }
 
-export async function selectAnswerTarget(
-  executor: Executor,
-  sessionId: string,
-  position: number,
-): Promise<AnswerTarget> {
-  const isInSession = eq(sessionItems.sessionId, sessionId);
-  const [target] = await executor
+const getAnswerTargetQuery = cacheQuery((executor) =>
+  executor
     .select({
       session: { mode: sessions.mode, state: sessions.state },
       item: itemColumns,
@@ -78,7 +88,16 @@ export async function selectAnswerTarget(
     .innerJoin(sessions, eq(sessions.id, sessionItems.sessionId))
     .innerJoin(questions, eq(questions.id, sessionItems.questionId))
     .leftJoin(questionStats, eq(questionStats.questionId, sessionItems.questionId))
-    .where(and(isInSession, eq(sessionItems.position, position)));
+    .where(and(isInSession, eq(sessionItems.position, sql.placeholder('position'))))
+    .prepare(),
+);
+
+export async function selectAnswerTarget(
+  executor: Executor,
+  sessionId: string,
+  position: number,
+): Promise<AnswerTarget> {
+  const [target] = await getAnswerTargetQuery(executor).all({ sessionId, position });
   if (!target) throw new Error(`Session ${sessionId} has no question at position ${position}.`);
   return target;
 }
