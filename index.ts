@@ -4,7 +4,8 @@ import { createElement } from 'react';
 import { App } from './App';
 import { contentBundle } from './assets/generated';
 import { createDeviceDependencies } from './services/platform/createDeviceDependencies';
+import { preopenConnection } from './services/platform/preopenConnection';
 
-const dependencies = createDeviceDependencies(contentBundle, 'trenta.db');
+const dependencies = preopenConnection(createDeviceDependencies(contentBundle, 'trenta.db'));
 
 registerRootComponent(() => createElement(App, { dependencies }));
