@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -36,24 +36,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const colors = useColors();
   const borderColor = colors.divider;
-  const rowStyle = [styles.row, !isLast && styles.divided, { borderColor }];
-  const content = (
-    <>
-      {leading}
-      <View style={styles.texts}>
-        <ThemedText variant="label" maxFontSizeMultiplier={maxFontScale.heading}>
-          {title}
-        </ThemedText>
-        {subtitle && (
-          <ThemedText variant="caption" color="tertiaryText" maxFontSizeMultiplier={maxFontScale.heading}>
-            {subtitle}
-          </ThemedText>
-        )}
-      </View>
-      {trailing ?? <Icon name="chevron-forward" color="tertiaryText" size={18} />}
-    </>
-  );
-
+  const label = subtitle ? `${title}, ${subtitle}` : title;
   return (
     <View
       style={[
@@ -63,13 +46,24 @@ export function ListRow({
         { borderColor, backgroundColor: colors.surface },
       ]}
     >
-      {touchableProps.onPress ? (
-        <Touchable label={subtitle ? `${title}, ${subtitle}` : title} {...touchableProps} style={rowStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={rowStyle}>{content}</View>
-      )}
+      <Touchable
+        label={label}
+        {...touchableProps}
+        style={[styles.row, !isLast && styles.divided, { borderColor }]}
+      >
+        {leading}
+        <View style={styles.texts}>
+          <ThemedText variant="label" maxFontSizeMultiplier={maxFontScale.heading}>
+            {title}
+          </ThemedText>
+          {subtitle && (
+            <ThemedText variant="caption" color="tertiaryText" maxFontSizeMultiplier={maxFontScale.heading}>
+              {subtitle}
+            </ThemedText>
+          )}
+        </View>
+        {trailing ?? <Icon name="chevron-forward" color="tertiaryText" size={18} />}
+      </Touchable>
     </View>
   );
 }
@@ -82,6 +76,35 @@ export function RadioRow({ isSelected, ...rowProps }: ListRowProps & { isSelecte
     />
   );
   return <ListRow {...rowProps} role="radio" aria-checked={isSelected} trailing={mark} />;
+}
+
+interface SwitchRowProps extends ListRowProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A press anywhere in the row toggles the switch, which is the only control for screen readers. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      accessible={false}
+      role="none"
+      label={undefined}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      trailing={
+        <Switch
+          accessibilityLabel={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colors.controlOutline, true: colors.button }}
+          thumbColor={colors.onFill}
+        />
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { Switch } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
-import { ListRow, type RowPlacement } from '../../components/ListRow';
+import { SwitchRow, type RowPlacement } from '../../components/ListRow';
 import { MissingVoiceDialog } from '../../components/MissingVoiceDialog';
 import { useDependencies } from '../../context/DependencyContext';
-import { useColors } from '../../context/ThemeContext';
 import { useTranslator } from '../../context/TranslationContext';
 import { usePreferences, useSavePreferences } from '../../hooks/usePreferences';
 
 export function AutoReadRow(placement: RowPlacement): ReactNode {
   const t = useTranslator();
-  const colors = useColors();
   const { speech } = useDependencies();
   const { readsAutomatically } = usePreferences();
   const { mutate: savePreferences } = useSavePreferences();
@@ -24,20 +21,13 @@ export function AutoReadRow(placement: RowPlacement): ReactNode {
 
   return (
     <>
-      <ListRow
+      <SwitchRow
         {...placement}
         leading={<IconTile icon="volume-high-outline" />}
         title={t('settings.autoRead')}
         subtitle={t('settings.autoReadHint')}
-        trailing={
-          <Switch
-            accessibilityLabel={t('settings.autoRead')}
-            value={readsAutomatically}
-            onValueChange={changeSetting}
-            trackColor={{ false: colors.controlOutline, true: colors.button }}
-            thumbColor={colors.onFill}
-          />
-        }
+        value={readsAutomatically}
+        onChange={(isEnabled) => void changeSetting(isEnabled)}
       />
       {isVoiceMissing && <MissingVoiceDialog onDismiss={() => setIsVoiceMissing(false)} />}
     </>

@@ -80,6 +80,14 @@ describe('automatic reading', () => {
     expect(listSpokenTexts()).toEqual([getShownQuestion(device).text]);
   });
 
+  test('is enabled by a press on the title of its row', async () => {
+    await renderApp(device);
+    await openTab('Impostazioni');
+    fireEvent.press(screen.getByText('Lettura automatica'));
+    await waitUntilIdle();
+    expect(await device.dependencies.preferenceStore.getItem('readsAutomatically')).toBe('true');
+  });
+
   test.each(SESSION_MODES)(
     'speaks each question of $mode once',
     async ({ launchIntoSession, answerQuestions }) => {
