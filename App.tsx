@@ -1,11 +1,12 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DependencyContext } from './context/DependencyContext';
 import { LaunchContext } from './context/LaunchContext';
+import { PreferencesProvider } from './context/PreferencesContext';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
 import { TranslationProvider } from './context/TranslationContext';
@@ -20,18 +21,21 @@ void SplashScreen.preventAutoHideAsync();
 
 function LaunchGate(): ReactNode {
   const launch = useLaunch();
-  const isVisible = useAppFonts() && launch.status !== 'opening';
+  // A deferred render yields every few milliseconds, which lets the first queries advance during it.
+  const isVisible = useDeferredValue(useAppFonts() && launch.status !== 'opening');
   useEffect(() => {
     if (isVisible) SplashScreen.hide();
   }, [isVisible]);
 
-  if (!isVisible) return null;
+  if (!isVisible || launch.status === 'opening') return null;
   if (launch.status === 'importing') return <ImportScreen importedCount={launch.importedCount} />;
   if (launch.status === 'failed') return <FailureScreen kind={launch.failure} onRetry={launch.retry} />;
   return (
     <LaunchContext value={launch.result}>
       <QueryProvider>
-        <RootNavigator />
+        <PreferencesProvider>
+          <RootNavigator />
+        </PreferencesProvider>
       </QueryProvider>
     </LaunchContext>
   );

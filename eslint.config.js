@@ -17,7 +17,7 @@ const APP_LAYERS = [
 
 /** The layers whose values each layer may import. Types may be imported from any layer. */
 const ALLOWED_IMPORTS = {
-  navigation: ['screens', 'context', 'components', 'constants'],
+  navigation: ['screens', 'hooks', 'context', 'components', 'constants'],
   screens: ['hooks', 'context', 'components', 'i18n', 'constants', 'domain'],
   hooks: ['context', 'services', 'constants', 'domain'],
   context: ['components', 'i18n', 'constants'],

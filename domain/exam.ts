@@ -1,4 +1,5 @@
-import { isBlank, isMissed, type SessionItem } from './session';
+import { MINUTE_MS } from './examTime';
+import { createSession, isBlank, isMissed, type SessionItem, type SessionWithItems } from './session';
 
 export const EXAM_QUESTION_COUNT = 30;
 export const EXAM_MAX_ERROR_COUNT = 3;
@@ -24,6 +25,14 @@ export interface ExamRecord {
 export interface ExamTotals {
   examCount: number;
   passedCount: number;
+}
+
+export function createExam(
+  { id, startedAt, durationMinutes }: { id: string; startedAt: number; durationMinutes: number },
+  questionIds: string[],
+): SessionWithItems {
+  const deadlineAt = startedAt + durationMinutes * MINUTE_MS;
+  return createSession({ id, mode: 'exam', startedAt, deadlineAt }, questionIds);
 }
 
 export function scoreExam(items: SessionItem[], answersByQuestionId: Map<string, boolean>): ExamScore {

@@ -1,6 +1,6 @@
-import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { QUERY_SCOPES } from './queryKeys';
+import { QUERY_SCOPES, type QueryDefinition } from './queryKeys';
 import { useDependencies } from '../context/DependencyContext';
 import { useServiceContext } from '../context/LaunchContext';
 import type { ContentMeta, FigureSummary, ImageCredit, QuestionDetail } from '../domain/content';
@@ -17,12 +17,10 @@ import {
 } from '../services/contentService';
 import type { ServiceContext } from '../services/serviceContext';
 
-export interface QuestionsQuery {
-  queryKey: QueryKey;
-  queryFn: () => Promise<QuestionDetail[]>;
-}
-
-export function createQuestionsQuery(context: ServiceContext, questionIds: string[]): QuestionsQuery {
+export function createQuestionsQuery(
+  context: ServiceContext,
+  questionIds: string[],
+): QueryDefinition<QuestionDetail[]> {
   return {
     queryKey: [QUERY_SCOPES.content, 'questions', questionIds],
     queryFn: () => loadQuestions(context, questionIds),
@@ -65,13 +63,16 @@ export function useFigureSummaries(): UseQueryResult<FigureSummary[]> {
   });
 }
 
-export function useGlossary(): UseQueryResult<GlossaryIndex> {
-  const context = useServiceContext();
-  return useQuery({
+export function createGlossaryQuery(context: ServiceContext): QueryDefinition<GlossaryIndex> {
+  return {
     queryKey: [QUERY_SCOPES.content, 'glossary'],
     queryFn: () => loadGlossary(context),
     gcTime: Infinity,
-  });
+  };
+}
+
+export function useGlossary(): UseQueryResult<GlossaryIndex> {
+  return useQuery(createGlossaryQuery(useServiceContext()));
 }
 
 export function useImageCredits(): UseQueryResult<ImageCredit[]> {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
+  usePrefetchQuery,
   useQuery,
   useQueryClient,
   type QueryKey,
@@ -60,6 +61,12 @@ function useProgressKey(name: string, id?: string): QueryKey {
 export function useProgressOverview(): UseQueryResult<ProgressOverview> {
   const context = useServiceContext();
   return useQuery({ queryKey: useProgressKey('overview'), queryFn: () => loadProgressOverview(context) });
+}
+
+/** Starts loading the overview during the caller's render, so that SQLite works while the navigator renders. */
+export function usePrefetchOverview(): void {
+  const context = useServiceContext();
+  usePrefetchQuery({ queryKey: createProgressKey('overview'), queryFn: () => loadProgressOverview(context) });
 }
 
 /** Reads the overview that an earlier screen loaded. Titles never change, so an answer causes no refetch. */

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { createQuestionsQuery } from './contentQueries';
 import { QUERY_SCOPES } from './queryKeys';
@@ -16,11 +16,11 @@ function listPageQuestionIds(session: SessionWithItems, position: number): strin
   return session.items.slice(start, start + QUESTION_PAGE_SIZE).map((item) => item.questionId);
 }
 
-export function useSession(sessionId: string): UseQueryResult<SessionWithItems> {
+export function useSession(sessionId: string | undefined): UseQueryResult<SessionWithItems> {
   const context = useServiceContext();
   return useQuery({
     queryKey: [QUERY_SCOPES.session, sessionId],
-    queryFn: () => loadSession(context, sessionId),
+    queryFn: sessionId === undefined ? skipToken : () => loadSession(context, sessionId),
   });
 }
 

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
+import { useMutationRunner } from './mutationRunners';
 import { useSessionCache } from './sessionQueries';
 import { MOTION_DURATION_MS } from '../constants/theme';
 import { useServiceContext } from '../context/LaunchContext';
@@ -18,7 +18,7 @@ export interface ExamAnswers {
 export function useExamAnswers(exam: SessionWithItems): ExamAnswers {
   const context = useServiceContext();
   const cache = useSessionCache();
-  const { mutate } = useMutation({
+  const recordAnswer = useMutationRunner({
     mutationFn: (input: AnswerInput) => recordExamAnswer(context, input),
     onSuccess: cache.storeSession,
   });
@@ -48,7 +48,7 @@ export function useExamAnswers(exam: SessionWithItems): ExamAnswers {
     showQuestion,
     answerQuestion(answer) {
       if (givenAnswer === null) setCursor({ position, shouldAdvance: true });
-      mutate({ sessionId: exam.id, position, givenAnswer: answer });
+      recordAnswer({ sessionId: exam.id, position, givenAnswer: answer });
     },
   };
 }

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { EXAM_DRAFT_ID } from './examDraftQueries';
+import { useMutationRunner } from './mutationRunners';
 import { useSessionCache } from './sessionQueries';
 import { useReturnHome } from './useReturnHome';
 import { useServiceContext } from '../context/LaunchContext';
@@ -24,13 +25,14 @@ export function useExamEnding(exam: Session): ExamEnding {
   const navigation = useNavigation();
   const returnHome = useReturnHome();
   const [pendingAction, setPendingAction] = useState<ExamEndAction | null>(null);
-  const { mutate } = useMutation({
+  const runAction = useMutationRunner({
     mutationFn: (action: ExamEndAction) => (action === 'submit' ? submitExam : abandonExam)(context, exam.id),
     onSuccess: cache.storeSession,
   });
 
   const isActive = exam.state === 'active';
-  usePreventRemove(isActive, () => setPendingAction('abandon'));
+  // This hook registers in an insertion effect, which also runs in a hidden Activity.
+  usePreventRemove(isActive && exam.id !== EXAM_DRAFT_ID, () => setPendingAction('abandon'));
 
   const leaveScreen = useEffectEvent(() => {
     cache.invalidateProgress();
@@ -46,7 +48,7 @@ export function useExamEnding(exam: Session): ExamEnding {
     setPendingAction,
     endExam(action) {
       setPendingAction(null);
-      mutate(action);
+      runAction(action);
     },
   };
 }

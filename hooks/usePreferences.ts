@@ -1,35 +1,20 @@
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { QUERY_SCOPES } from './queryKeys';
 import { useDependencies } from '../context/DependencyContext';
-import { useLaunchResult } from '../context/LaunchContext';
+import { usePreferencesState } from '../context/PreferencesContext';
 import type { Preferences } from '../domain/preferences';
 import { savePreferences } from '../services/preferenceService';
 
-const QUERY_KEY = [QUERY_SCOPES.preferences];
-
 export function usePreferences(): Preferences {
-  const { preferences: preferencesAtLaunch } = useLaunchResult();
-  return useQuery<Preferences>({ queryKey: QUERY_KEY, queryFn: skipToken }).data ?? preferencesAtLaunch;
+  const [preferences] = usePreferencesState();
+  return preferences;
 }
 
 export function useSavePreferences(): UseMutationResult<void, Error, Partial<Preferences>> {
   const { preferenceStore } = useDependencies();
-  const { preferences: preferencesAtLaunch } = useLaunchResult();
-  const queryClient = useQueryClient();
+  const [, setPreferences] = usePreferencesState();
   return useMutation({
     mutationFn: (changes) => savePreferences(preferenceStore, changes),
-    onSuccess: (_data, changes) => {
-      queryClient.setQueryData<Preferences>(QUERY_KEY, (current = preferencesAtLaunch) => ({
-        ...current,
-        ...changes,
-      }));
-    },
+    onSuccess: (_data, changes) => setPreferences((current) => ({ ...current, ...changes })),
   });
 }

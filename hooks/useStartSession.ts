@@ -1,7 +1,9 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 
+import { getDraftQuestionIds, useExamPreload } from './examDraftQueries';
+import { useExclusiveMutationRunner } from './mutationRunners';
 import { useSessionCache } from './sessionQueries';
-import { useExclusiveMutation } from './useExclusiveMutation';
 import { usePreferences } from './usePreferences';
 import { useServiceContext } from '../context/LaunchContext';
 import { getExamMinutes } from '../domain/examTime';
@@ -20,7 +22,7 @@ function useSessionStarter<Request>(
   const navigation = useNavigation();
   const actionName = REPLACED_SCREEN_NAMES.includes(useRoute().name) ? 'replace' : 'push';
   const cache = useSessionCache();
-  const startSession = useExclusiveMutation({
+  const startSession = useExclusiveMutationRunner({
     mutationKey: ['startSession'],
     mutationFn: createSession,
     onSuccess: async (session) => {
@@ -38,7 +40,12 @@ function useSessionStarter<Request>(
 export function useStartExam(): () => void {
   const context = useServiceContext();
   const { hasExtraTime } = usePreferences();
-  const startSession = useSessionStarter((minutes: number) => startExam(context, minutes), 'Exam');
+  const queryClient = useQueryClient();
+  const startSession = useSessionStarter(
+    (minutes: number) => startExam(context, minutes, getDraftQuestionIds(queryClient)),
+    'Exam',
+  );
+  useExamPreload();
   return () => startSession(getExamMinutes(hasExtraTime));
 }
 

@@ -1,5 +1,5 @@
+import { useExclusiveMutationRunner } from './mutationRunners';
 import { useSessionCache } from './sessionQueries';
-import { useExclusiveMutation } from './useExclusiveMutation';
 import { useDependencies } from '../context/DependencyContext';
 import { useServiceContext } from '../context/LaunchContext';
 import type { AnswerInput } from '../domain/session';
@@ -10,7 +10,7 @@ export function useStudyAnswer(): (input: AnswerInput) => void {
   const context = useServiceContext();
   const { playAnswerHaptic } = useDependencies();
   const cache = useSessionCache();
-  return useExclusiveMutation({
+  return useExclusiveMutationRunner({
     mutationKey: ['studyAnswer'],
     mutationFn: (input: AnswerInput) => recordStudyAnswer(context, input),
     onSuccess: (item, { sessionId }) => {

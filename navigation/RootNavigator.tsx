@@ -7,6 +7,7 @@ import { TabNavigator } from './TabNavigator';
 import { useLaunchResult } from '../context/LaunchContext';
 import { useColors } from '../context/ThemeContext';
 import type { Session } from '../domain/session';
+import { usePrefetchOverview } from '../hooks/progressQueries';
 import { ContentSourceScreen } from '../screens/ContentSourceScreen';
 import { ExamResultScreen } from '../screens/ExamResultScreen';
 import { ExamScreen } from '../screens/ExamScreen';
@@ -27,10 +28,12 @@ function createInitialState(interruptedExam: Session | null): InitialState | und
   return { routes: [{ name: 'Tabs' }, { name, params: { sessionId: interruptedExam.id } }] };
 }
 
+/** With inline requires, `getComponent` evaluates a screen's module only when the screen opens. */
 export function RootNavigator(): ReactNode {
   const { preferences, interruptedExam } = useLaunchResult();
   const { background } = useColors();
   const [isOnboarded, setIsOnboarded] = useState(preferences.onboarded);
+  usePrefetchOverview();
   if (!isOnboarded) return <WelcomeScreen onDone={() => setIsOnboarded(true)} />;
 
   return (
@@ -40,22 +43,22 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
         {/* Combined with usePreventRemove, the iOS swipe-back gesture can freeze touches. */}
-        <Stack.Screen name="Exam" component={ExamScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="ExamResult" component={ExamResultScreen} />
-        <Stack.Screen name="Quiz" component={QuizScreen} />
-        <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />
-        <Stack.Screen name="SignDetail" component={SignDetailScreen} />
+        <Stack.Screen name="Exam" getComponent={() => ExamScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="ExamResult" getComponent={() => ExamResultScreen} />
+        <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
+        <Stack.Screen name="TopicDetail" getComponent={() => TopicDetailScreen} />
+        <Stack.Screen name="SignDetail" getComponent={() => SignDetailScreen} />
         <Stack.Screen
           name="FigureViewer"
-          component={FigureViewerScreen}
+          getComponent={() => FigureViewerScreen}
           options={{ animation: 'fade', gestureEnabled: false }}
         />
-        <Stack.Screen name="Question" component={QuestionScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="ContentSource" component={ContentSourceScreen} />
-        <Stack.Screen name="ImageCredits" component={ImageCreditsScreen} />
+        <Stack.Screen name="Question" getComponent={() => QuestionScreen} />
+        <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+        <Stack.Screen name="ContentSource" getComponent={() => ContentSourceScreen} />
+        <Stack.Screen name="ImageCredits" getComponent={() => ImageCreditsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

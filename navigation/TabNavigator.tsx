@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
+import { HiddenUntilFocused } from './HiddenUntilFocused';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useDelayedPrefetch } from '../hooks/useDelayedPrefetch';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ReviewScreen } from '../screens/ReviewScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -11,25 +13,26 @@ import { TopicsScreen } from '../screens/TopicsScreen';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** Leaves Home time to load before Stats renders. */
-const PRELOAD_DELAY_MS = 1000;
+function renderHiddenUntilFocused({ children }: PropsWithChildren): ReactElement {
+  return <HiddenUntilFocused>{children}</HiddenUntilFocused>;
+}
 
+/**
+ * After the prefetch, every tab renders before it is opened. Stats is not hidden, so its chart also follows
+ * the progress before it is opened; running every tab's effects would delay the first taps on Home.
+ */
 export function TabNavigator(): ReactNode {
-  // Stats is the slowest tab to mount, so it mounts hidden in an interruptible render.
-  // Preloading every tab would delay the first taps on Home.
-  const [isStatsPreloaded, setIsStatsPreloaded] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => startTransition(() => setIsStatsPreloaded(true)), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-
+  const isPrefetched = useDelayedPrefetch();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Topics" component={TopicsScreen} />
-      <Tabs.Screen name="Review" component={ReviewScreen} />
-      <Tabs.Screen name="Stats" component={StatsScreen} options={{ lazy: !isStatsPreloaded }} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, lazy: !isPrefetched }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tabs.Screen name="Topics" getComponent={() => TopicsScreen} layout={renderHiddenUntilFocused} />
+      <Tabs.Screen name="Review" getComponent={() => ReviewScreen} layout={renderHiddenUntilFocused} />
+      <Tabs.Screen name="Stats" getComponent={() => StatsScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} layout={renderHiddenUntilFocused} />
     </Tabs.Navigator>
   );
 }

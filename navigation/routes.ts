@@ -12,7 +12,8 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Exam: { sessionId: string };
+  /** Has no parameters while it is preloaded. */
+  Exam: { sessionId: string } | undefined;
   ExamResult: { sessionId: string };
   Quiz: { sessionId: string };
   TopicDetail: { topicId: string };

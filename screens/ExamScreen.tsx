@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { Activity, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { ExamControls } from '../components/exam/ExamControls';
@@ -19,6 +19,7 @@ import { maxFontScale, spacing } from '../constants/theme';
 import { useTranslator } from '../context/TranslationContext';
 import { isExtendedExam } from '../domain/examTime';
 import { isBlank, type Session, type SessionWithItems } from '../domain/session';
+import { useExamDraft } from '../hooks/examDraftQueries';
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
 import { useExamAnswers } from '../hooks/useExamAnswers';
 import { useExamEnding } from '../hooks/useExamEnding';
@@ -56,7 +57,7 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
     <ScreenFrame
       title={t('exam.title')}
       leading={<BackButton label={t('exam.leave')} icon="close" />}
-      trailing={<Countdown exam={exam} onExpire={() => endExam('submit')} />}
+      trailing={<Countdown key={exam.id} exam={exam} onExpire={() => endExam('submit')} />}
     >
       <ScrollColumn ref={scrollView} persistentScrollbar>
         <View style={styles.status}>
@@ -103,11 +104,15 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
 
 export function ExamScreen({ route }: RootScreenProps<'Exam'>): ReactNode {
   const t = useTranslator();
-  const examQuery = useSession(route.params.sessionId);
-  return examQuery.data ? (
-    <RunningExam exam={examQuery.data} />
-  ) : (
-    <PendingFrame title={t('exam.title')} query={examQuery} />
+  const examQuery = useSession(route.params?.sessionId);
+  const isPreloaded = route.params === undefined;
+  const draft = useExamDraft(isPreloaded);
+  const exam = isPreloaded ? draft : examQuery.data;
+  // A hidden Activity renders at idle priority and runs no effects: no countdown, speech or keep-awake.
+  return (
+    <Activity mode={isPreloaded ? 'hidden' : 'visible'}>
+      {exam ? <RunningExam exam={exam} /> : <PendingFrame title={t('exam.title')} query={examQuery} />}
+    </Activity>
   );
 }
 

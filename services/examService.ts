@@ -1,14 +1,8 @@
 import { drawExamQuestions } from '../domain/drawExamQuestions';
-import { scoreExam } from '../domain/exam';
-import { getElapsedMs, isExpired, MINUTE_MS } from '../domain/examTime';
+import { createExam, scoreExam } from '../domain/exam';
+import { getElapsedMs, isExpired } from '../domain/examTime';
 import { applyAnswer } from '../domain/questionStat';
-import {
-  createSession,
-  replaceItem,
-  type AnswerInput,
-  type SessionItem,
-  type SessionWithItems,
-} from '../domain/session';
+import { replaceItem, type AnswerInput, type SessionItem, type SessionWithItems } from '../domain/session';
 import type { Executor } from './database/createDatabase';
 import { selectLastExamQuestionIds } from './database/historyRepository';
 import { selectCorrectAnswers } from './database/questionRepository';
@@ -78,20 +72,30 @@ export async function recoverActiveExam(executor: Executor, now: number): Promis
   return exam && isExpired(exam, now) ? gradeExam(executor, exam, now) : exam;
 }
 
-/** Starts an exam, or returns the one that is already running. */
-export async function startExam(context: ServiceContext, durationMinutes: number): Promise<SessionWithItems> {
+/** Draws the question ids of the next exam and stores nothing. They are valid until an exam starts. */
+export async function drawNextExam(context: ServiceContext): Promise<string[]> {
+  const index = await context.getQuestionIndex();
+  return drawExamQuestions(index, await context.database.read(selectLastExamQuestionIds), context.random);
+}
+
+/**
+ * Starts an exam, or returns the one that is already running. `drawnQuestionIds` is a result of
+ * `drawNextExam`; without it the questions are drawn now.
+ */
+export async function startExam(
+  context: ServiceContext,
+  durationMinutes: number,
+  drawnQuestionIds?: string[],
+): Promise<SessionWithItems> {
   const index = await context.getQuestionIndex();
   return context.database.write(async (executor) => {
     const startedAt = context.getCurrentTime();
     const previousExam = await recoverActiveExam(executor, startedAt);
     if (previousExam?.state === 'active') return previousExam;
 
-    const questionIds = drawExamQuestions(index, await selectLastExamQuestionIds(executor), context.random);
-    const deadlineAt = startedAt + durationMinutes * MINUTE_MS;
-    const exam = createSession(
-      { id: context.generateId(), mode: 'exam', startedAt, deadlineAt },
-      questionIds,
-    );
+    const questionIds =
+      drawnQuestionIds ?? drawExamQuestions(index, await selectLastExamQuestionIds(executor), context.random);
+    const exam = createExam({ id: context.generateId(), startedAt, durationMinutes }, questionIds);
     await insertSession(executor, exam, context.generateId);
     return exam;
   });

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { maxFontScale, radius, spacing, tones } from '../../constants/theme';
@@ -60,9 +60,6 @@ interface PositionGridProps extends Pick<PositionChipProps, 'onSelect'> {
 }
 
 function PositionChips({ items, currentPosition, onSelect }: PositionGridProps): ReactNode {
-  // The chips are most of the screen's views, so they mount after its first frame.
-  const isMounted = useDeferredValue(true, false);
-  if (!isMounted) return null;
   return items.map((item) => (
     <PositionChip
       key={item.position}

@@ -18,11 +18,19 @@ export function ExamQuestionCard({
   const navigation = useNavigation();
   const { readsAutomatically } = usePreferences();
   const hasAudio = isExtended || readsAutomatically;
+  // The button reads `startsAutomatically` on mount, and the setting can change while an exam draft is mounted.
+  const speakerButton = (
+    <SpeakerButton
+      key={String(readsAutomatically)}
+      text={question.text}
+      startsAutomatically={readsAutomatically}
+    />
+  );
   return (
     <QuestionCard
       question={question}
       onEnlargeFigure={(figureId) => navigation.navigate('FigureViewer', { figureId })}
-      accessory={hasAudio && <SpeakerButton text={question.text} startsAutomatically={readsAutomatically} />}
+      accessory={hasAudio && speakerButton}
     >
       <StatementText>{question.text}</StatementText>
     </QuestionCard>

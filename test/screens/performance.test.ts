@@ -79,7 +79,7 @@ test.each(SESSION_MODES)(
   'the next figure of $mode is mounted before it is shown',
   async ({ launchIntoSession, answerQuestions }) => {
     await launchIntoSession(device);
-    const mountedUris = listImageUris();
+    const mountedUris = listImageUris(screen.UNSAFE_getByProps({ focused: true, isPreloaded: false }));
     const [firstQuestion] = await answerQuestions(device, ['correct']);
 
     expect(mountedUris.filter((uri) => uri.startsWith('full/'))).toEqual([

@@ -13,6 +13,7 @@ import {
   pressDialogButton,
   pressWithoutWaiting,
   selectOption,
+  waitUntilIdle,
 } from './support/interactions';
 import {
   answerQuestion,
@@ -58,6 +59,17 @@ describe('counts are not stale', () => {
     expect(getHeading('1 domanda da ripassare')).toBeOnTheScreen();
     await openTab('Statistiche');
     expect(getButton(/viste · 1 errore, 0%$/)).toBeOnTheScreen();
+  });
+
+  test('on a tab that was rendered hidden before the answer', async () => {
+    await renderApp(device);
+    await waitUntilIdle();
+    expect(screen.getByText('Nessun errore da ripassare', { includeHiddenElements: true })).toBeOnTheScreen();
+    await missOneQuizQuestion();
+    await pressButton('Indietro');
+
+    await openTab('Ripasso');
+    expect(getHeading('1 domanda da ripassare')).toBeOnTheScreen();
   });
 
   test('on the topics list after a topic quiz', async () => {
