@@ -29,7 +29,7 @@ function ExamCorrection({ exam }: { exam: SessionWithItems }): ReactNode {
   return (
     <ListColumn
       data={filter === 'all' ? exam.items : missedItems}
-      initialNumToRender={3}
+      initialNumToRender={2}
       keyExtractor={(item) => item.questionId}
       renderItem={({ item }) => (
         <CorrectionCard item={item} question={questions.find(({ id }) => id === item.questionId)} />

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 
 import { AccuracyChart } from '../components/chart/AccuracyChart';
 import { ExamErrorChart } from '../components/chart/ExamErrorChart';
 import { ExamHistoryRow } from '../components/exam/ExamHistoryRow';
-import { RowListColumn } from '../components/layout/Column';
+import { LIST_WINDOW_SIZE, RowListColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { getRowPlacement } from '../components/ListRow';
 import { MessagePanel } from '../components/MessagePanel';
@@ -33,12 +33,20 @@ function NoExamsPanel(): ReactNode {
   );
 }
 
+/** Until the tab first opens, its list renders only the rows of the first screen. */
+function useListWindowSize(): number {
+  const [windowSize, setWindowSize] = useState(1);
+  useFocusEffect(useCallback(() => startTransition(() => setWindowSize(LIST_WINDOW_SIZE)), []));
+  return windowSize;
+}
+
 function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOverview }): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation<TabScreenProps<'Stats'>['navigation']>();
   const [section, setSection] = useState<'topics' | 'history'>('topics');
   const showsHistory = section === 'history';
   const historyQuery = useExamHistory(showsHistory);
+  const windowSize = useListWindowSize();
   const totals = sumProgress(topics);
 
   if (totals.answerCount === 0 && examTotals.examCount === 0) {
@@ -66,6 +74,7 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
     <RowListColumn
       data={rows}
       initialNumToRender={4}
+      windowSize={windowSize}
       onEndReached={showsHistory ? loadOlderExams : undefined}
       renderItem={({ item, index }) =>
         'passed' in item ? (

@@ -53,6 +53,7 @@ export function TopicDetailScreen({ navigation, route }: RootScreenProps<'TopicD
       {lesson ? (
         <ListColumn
           data={lesson.blocks}
+          initialNumToRender={4}
           renderItem={({ item }) => (
             <LessonBlockView
               block={item}

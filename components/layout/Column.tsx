@@ -13,6 +13,9 @@ import {
 import { sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 
+/** The length of a list's rendered rows, in screen heights. */
+export const LIST_WINDOW_SIZE = 5;
+
 export function Column({ style, ...viewProps }: ViewProps): ReactNode {
   return <View {...viewProps} style={[styles.column, style]} />;
 }
@@ -43,7 +46,7 @@ export function ListColumn<Item>({
     <FlatList
       initialNumToRender={7}
       maxToRenderPerBatch={5}
-      windowSize={5}
+      windowSize={LIST_WINDOW_SIZE}
       {...listProps}
       ListHeaderComponentStyle={[styles.listHeader, ListHeaderComponentStyle]}
       contentContainerStyle={[styles.column, styles.scrolling, contentContainerStyle]}
