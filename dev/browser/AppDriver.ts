@@ -26,6 +26,10 @@ export class AppDriver {
     return this.page.getByRole(role, { name, exact: true }).first();
   }
 
+  getDialogButton(name: string): Locator {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true });
+  }
+
   getText(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
   }
@@ -42,7 +46,7 @@ export class AppDriver {
   }
 
   async pressInDialog(name: string): Promise<void> {
-    await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    await this.getDialogButton(name).click();
   }
 
   /** Opens the production entry point for the first time and passes the welcome page. */

@@ -28,7 +28,7 @@ export type EntryPointName = keyof typeof ENTRY_POINTS;
 /** Assets are on a phone's own storage, so the browser may cache them too. */
 const ASSET_MAX_AGE_SECONDS = 3600;
 
-function getExportDirectory(name: EntryPointName): string {
+export function getExportDirectory(name: EntryPointName): string {
   return path.join(ENTRY_POINTS[name].projectDirectory, 'output', 'web');
 }
 
@@ -36,7 +36,14 @@ function getExportDirectory(name: EntryPointName): string {
 export async function exportForWeb(name: EntryPointName): Promise<void> {
   const { projectDirectory, buildContent } = ENTRY_POINTS[name];
   await buildContent();
-  runExpo(projectDirectory, ['export', '--platform', 'web', '--output-dir', getExportDirectory(name)]);
+  runExpo(projectDirectory, [
+    'export',
+    '--platform',
+    'web',
+    '--source-maps',
+    '--output-dir',
+    getExportDirectory(name),
+  ]);
 }
 
 /** Serves the last export on loopback until the process ends, and returns its origin. */
