@@ -20,13 +20,15 @@ function useSessionStarter<Request>(
   screenName: 'Exam' | 'Quiz',
 ): (request: Request) => void {
   const navigation = useNavigation();
-  const actionName = REPLACED_SCREEN_NAMES.includes(useRoute().name) ? 'replace' : 'push';
+  const isReplaceable = REPLACED_SCREEN_NAMES.includes(useRoute().name);
   const cache = useSessionCache();
   const startSession = useExclusiveMutationRunner({
     mutationKey: ['startSession'],
     mutationFn: createSession,
     onSuccess: async (session) => {
       await cache.storeNewSession(session);
+      // If the screen closed during the write, `replace` would remove the one below it.
+      const actionName = isReplaceable && navigation.isFocused() ? 'replace' : 'push';
       navigation.dispatch(StackActions[actionName](screenName, { sessionId: session.id }));
       // After navigating, so that the screen just covered does not refetch.
       cache.invalidateProgress();

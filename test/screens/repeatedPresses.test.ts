@@ -23,6 +23,7 @@ import {
   listAnsweredPositions,
   startExam,
   startTopicQuiz,
+  submitExam,
 } from './support/sessions';
 import { MOTION_DURATION_MS } from '../../constants/theme';
 import { type TestDevice } from '../support/createTestDevice';
@@ -167,4 +168,16 @@ test('a double tap on "Fine" does not start another quiz', async () => {
 
   await pressButton(/^Inizia/);
   expect(selectValues(device, 'select state from sessions')).toEqual(['submitted']);
+});
+
+test('"Home" during the write of "Nuovo esame" keeps the tabs below the exam', async () => {
+  await launchIntoExam(device);
+  await submitExam();
+  const releaseCommit = blockCommit(device);
+  await pressButton('Nuovo esame');
+  await pressButton('Home');
+  await releaseCommit();
+
+  expect(screen.getByText('Trenta', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(getHeading('Domanda 1 di 30')).toBeOnTheScreen();
 });
