@@ -20,10 +20,24 @@ export interface Database {
 /** Serialises every operation through one mutex: expo-sqlite does not isolate a transaction from other queries. */
 export function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
+  const startedQueries: Promise<unknown>[] = [];
   const executor = drizzle(async (sql, parameters, method) => {
-    const rows = await connection.runQuery(sql, parameters as SqlValue[]);
+    const query = connection.runQuery(sql, parameters as SqlValue[]);
+    startedQueries.push(query);
+    const rows = await query;
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
+
+  function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      try {
+        return await operation();
+      } finally {
+        // When one of several concurrent reads fails, the others are still running.
+        await Promise.allSettled(startedQueries.splice(0));
+      }
+    });
+  }
 
   async function runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
     try {
@@ -49,9 +63,9 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
-    read: (operation) => mutex.runExclusive(() => operation(executor)),
-    write: (operation) => mutex.runExclusive(() => runTransaction(operation)),
-    writeWithoutForeignKeys: (operation) => mutex.runExclusive(() => runWithoutForeignKeys(operation)),
-    close: () => mutex.runExclusive(connection.close),
+    read: (operation) => runExclusive(() => operation(executor)),
+    write: (operation) => runExclusive(() => runTransaction(operation)),
+    writeWithoutForeignKeys: (operation) => runExclusive(() => runWithoutForeignKeys(operation)),
+    close: () => runExclusive(connection.close),
   };
 }

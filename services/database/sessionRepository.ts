@@ -2,9 +2,9 @@ import { and, eq, exists, inArray, isNotNull, isNull, ne, sql } from 'drizzle-or
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import { upsertRows } from './bulkRows';
-import { cacheQuery } from './cacheQuery';
 import { questions } from './contentSchema';
 import type { Executor } from './createDatabase';
+import { memoizePreparedQuery } from './memoizePreparedQuery';
 import { questionStats, sessionItems, sessions } from './progressSchema';
 import type { QuestionStat } from '../../domain/questionStat';
 import type { Session, SessionItem, SessionWithItems } from '../../domain/session';
@@ -31,7 +31,7 @@ export async function insertSession(
   await upsertRows(executor, sessionItems, itemRows);
 }
 
-const getItemsQuery = cacheQuery((executor) =>
+const getItemsQuery = memoizePreparedQuery((executor) =>
   executor.select(itemColumns).from(sessionItems).where(isInSession).orderBy(sessionItems.position).prepare(),
 );
 
@@ -39,7 +39,7 @@ export function selectItems(executor: Executor, sessionId: string): Promise<Sess
   return getItemsQuery(executor).all({ sessionId });
 }
 
-const getSessionQuery = cacheQuery((executor) =>
+const getSessionQuery = memoizePreparedQuery((executor) =>
   executor
     .select(sessionColumns)
     .from(sessions)
@@ -53,7 +53,7 @@ export async function selectSession(executor: Executor, sessionId: string): Prom
   return { ...session, items: await selectItems(executor, sessionId) };
 }
 
-const getActiveExamQuery = cacheQuery((executor) =>
+const getActiveExamQuery = memoizePreparedQuery((executor) =>
   executor
     .select({ id: sessions.id })
     .from(sessions)
@@ -75,7 +75,7 @@ export interface AnswerTarget {
   blankCount: number;
 }
 
-const getAnswerTargetQuery = cacheQuery((executor) =>
+const getAnswerTargetQuery = memoizePreparedQuery((executor) =>
   executor
     .select({
       session: { mode: sessions.mode, state: sessions.state },

@@ -6,7 +6,7 @@ import { createSeededRandom } from '../../dev/createSeededRandom';
 import { failStatement } from '../../dev/stand-ins/interceptStatements';
 import { abandonExam, recordExamAnswer, startExam, submitExam } from '../../services/examService';
 import { launchApp } from '../../services/launchApp';
-import { resetProgress } from '../../services/progressService';
+import { loadProgressOverview, resetProgress } from '../../services/progressService';
 import { loadSavedQuestionIds, setQuestionSaved } from '../../services/savedQuestionService';
 import { recordStudyAnswer, startStudySession } from '../../services/studyService';
 import type { TestDevice } from '../support/createTestDevice';
@@ -126,4 +126,17 @@ test('no later write commits a transaction whose commit and rollback both failed
   await saveQuestion().catch(saveQuestion);
   const reopened = await launchCopy(app);
   expect(await loadSavedQuestionIds(reopened.context)).toEqual(['B1', 'A0']);
+});
+
+test('a transaction waits for the reads that were sent together with a failed one', async () => {
+  const events: string[] = [];
+  app.setInterceptor(async (sql) => {
+    if (sql === 'begin immediate') events.push('begin');
+    if (sql.includes('from "topics"')) throw new Error('Injected read failure.');
+    if (!sql.startsWith('select count(*)')) return;
+    await new Promise(setImmediate);
+    events.push('slow read');
+  });
+  await Promise.allSettled([loadProgressOverview(app.context), resetProgress(app.context)]);
+  expect(events).toEqual(['slow read', 'begin']);
 });
