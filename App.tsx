@@ -21,7 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function LaunchGate(): ReactNode {
   const launch = useLaunch();
-  // A deferred render yields every few milliseconds, which lets the first queries advance during it.
+  // A deferred render is interruptible, which lets the first queries advance during it.
   const isVisible = useDeferredValue(useAppFonts() && launch.status !== 'opening');
   useEffect(() => {
     if (isVisible) SplashScreen.hide();

@@ -22,6 +22,7 @@ interface ListRowProps extends RowPlacement, Partial<TouchableProps> {
   leading: ReactNode;
   /** Defaults to a chevron. */
   trailing?: ReactNode;
+  onPress: () => void;
 }
 
 /** One row of a card. Each row draws its own part of the border, so a virtualised list can hold them. */
@@ -78,7 +79,7 @@ export function RadioRow({ isSelected, ...rowProps }: ListRowProps & { isSelecte
   return <ListRow {...rowProps} role="radio" aria-checked={isSelected} trailing={mark} />;
 }
 
-interface SwitchRowProps extends ListRowProps {
+interface SwitchRowProps extends Omit<ListRowProps, 'onPress'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

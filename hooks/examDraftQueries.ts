@@ -30,18 +30,20 @@ export function useExamDraft(isEnabled: boolean): SessionWithItems | undefined {
   const { data: questionIds } = useQuery({
     queryKey: QUERY_KEY,
     enabled: isEnabled,
-    queryFn: async () => {
-      const drawnQuestionIds = await drawNextExam(context);
-      await queryClient.prefetchQuery(createQuestionsQuery(context, drawnQuestionIds));
-      return drawnQuestionIds;
-    },
+    queryFn: () => drawNextExam(context),
+  });
+  // A hidden Activity observes no query, so this observer keeps the questions in the cache.
+  const { isSuccess: hasQuestions } = useQuery({
+    ...createQuestionsQuery(context, questionIds ?? []),
+    enabled: questionIds !== undefined,
   });
 
   useEffect(() => {
     if (isEnabled) return () => queryClient.removeQueries({ queryKey: QUERY_KEY });
   }, [isEnabled, queryClient]);
 
-  return questionIds && createExam({ id: EXAM_DRAFT_ID, startedAt: 0, durationMinutes }, questionIds);
+  if (!questionIds || !hasQuestions) return undefined;
+  return createExam({ id: EXAM_DRAFT_ID, startedAt: 0, durationMinutes }, questionIds);
 }
 
 /** Mounts the Exam screen with a draft shortly after the caller's screen gains focus. */

@@ -12,17 +12,17 @@ const PREFETCH_DELAY_MS = 1000;
 export function useDelayedPrefetch(): boolean {
   const context = useServiceContext();
   const queryClient = useQueryClient();
-  const [hasEnded, setHasEnded] = useState(false);
+  const [isPrefetched, setIsPrefetched] = useState(false);
 
   useEffect(() => {
     async function prefetchQueries(): Promise<void> {
       await queryClient.prefetchQuery(createSavedQuestionsQuery(context));
       await queryClient.prefetchQuery(createGlossaryQuery(context));
-      startTransition(() => setHasEnded(true));
+      startTransition(() => setIsPrefetched(true));
     }
     const timeout = setTimeout(() => void prefetchQueries(), PREFETCH_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [context, queryClient]);
 
-  return hasEnded;
+  return isPrefetched;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceClock, createDevice, MINUTE_MS, renderApp, selectValues } from './support/app';
@@ -64,11 +64,12 @@ describe('an exam that starts from a draft', () => {
   test('shows the statement that was already mounted', async () => {
     const draftStatement = queryDraftStatement();
     await startExam();
-    expect(draftStatement).toBeOnTheScreen();
+    expect(screen.getByTestId(/^statement-/) === draftStatement).toBe(true);
   });
 
-  test('neither draws nor loads questions', async () => {
+  test('neither draws nor loads questions, also after unused queries have expired', async () => {
     await waitUntilIdle();
+    await act(() => jest.advanceTimersByTimeAsync(10 * MINUTE_MS));
     const statements: string[] = [];
     device.setInterceptor((sql) => void statements.push(sql));
     await startExam();
