@@ -53,7 +53,7 @@ export function TopicDetailScreen({ navigation, route }: RootScreenProps<'TopicD
       {lesson ? (
         <ListColumn
           data={lesson.blocks}
-          initialNumToRender={4}
+          initialNumToRender={5}
           renderItem={({ item }) => (
             <LessonBlockView
               block={item}
