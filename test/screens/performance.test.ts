@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceClock, createDevice, renderApp, restartApp, SECOND_MS } from './support/app';
-import { listImageUris } from './support/figures';
+import { listCurrentScreenImageUris } from './support/figures';
 import { listLabels, openTab, pressButton, selectOption, type ScreenElement } from './support/interactions';
 import {
   answerQuestion,
@@ -79,10 +79,12 @@ test.each(SESSION_MODES)(
   'the next figure of $mode is mounted before it is shown',
   async ({ launchIntoSession, answerQuestions }) => {
     await launchIntoSession(device);
-    const mountedUris = listImageUris();
+    const mountedUris = listCurrentScreenImageUris();
     const [firstQuestion] = await answerQuestions(device, ['correct']);
 
-    expect(getShownQuestion(device)).not.toBe(firstQuestion);
-    expect(mountedUris).toContain(`full/${getShownQuestion(device).id}.webp`);
+    expect(mountedUris.filter((uri) => uri.startsWith('full/'))).toEqual([
+      `full/${firstQuestion!.id}.webp`,
+      `full/${getShownQuestion(device).id}.webp`,
+    ]);
   },
 );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -12,6 +12,14 @@ export const VIEWPORT_CENTER = { x: VIEWPORT.width / 2, y: VIEWPORT.height / 2 }
 /** Returns the source of every mounted image in `container`, hidden ones included. */
 export function listImageUris(container: ScreenElement = screen.UNSAFE_root): string[] {
   return container.findAllByType(Image).map((image: ScreenElement) => image.props.source.uri);
+}
+
+/** Includes an invisible preloader, but not the images of a hidden screen such as the exam draft. */
+export function listCurrentScreenImageUris(): string[] {
+  return screen
+    .UNSAFE_getAllByType(Image)
+    .filter((image) => !isHiddenFromAccessibility(image.parent))
+    .map((image) => image.props.source.uri);
 }
 
 export async function openFigureViewer() {
