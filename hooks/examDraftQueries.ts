@@ -1,4 +1,4 @@
-/** The draft is the next exam, drawn and rendered in a hidden screen before it starts. It is never stored. */
+/** The draft is the next exam, drawn and rendered in a hidden screen before it starts and is stored. */
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';

@@ -8,7 +8,7 @@ import { useServiceContext } from '../context/LaunchContext';
 /** Leaves Home and the exam draft time to load first. */
 const PREFETCH_DELAY_MS = 1000;
 
-/** Loads what the other tabs and a first quiz need, once Home is complete. Returns whether that has ended. */
+/** Loads what the other tabs and a first quiz need, after PREFETCH_DELAY_MS. Returns whether that has ended. */
 export function useDelayedPrefetch(): boolean {
   const context = useServiceContext();
   const queryClient = useQueryClient();
