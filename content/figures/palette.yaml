@@ -17,7 +17,7 @@ dark-grey: "#4A4F58"
 lamp-red: "#F2352F"
 lamp-green: "#1FB866"
 # Road scenes.
-asphalt: "#666B74"
+asphalt: "#8A8F99"
 sidewalk: "#D9DCE1"
 grass: "#3F8F4F"
 glass: "#D6E8F7"
