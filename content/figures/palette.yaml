@@ -23,3 +23,8 @@ grass: "#3F8F4F"
 glass: "#D6E8F7"
 vehicle-blue: "#2563EB"
 vehicle-green: "#1E9E57"
+# Traffic officer.
+uniform: "#18233F"
+uniform-seam: "#4C5C85"
+skin: "#EDBB96"
+skin-shade: "#C98F6B"
