@@ -86,7 +86,7 @@ modular-curve-delineator:
 temporary-traffic-lights:
   picture: "348f8331185e"
   name: "Semaforo temporaneo di cantiere"
-  description: "Triangolo giallo con bordo rosso e punta in alto, con tre dischi in verticale: rosso, giallo e verde."
+  description: "Triangolo giallo con bordo rosso e punta in alto, con tre dischi in verticale: rosso, giallo scuro e verde."
   meaning: "Più avanti un semaforo regola il traffico in un cantiere, spesso dove la strada si stringe. Il disco centrale è una luce gialla che lampeggia: rallenta e preparati a fermarti."
 obstacle-delineator:
   picture: "ce130fa676cd"
