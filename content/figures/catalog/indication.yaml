@@ -212,7 +212,7 @@ motor-vehicles-only:
   picture: "89bea52338c0"
   name: "Strada riservata ai veicoli a motore"
   description: "Quadrato blu con un’automobile bianca vista di fronte."
-  meaning: "Da qui passano solo i veicoli a motore, compresi autobus e autocarri. Non puoi entrare in bicicletta o con altri veicoli senza motore."
+  meaning: "Inizia una strada per soli veicoli a motore, con le stesse regole dell’autostrada. Possono entrare anche autobus e autocarri, ma non i ciclomotori né i veicoli senza motore, come le biciclette."
 tunnel:
   picture: "71ede7e25746"
   name: "Galleria"
