@@ -23,3 +23,8 @@ grass: "#3F8F4F"
 glass: "#D6E8F7"
 vehicle-blue: "#1A4FCB"
 vehicle-green: "#0E7A3C"
+# Traffic officer.
+uniform: "#18233F"
+uniform-seam: "#4C5C85"
+skin: "#EDBB96"
+skin-shade: "#C98F6B"
