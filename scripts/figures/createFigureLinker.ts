@@ -8,8 +8,8 @@ import { listFiles } from '../listFiles';
 import { readYamlFile } from '../readYamlFile';
 import { drawStack, stackSchema } from './drawStack';
 import { drawIntersection } from './intersection/drawIntersection';
-import { intersectionSchema } from './intersection/schema';
-import { applyPalette, linkDrawing, parseSvgFile, type Drawing } from './svg';
+import { sceneSchema } from './intersection/schema';
+import { applyPalette, linkDrawing, parseSvgFile, type Drawing, type DrawingResolver } from './svg';
 
 /** A part's id includes its directory (`pictograms/cow`); a figure's id is its file name alone. */
 function indexSourceFiles(figuresDirectory: string, stackIds: string[]): Map<string, string> {
@@ -26,9 +26,12 @@ function indexSourceFiles(figuresDirectory: string, stackIds: string[]): Map<str
   return pathsById;
 }
 
-/** Returns a function from a figure id to its self-contained drawing. */
-export function createFigureLinker(figuresDirectory: string): (figureId: string) => Drawing {
-  const palette = readYamlFile(path.join(figuresDirectory, 'palette.yaml'), z.record(z.string(), z.string()));
+export function readPalette(figuresDirectory: string): Record<string, string> {
+  return readYamlFile(path.join(figuresDirectory, 'palette.yaml'), z.record(z.string(), z.string()));
+}
+
+/** Returns a resolver that loads each drawing once, with its references and colours unresolved. */
+export function createDrawingResolver(figuresDirectory: string): DrawingResolver {
   const stacks = readYamlFile(path.join(figuresDirectory, 'stacks.yaml'), z.record(z.string(), stackSchema));
   const pathsById = indexSourceFiles(figuresDirectory, Object.keys(stacks));
   const drawingsById = new Map<string, Drawing>();
@@ -39,7 +42,7 @@ export function createFigureLinker(figuresDirectory: string): (figureId: string)
     const filePath = pathsById.get(id);
     if (!filePath) throw new ContentError(`No drawing has the id "${id}".`);
     if (path.extname(filePath) === '.yaml') {
-      return drawIntersection(readYamlFile(filePath, intersectionSchema), resolveDrawing);
+      return drawIntersection(readYamlFile(filePath, sceneSchema), resolveDrawing).figure;
     }
     return parseSvgFile(readFileSync(filePath, 'utf8'), path.relative(figuresDirectory, filePath));
   }
@@ -49,6 +52,14 @@ export function createFigureLinker(figuresDirectory: string): (figureId: string)
     drawingsById.set(id, drawing);
     return drawing;
   }
+
+  return resolveDrawing;
+}
+
+/** Returns a function from a figure id to its self-contained drawing. */
+export function createFigureLinker(figuresDirectory: string): (figureId: string) => Drawing {
+  const palette = readPalette(figuresDirectory);
+  const resolveDrawing = createDrawingResolver(figuresDirectory);
 
   return (figureId) => {
     try {

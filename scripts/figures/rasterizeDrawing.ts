@@ -26,7 +26,7 @@ export function measureImage(
   drawing: Drawing,
   longSide: number,
 ): { width: number; height: number; viewBox: string } {
-  const margin = Math.max(drawing.width, drawing.height) * MARGIN_RATIO;
+  const margin = drawing.isTransparent ? 0 : Math.max(drawing.width, drawing.height) * MARGIN_RATIO;
   const outerWidth = drawing.width + 2 * margin;
   const outerHeight = drawing.height + 2 * margin;
   const scale = longSide / Math.max(outerWidth, outerHeight);
@@ -37,16 +37,18 @@ export function measureImage(
   };
 }
 
-/** Renders a linked drawing on white, `longSide` pixels on its long side. */
+/** Renders a linked drawing, `longSide` pixels on its long side, on white unless it `isTransparent`. */
 export async function rasterizeDrawing(drawing: Drawing, longSide: number): Promise<Sharp> {
   const { width, height, viewBox } = measureImage(drawing, longSide);
   const attributes = `width="${width}" height="${height}" viewBox="${viewBox}" font-family="Overpass" font-weight="700"`;
   const image = await renderAsync(
     `<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${drawing.markup}</svg>`,
     {
-      background: 'white',
+      background: drawing.isTransparent ? undefined : 'white',
       font: { fontFiles: FONT_FILES, loadSystemFonts: false },
     },
   );
+  // `pixels` has premultiplied alpha, which would darken translucent edges; the PNG has straight alpha.
+  if (drawing.isTransparent) return sharp(image.asPng());
   return sharp(image.pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
 }

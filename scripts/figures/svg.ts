@@ -5,6 +5,8 @@ export interface Drawing {
   width: number;
   height: number;
   markup: string;
+  /** Whether its image has a transparent background and no margin, so that the app can composite it. */
+  isTransparent?: boolean;
 }
 
 /** Returns the drawing of a figure id (`stop`) or of a part id (`pictograms/cow`). */

@@ -8,3 +8,13 @@ vehicles:
   - { letter: A, color: vehicle-green, from: south, to: west, lane: left, letterSide: left, turnDepth: 0.75 }
   - { letter: C, color: red, from: south, to: north }
   - { letter: D, color: vehicle-blue, from: west, to: east, letterSide: rear }
+steps:
+  - letters: [L]
+    movement: clear
+    caption: "Il veicolo L non ha nessuno alla sua destra, quindi parte per primo."
+  - letters: [A, C]
+    movement: clear
+    caption: "Il veicolo A e il veicolo C ora hanno la destra libera e passano insieme, perché non si incontrano."
+  - letters: [D]
+    movement: clear
+    caption: "Il veicolo D è l’ultimo, perché aveva due veicoli alla sua destra."

@@ -10,3 +10,13 @@ vehicles:
   - { letter: T, kind: tram, color: green, from: east, to: west, caption: TRAM, letterSide: left }
   - { letter: O, color: black, from: north, to: south }
   - { letter: A, kind: truck-with-trailer, color: red, from: east, to: west, lane: outer }
+steps:
+  - letters: [T]
+    movement: clear
+    caption: "Il tram T viaggia su rotaie e qui non ci sono segnali, quindi ha la precedenza."
+  - letters: [O]
+    movement: clear
+    caption: "Il tram è passato, e il veicolo O non ha nessuno alla sua destra."
+  - letters: [A]
+    movement: clear
+    caption: "Il veicolo A non poteva passare insieme al tram, perché aveva il veicolo O alla sua destra."

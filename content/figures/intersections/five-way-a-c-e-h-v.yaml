@@ -10,3 +10,19 @@ vehicles:
   - { letter: V, color: vehicle-blue, from: east, to: south-west, turnDepth: 0.4 }
   - { letter: H, color: vehicle-green, from: south-east, to: south-west, turnDepth: 0.48 }
   - { letter: C, color: black, from: south-west, to: east }
+steps:
+  - letters: [A]
+    movement: clear
+    caption: "Il veicolo A gira a sinistra, ma ha la destra libera per tutta la svolta, quindi parte per primo."
+  - letters: [E]
+    movement: clear
+    caption: "Il veicolo A è passato, e ora il veicolo E ha la destra libera."
+  - letters: [V]
+    movement: clear
+    caption: "Il veicolo V aspettava il veicolo E, che veniva da destra: ora può passare."
+  - letters: [H]
+    movement: clear
+    caption: "Il veicolo V è passato, e ora il veicolo H ha la destra libera."
+  - letters: [C]
+    movement: clear
+    caption: "Il veicolo C è l’ultimo, perché aveva il veicolo H alla sua destra."

@@ -7,4 +7,14 @@ arms:
 vehicles:
   - { letter: R, color: yellow, from: east, to: south-west }
   - { letter: A, color: vehicle-blue, from: south-east, to: south-west }
-  - { letter: C, color: red, from: south-west, to: east }
+  - { letter: C, color: red, from: south-west, to: east, arrowLength: 0.95 }
+steps:
+  - letters: [R]
+    movement: clear
+    caption: "Il veicolo R gira a sinistra, ma ha la destra libera per tutta la svolta, quindi parte per primo."
+  - letters: [A]
+    movement: clear
+    caption: "Il veicolo R è passato, e ora il veicolo A ha la destra libera."
+  - letters: [C]
+    movement: clear
+    caption: "Il veicolo C è l’ultimo, perché aveva il veicolo A alla sua destra."

@@ -6,5 +6,15 @@ arms:
   west: { angle: 270, width: 190 }
 vehicles:
   - { letter: H, color: red, from: north, to: west }
-  - { letter: D, color: yellow, from: east, to: west }
+  - { letter: D, color: yellow, from: east, to: west, arrowLength: 0.21 }
   - { letter: B, color: vehicle-blue, from: west, to: north }
+steps:
+  - letters: [H]
+    movement: clear
+    caption: "Il veicolo H gira a destra e non incontra il veicolo B, quindi parte per primo."
+  - letters: [D]
+    movement: clear
+    caption: "Il veicolo H è passato, e ora il veicolo D ha la destra libera."
+  - letters: [B]
+    movement: clear
+    caption: "Il veicolo B gira a sinistra per ultimo, perché doveva far passare il veicolo D, che veniva di fronte."

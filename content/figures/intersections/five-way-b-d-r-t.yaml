@@ -9,3 +9,16 @@ vehicles:
   - { letter: B, color: yellow, from: east, to: south-west }
   - { letter: D, color: black, from: south-east, to: south-west }
   - { letter: T, color: vehicle-blue, from: south-west, to: east }
+steps:
+  - letters: [R]
+    movement: clear
+    caption: "Il veicolo R non ha nessuno alla sua destra, quindi parte per primo."
+  - letters: [B]
+    movement: clear
+    caption: "Il veicolo R è passato, e ora il veicolo B ha la destra libera."
+  - letters: [D]
+    movement: clear
+    caption: "Il veicolo D aspettava il veicolo B, che veniva da destra: ora può passare."
+  - letters: [T]
+    movement: clear
+    caption: "Il veicolo T è l’ultimo, perché aveva il veicolo D alla sua destra."

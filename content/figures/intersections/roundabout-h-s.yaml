@@ -6,5 +6,5 @@ arms:
 centerMark: true
 # H passes around the centre mark; S turns before it.
 vehicles:
-  - { letter: S, color: red, from: south, to: west, letterSide: left, turnDepth: 0.42 }
-  - { letter: H, color: black, from: east, to: south, letterSide: left, turnDepth: 1.08 }
+  - { letter: S, color: red, from: south, to: west, letterSide: left, turnDepth: 0.42, arrowLength: 0.8 }
+  - { letter: H, color: black, from: east, to: south, letterSide: left, turnDepth: 1.08, arrowLength: 0.78 }

@@ -15,3 +15,16 @@ vehicles:
     letterSide: left
     turnDepth: 0.75
   - { letter: L, color: vehicle-blue, from: south-east, to: south-west, turnDepth: 0.55 }
+steps:
+  - letters: [H]
+    movement: clear
+    caption: "Il veicolo H gira a destra e non incontra il veicolo L, quindi parte per primo."
+  - letters: [A]
+    movement: clear
+    caption: "Il veicolo H è passato, e ora il veicolo A ha la destra libera."
+  - letters: [F]
+    movement: clear
+    caption: "L’autobus F aspettava il veicolo A, che veniva da destra: ora può passare."
+  - letters: [L]
+    movement: clear
+    caption: "Il veicolo L è l’ultimo, perché aveva l’autobus F alla sua destra."

@@ -1,5 +1,5 @@
 import { measureDistanceToLine, movePose, reversePose, type Pose } from './geometry';
-import type { Arm, Intersection } from './schema';
+import type { Arm, Scene } from './schema';
 import { ContentError } from '../../ContentError';
 
 /** An arm with the distances from the centre, along its axis, at which its parts begin. */
@@ -42,7 +42,7 @@ function measureCorner(arm: Arm, nextArm: Arm): [number, number] | undefined {
 }
 
 /** Returns the layout of every arm, in clockwise order. */
-export function layOutArms(armsByName: Intersection['arms']): ArmLayout[] {
+export function layOutArms(armsByName: Scene['arms']): ArmLayout[] {
   const arms = Object.entries(armsByName)
     .map(([name, arm]) => ({ name, ...arm }))
     .toSorted((a, b) => a.angle - b.angle);

@@ -8,6 +8,13 @@ export interface Layer {
   bounds: Point[];
 }
 
+export interface Canvas {
+  /** Length of each side. */
+  size: number;
+  /** Position of the centre of the intersection. */
+  origin: Point;
+}
+
 const CANVAS_PADDING = 16;
 
 function measureRange(values: number[]): { middle: number; length: number } {
@@ -25,14 +32,19 @@ function drawOverflowCover(size: number): string {
   return `<rect ${box} fill="none" stroke="var(--white)" stroke-width="${size}"/>`;
 }
 
-/** Stacks `layers`, the first at the bottom, on the smallest square canvas that contains their bounds. */
-export function composeLayers(layers: Layer[]): Drawing {
+/** Returns the smallest square canvas that contains the bounds of `layers`. */
+export function measureCanvas(layers: Layer[]): Canvas {
   const points = layers.flatMap(({ bounds }) => bounds);
   const xRange = measureRange(points.map(({ x }) => x));
   const yRange = measureRange(points.map(({ y }) => y));
   const size = Math.ceil(Math.max(xRange.length, yRange.length)) + 2 * CANVAS_PADDING;
-  const origin = { x: size / 2 - xRange.middle, y: size / 2 - yRange.middle };
+  return { size, origin: { x: size / 2 - xRange.middle, y: size / 2 - yRange.middle } };
+}
+
+/** Stacks `layers` on a white canvas, the first at the bottom. */
+export function composeLayers(layers: Layer[], { size, origin }: Canvas): Drawing {
   const elements = [
+    `<rect width="${size}" height="${size}" fill="var(--white)"/>`,
     `<g transform="translate(${formatPoint(origin)})">`,
     ...layers.map(({ markup }) => markup),
     '</g>',

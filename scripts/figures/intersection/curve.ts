@@ -1,5 +1,6 @@
 import {
   formatPoint,
+  interpolatePoint,
   measureDistance,
   measureDistanceToLine,
   movePose,
@@ -38,6 +39,16 @@ export function connectPoses(start: Pose, end: Pose, turnDepth = DEFAULT_TURN_DE
     movePose(end, -getHandleLength(endTangent)),
     end,
   ];
+}
+
+/** Returns the part of `curve` from its start to `parameter`, by de Casteljau's algorithm. */
+export function truncateCurve([start, startHandle, endHandle, end]: Curve, parameter: number): Curve {
+  const first = interpolatePoint(start, startHandle, parameter);
+  const middle = interpolatePoint(startHandle, endHandle, parameter);
+  const last = interpolatePoint(endHandle, end, parameter);
+  const incoming = interpolatePoint(first, middle, parameter);
+  const outgoing = interpolatePoint(middle, last, parameter);
+  return [start, first, incoming, interpolatePoint(incoming, outgoing, parameter)];
 }
 
 /** Returns path data for `curve`, extended by straight segments from `start` and to `end`. */

@@ -1,23 +1,40 @@
 import type { Drawing, DrawingResolver } from '../svg';
-import { layOutArms } from './arms';
-import { composeLayers } from './composeLayers';
+import { layOutArms, type ArmLayout } from './arms';
+import { composeLayers, measureCanvas, type Canvas } from './composeLayers';
 import { drawMarkings } from './drawMarkings';
 import { drawRoad } from './drawRoad';
 import { drawSign } from './drawSign';
-import { drawTrajectories } from './drawTrajectories';
+import { drawTrajectory } from './drawTrajectory';
 import { drawVehicle } from './drawVehicle';
-import { layOutVehicles } from './layOutVehicles';
-import type { Intersection } from './schema';
+import { layOutVehicles, type VehicleLayout } from './layOutVehicles';
+import type { Scene } from './schema';
+
+export interface DrawnIntersection {
+  /** The still figure. */
+  figure: Drawing;
+  /** The still figure without vehicles, letters, annotations and trajectories. */
+  background: Drawing;
+  canvas: Canvas;
+  arms: ArmLayout[];
+  vehicles: VehicleLayout[];
+}
 
 /** Draws an intersection from above, on a square canvas. */
-export function drawIntersection(intersection: Intersection, resolveDrawing: DrawingResolver): Drawing {
-  const arms = layOutArms(intersection.arms);
-  const vehicles = layOutVehicles(intersection, arms, resolveDrawing);
-  return composeLayers([
+export function drawIntersection(scene: Scene, resolveDrawing: DrawingResolver): DrawnIntersection {
+  const arms = layOutArms(scene.arms);
+  const vehicles = layOutVehicles(scene, arms, resolveDrawing);
+  const backgroundLayers = [
     drawRoad(arms),
-    drawMarkings(intersection, arms),
+    drawMarkings(scene, arms),
     ...arms.flatMap((arm) => (arm.sign ? [drawSign(arm, arm.sign)] : [])),
-    drawTrajectories(vehicles.map(({ trajectory }) => trajectory)),
-    ...vehicles.flatMap(drawVehicle),
-  ]);
+  ];
+  const layers = [...backgroundLayers, ...vehicles.map(drawTrajectory), ...vehicles.flatMap(drawVehicle)];
+  const canvas = measureCanvas(layers);
+  return {
+    figure: composeLayers(layers, canvas),
+    background: composeLayers(backgroundLayers, canvas),
+    canvas,
+    arms,
+    vehicles,
+  };
 }

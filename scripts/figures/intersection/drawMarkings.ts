@@ -11,7 +11,7 @@ import {
 import type { Layer } from './composeLayers';
 import { connectPoses, formatCurvePath } from './curve';
 import { formatTransform, movePose } from './geometry';
-import type { Intersection, Route } from './schema';
+import type { Scene, Route } from './schema';
 
 const RAIL_GAUGE = 38;
 const LINE_WIDTH = 6;
@@ -35,7 +35,7 @@ function drawTrack({ from, to }: Route, arms: ArmLayout[]): string {
       movePose(exit, ARM_LENGTH),
     );
   });
-  return `<path d="${rails.join('')}" fill="none" stroke="var(--black)" stroke-width="4.5"/>`;
+  return `<path d="${rails.join('')}" fill="none" stroke="var(--dark-grey)" stroke-width="3"/>`;
 }
 
 function drawEdgeLine({ from, to }: Route, arms: ArmLayout[]): string {
@@ -77,7 +77,7 @@ function drawArmMarkings(arm: ArmLayout): string {
 }
 
 /** Draws everything that lies on the asphalt: rails, medians and painted lines. */
-export function drawMarkings({ tracks, edgeLine, centerMark }: Intersection, arms: ArmLayout[]): Layer {
+export function drawMarkings({ tracks, edgeLine, centerMark }: Scene, arms: ArmLayout[]): Layer {
   const elements = [...tracks.map((track) => drawTrack(track, arms)), ...arms.map(drawArmMarkings)];
   if (edgeLine) elements.push(drawEdgeLine(edgeLine, arms));
   if (centerMark) elements.push(`<circle r="${CENTER_MARK_RADIUS}" fill="var(--white)"/>`);

@@ -1,7 +1,6 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../../domain/intersection';
+
+export type { Point };
 
 /** A position with a heading in degrees clockwise from the top. */
 export interface Pose extends Point {
@@ -36,6 +35,14 @@ export function createPose(origin: Point, target: Point): Pose {
   return { x: origin.x, y: origin.y, heading: (radians * 180) / Math.PI };
 }
 
+export function translatePoint<Value extends Point>(point: Value, offset: Point): Value {
+  return { ...point, x: point.x + offset.x, y: point.y + offset.y };
+}
+
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
 export function measureDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
@@ -56,11 +63,20 @@ export function getCircleBounds({ x, y }: Point, radius: number): Point[] {
   ];
 }
 
+/** Rounds to one decimal place. */
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+export function roundPoint({ x, y }: Point): Point {
+  return { x: roundCoordinate(x), y: roundCoordinate(y) };
+}
+
 export function formatPoint({ x, y }: Point): string {
-  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
 /** Returns the attribute that puts the origin at `pose`, with the negative y axis along its heading. */
 export function formatTransform(pose: Pose): string {
-  return `transform="translate(${formatPoint(pose)}) rotate(${pose.heading.toFixed(1)})"`;
+  return `transform="translate(${formatPoint(pose)}) rotate(${roundCoordinate(pose.heading)})"`;
 }

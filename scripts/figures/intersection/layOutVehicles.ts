@@ -1,6 +1,5 @@
 import type { DrawingResolver } from '../svg';
 import {
-  ARM_LENGTH,
   CURVE_OVERRUN,
   findArm,
   getInboundPose,
@@ -9,35 +8,35 @@ import {
   TRACK_OFFSET,
   type ArmLayout,
 } from './arms';
-import { connectPoses, type Curve } from './curve';
-import { movePose, type Point, type Pose } from './geometry';
-import type { Intersection, Vehicle } from './schema';
+import { movePose, type Pose } from './geometry';
+import type { Scene, Vehicle } from './schema';
+import { createVehiclePath, type VehiclePath } from './vehiclePath';
 
-export interface Trajectory {
-  start: Point;
-  curve: Curve;
-  /** Base of the arrowhead. */
-  end: Pose;
+export interface PartLayout {
+  partId: string;
+  width: number;
+  length: number;
 }
 
 export interface VehicleLayout extends Vehicle {
+  body: PartLayout;
+  trailer: PartLayout | undefined;
   width: number;
+  /** Includes the trailer. */
   length: number;
   /** Middle of the front bumper. */
   front: Pose;
-  trajectory: Trajectory;
+  /** Distance along `path` to `front`. */
+  frontDistance: number;
+  path: VehiclePath;
 }
 
 const OUTER_LANE_INSET = 44;
 const INNER_LANE_OFFSET = 37;
-/** Distances from the start of a lane to a vehicle. */
+/** Distance from the start of the inbound lane to a vehicle behind a transverse line. */
 const SETBACK_BEHIND_LINE = 52;
-const DESTINATION_SETBACK = 86;
-/** Distance from the start of the outbound lane to the nearest arrowhead. */
-const ARROW_OVERRUN = 34;
-/** Distance between arrowheads that share a lane. */
-const ARROW_STAGGER = 50;
-const DEPARTURE_ARROW_LENGTH = 40;
+/** Distance from the end of the curve to the rear of a vehicle on its destination arm. */
+const DESTINATION_SETBACK = 40;
 
 /** Returns the distance from the axis of `arm` to the middle of `lane`. */
 function getLaneOffset(arm: ArmLayout, lane: Vehicle['lane']): number {
@@ -50,56 +49,44 @@ function getLaneOffset(arm: ArmLayout, lane: Vehicle['lane']): number {
   return offsetsByLane[lane];
 }
 
-/**
- * Returns the position of the arrowhead of `vehicle` on its `destination` arm.
- * Trajectories that share the lane merge, and their arrowheads follow one another.
- */
-function locateArrowhead(
-  vehicle: Vehicle,
-  { vehicles, tracks }: Intersection,
-  destination: ArmLayout,
-): { offset: number; stagger: number } {
-  if (vehicle.kind === 'tram') return { offset: TRACK_OFFSET, stagger: 0 };
-  const mergingVehicles = vehicles.filter(
-    ({ to, kind, stage }) => to === vehicle.to && kind !== 'tram' && stage === vehicle.stage,
-  );
-  const usesOuterLane =
-    tracks.some(({ to }) => to === vehicle.to) || mergingVehicles.some(({ lane }) => lane === 'outer');
-  return {
-    offset: getLaneOffset(destination, usesOuterLane ? 'outer' : 'middle'),
-    stagger: mergingVehicles.indexOf(vehicle) * ARROW_STAGGER,
-  };
-}
-
-function getApproachPose({ kind, lane }: Vehicle, arm: ArmLayout): Pose {
+function getEntryPose({ kind, lane }: Vehicle, arm: ArmLayout): Pose {
   const distance = arm.inboundDistance + (arm.line ? SETBACK_BEHIND_LINE : CURVE_OVERRUN);
   return getInboundPose(arm, distance, kind === 'tram' ? TRACK_OFFSET : getLaneOffset(arm, lane));
 }
 
-function createDepartureTrajectory(front: Pose): Trajectory {
-  const end = movePose(front, DEPARTURE_ARROW_LENGTH);
-  return { start: front, curve: connectPoses(front, end), end };
+/** All vehicles that leave by `arm`, except trams, merge into one lane. */
+function getExitPose({ kind }: Vehicle, { vehicles, tracks }: Scene, arm: ArmLayout): Pose {
+  const usesOuterLane =
+    tracks.some(({ to }) => to === arm.name) ||
+    vehicles.some(({ to, lane }) => to === arm.name && lane === 'outer');
+  const offset = kind === 'tram' ? TRACK_OFFSET : getLaneOffset(arm, usesOuterLane ? 'outer' : 'middle');
+  return getOutboundPose(arm, arm.outboundDistance + CURVE_OVERRUN, offset);
 }
 
-/** Returns the size, position and trajectory of every vehicle. */
+/** Returns the parts, position and path of every vehicle. */
 export function layOutVehicles(
-  intersection: Intersection,
+  scene: Scene,
   arms: ArmLayout[],
   resolveDrawing: DrawingResolver,
 ): VehicleLayout[] {
-  return intersection.vehicles.map((vehicle) => {
-    const { width, height: length } = resolveDrawing(`vehicles/${vehicle.kind}`);
-    const destination = findArm(arms, vehicle.to);
-    const { offset, stagger } = locateArrowhead(vehicle, intersection, destination);
-    const exit = getOutboundPose(destination, destination.outboundDistance, offset);
-    const approach = getApproachPose(vehicle, findArm(arms, vehicle.from));
-    const isApproaching = vehicle.stage === 'approaching';
-    const front = isApproaching ? approach : movePose(exit, DESTINATION_SETBACK + length);
-    const layout = { ...vehicle, width, length, front };
-    if (vehicle.stage === 'departing') return { ...layout, trajectory: createDepartureTrajectory(front) };
+  function layOutPart(name: string): PartLayout {
+    const partId = `vehicles/${name}`;
+    const { width, height } = resolveDrawing(partId);
+    return { partId, width, length: height };
+  }
 
-    const start = isApproaching ? approach : movePose(approach, -ARM_LENGTH);
-    const curve = connectPoses(approach, movePose(exit, CURVE_OVERRUN), vehicle.turnDepth);
-    return { ...layout, trajectory: { start, curve, end: movePose(exit, ARROW_OVERRUN + stagger) } };
+  return scene.vehicles.map((vehicle) => {
+    const hasTrailer = vehicle.kind === 'truck-with-trailer';
+    const body = layOutPart(hasTrailer ? 'truck' : vehicle.kind);
+    const trailer = hasTrailer ? layOutPart('trailer') : undefined;
+    const length = body.length + (trailer?.length ?? 0);
+    const entry = getEntryPose(vehicle, findArm(arms, vehicle.from));
+    const exit = getExitPose(vehicle, scene, findArm(arms, vehicle.to));
+    const path = createVehiclePath(entry, exit, vehicle.turnDepth);
+    const layout = { ...vehicle, body, trailer, width: body.width, length, path };
+    if (vehicle.stage === 'approaching') return { ...layout, front: entry, frontDistance: 0 };
+
+    const overrun = DESTINATION_SETBACK + length;
+    return { ...layout, front: movePose(exit, overrun), frontDistance: path.curveLength + overrun };
   });
 }

@@ -27,7 +27,7 @@ const vehicleSchema = routeSchema.extend({
   letter: z.string().regex(/^[A-Z]$/),
   /** Side of the vehicle on which the letter is drawn. */
   letterSide: z.enum(['right', 'left', 'rear']).default('right'),
-  /** File name in parts/vehicles. A tram ignores `lane` and follows the track of its route. */
+  /** Selects the drawings in parts/vehicles. A tram ignores `lane` and follows the track of its route. */
   kind: z.enum(['car', 'bicycle', 'bus', 'trolleybus', 'tram', 'truck', 'truck-with-trailer']).default('car'),
   /** Palette name of the body colour. */
   color: z.string(),
@@ -46,9 +46,28 @@ const vehicleSchema = routeSchema.extend({
   stage: z.enum(['approaching', 'completed', 'departing']).default('approaching'),
   /** Shape of a turn: a low value cuts the corner, a high value runs deep into the intersection. */
   turnDepth: z.number().positive().max(1.5).optional(),
+  /** Fraction of the curve across the intersection that the arrow covers; above 1 it continues straight. */
+  arrowLength: z.number().positive().max(1.5).default(1),
+  /** Distance that the vehicle travels in its `advance` step. */
+  advanceDistance: z.number().positive().optional(),
 });
 
-export const intersectionSchema = z
+/** In Italian, the letters A, E and O are also words. */
+const AMBIGUOUS_LETTER_PATTERN = /(?<!veicolo )\b[AEO]\b/;
+
+const stepSchema = z.strictObject({
+  /** The vehicles that move together. */
+  letters: z.array(z.string()).min(1),
+  /** `advance` stops at the centre; `clear` leaves the scene. */
+  movement: z.enum(['advance', 'clear']),
+  /** One sentence that gives the reason. */
+  caption: z
+    .string()
+    .min(1)
+    .refine((caption) => !AMBIGUOUS_LETTER_PATTERN.test(caption), 'Expected "veicolo" before A, E and O'),
+});
+
+export const sceneSchema = z
   .strictObject({
     /** Roads that meet, by name. */
     arms: z.record(z.string(), armSchema),
@@ -58,8 +77,9 @@ export const intersectionSchema = z
     edgeLine: routeSchema.optional(),
     /** Whether a white dot marks the centre. */
     centerMark: z.boolean().default(false),
-    /** Where trajectories cross, that of the later vehicle is on top. */
     vehicles: z.array(vehicleSchema).min(1),
+    /** The order of passage. A scene without steps is only a still figure. */
+    steps: z.array(stepSchema).default([]),
   })
   .refine(({ arms }) => Object.keys(arms).length >= 3, {
     path: ['arms'],
@@ -77,5 +97,6 @@ export const intersectionSchema = z
 
 export type Arm = z.infer<typeof armSchema>;
 export type Route = z.infer<typeof routeSchema>;
+export type Step = z.infer<typeof stepSchema>;
 export type Vehicle = z.infer<typeof vehicleSchema>;
-export type Intersection = z.infer<typeof intersectionSchema>;
+export type Scene = z.infer<typeof sceneSchema>;
