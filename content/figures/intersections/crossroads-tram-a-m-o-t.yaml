@@ -30,7 +30,7 @@ steps:
     caption: "Il veicolo A si è fermato al centro, e ora il veicolo O ha la destra libera."
   - letters: [M]
     movement: clear
-    caption: "La bicicletta M ora ha la destra libera e va diritto, quindi passa prima del veicolo A."
+    caption: "Il veicolo M ora ha la destra libera e va diritto, quindi passa prima del veicolo A."
   - letters: [A]
     movement: clear
     caption: "Di fronte non arriva più nessuno, quindi il veicolo A completa la svolta a sinistra."

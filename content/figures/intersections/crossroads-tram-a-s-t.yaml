@@ -7,7 +7,7 @@ tracks:
   - { from: north, to: south }
   - { from: south, to: north }
 vehicles:
-  - { letter: T, kind: tram, color: green, from: north, to: south, caption: TRAM, arrowLength: 0.58 }
+  - { letter: T, kind: tram, color: green, from: north, to: south, caption: TRAM, arrowLength: 0.3 }
   - { letter: A, color: yellow, from: west, to: east, arrowLength: 0.1 }
   - { letter: S, kind: truck-with-trailer, color: red, from: east, to: south, turnDepth: 0.7 }
 steps:

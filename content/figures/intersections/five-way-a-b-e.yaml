@@ -6,12 +6,12 @@ arms:
   west: { angle: 270, width: 190 }
 vehicles:
   - { letter: A, color: vehicle-blue, from: west, to: north, letterSide: left, turnDepth: 0.4 }
-  - { letter: E, color: red, from: north, to: south-west, arrowLength: 0.95 }
+  - { letter: E, color: red, from: north, to: south-west, arrowLength: 1.1 }
   - { letter: B, color: yellow, from: east, to: south-west, turnDepth: 0.4, arrowLength: 0.74 }
 steps:
   - letters: [A]
     movement: clear
-    caption: "Il veicolo A gira a sinistra, ma ha la destra libera per tutta la svolta, quindi parte per primo."
+    caption: "Il veicolo A ha la destra libera e, girando a sinistra, non incontra il veicolo B."
   - letters: [E]
     movement: clear
     caption: "Il veicolo A è passato, e ora il veicolo E ha la destra libera."

@@ -13,7 +13,7 @@ vehicles:
 steps:
   - letters: [A]
     movement: clear
-    caption: "Il veicolo A gira a sinistra, ma ha la destra libera per tutta la svolta, quindi parte per primo."
+    caption: "Il veicolo A ha i veicoli C e H a destra, ma gira a sinistra e non li incontra, quindi parte per primo."
   - letters: [E]
     movement: clear
     caption: "Il veicolo A è passato, e ora il veicolo E ha la destra libera."

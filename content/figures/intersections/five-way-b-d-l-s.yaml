@@ -5,8 +5,8 @@ arms:
   south-west: { angle: 222, width: 190, offset: 35 }
   west: { angle: 270, width: 190 }
 vehicles:
-  - { letter: S, color: red, from: north, to: south-west, arrowLength: 0.62 }
-  - { letter: B, color: yellow, from: east, to: south-west, arrowLength: 0.95 }
+  - { letter: S, color: red, from: north, to: south-west, arrowLength: 1.1 }
+  - { letter: B, color: yellow, from: east, to: south-west, arrowLength: 0.86 }
   - { letter: L, color: vehicle-blue, from: south-east, to: north }
   - { letter: D, color: vehicle-green, from: south-west, to: north }
 steps:

@@ -5,8 +5,8 @@ arms:
   south-west: { angle: 222, width: 190, offset: 35 }
   west: { angle: 270, width: 190 }
 vehicles:
-  - { letter: E, color: red, from: north, to: south-west, arrowLength: 0.62 }
-  - { letter: C, color: yellow, from: east, to: south-west, arrowLength: 0.95 }
+  - { letter: E, color: red, from: north, to: south-west, arrowLength: 1.1 }
+  - { letter: C, color: yellow, from: east, to: south-west, arrowLength: 0.86 }
   - { letter: L, color: vehicle-blue, from: south-east, to: north }
 steps:
   - letters: [E]

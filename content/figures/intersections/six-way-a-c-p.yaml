@@ -18,7 +18,7 @@ vehicles:
 steps:
   - letters: [C]
     movement: clear
-    caption: "Il veicolo C gira a sinistra, ma ha la destra libera per tutta la svolta, quindi parte per primo."
+    caption: "Il veicolo C ha la destra libera e, girando a sinistra, non incontra il veicolo P."
   - letters: [A]
     movement: clear
     caption: "Il veicolo C è passato, e ora il veicolo A ha la destra libera."
