@@ -24,7 +24,14 @@
   law: [CdS 172]
 4599:
   title: "Bambini in auto"
-  explanation: "I bambini più bassi di 1,50 m devono usare un sistema di ritenuta (seggiolino o rialzo) omologato, adatto al loro peso e in buono stato. Se l’auto non ne ha, i piccoli sotto i 3 anni non possono viaggiarci. Un airbag che si apre può ferire il bambino: per i quiz, il seggiolino può stare davanti solo se quell’airbag si può spegnere. Il Codice impone di spegnerlo quando il seggiolino è girato all’indietro."
+  explanation: |-
+    La cintura da sola non protegge un bambino. Per questo:
+
+    - sotto 1,50 m di altezza serve un sistema di ritenuta (seggiolino o rialzo);
+    - il modello deve essere omologato, adatto al peso e in buono stato;
+    - sotto i 3 anni non si viaggia su auto senza sistemi di ritenuta;
+    - per i quiz, il seggiolino sta davanti solo se l’airbag si può spegnere;
+    - il Codice impone di spegnere l’airbag quando il seggiolino è girato all’indietro.
   law: [CdS 172]
 4600:
   title: "Airbag"
@@ -32,7 +39,16 @@
   law: []
 4601:
   title: "Uso e cura del casco"
-  explanation: "Il casco attutisce i colpi alla testa; quello integrale ripara anche il viso. Portalo anche per pochi metri, a bassa velocità e sui quad: chi guida senza perde punti. Deve essere della tua taglia e ben allacciato, altrimenti in una caduta si sfila e rischi ferite gravi. Invecchia con luce e calore; benzina, solventi, colle e vernici lo indeboliscono, quindi lavalo con sapone delicato. Dopo un colpo forte cambialo, anche se sembra intatto. Meglio averlo con la visiera, che ripara occhi e viso dagli insetti. La visiera deve farti vedere bene con ogni luce: le prese d’aria la fanno appannare meno e, se è rigata o rotta, va cambiata."
+  explanation: |-
+    Il casco attutisce i colpi alla testa; quello integrale ripara anche il viso.
+
+    - Portalo anche per pochi metri, a bassa velocità e sui quad: chi guida senza perde punti.
+    - Deve essere omologato, della tua taglia e ben allacciato.
+    - Luce e calore lo fanno invecchiare.
+    - Benzina, solventi, colle e vernici lo indeboliscono: lavalo con sapone delicato.
+    - Dopo un colpo forte cambialo, anche se sembra intatto.
+    - La visiera ripara occhi e viso; le prese d’aria la fanno appannare meno.
+    - Devi vedere bene con ogni luce: cambia la visiera rigata o rotta.
   law: [CdS 171, CdS 126-bis]
 4602:
   title: "Stivali da moto"
