@@ -4,7 +4,14 @@
   law: [CdS 141, CdS 142]
 4375:
   title: "Dove regolare la velocità"
-  explanation: "Devi avere sempre il controllo del veicolo e poterti fermare in sicurezza nel tratto che vedi. Adatta quindi la velocità dove si vede poco: in curva, di notte, con nebbia o foschia. Fallo anche vicino a incroci, scuole e luoghi con bambini, nei centri abitati e tra le case. Rallenta inoltre nelle discese ripide, su neve e ghiaccio, nei passaggi stretti o ingombri e dove è difficile incrociare altri veicoli."
+  explanation: |-
+    Devi avere sempre il controllo del veicolo e poterti fermare nel tratto che vedi. Regola la velocità:
+
+    - in curva, di notte, con nebbia o foschia;
+    - vicino a incroci, scuole e luoghi con bambini;
+    - nei centri abitati e tra le case;
+    - nelle discese ripide, su neve e ghiaccio;
+    - nei passaggi stretti o ingombri e dove è difficile incrociare altri veicoli.
   law: [CdS 141]
 4376:
   title: "Rallentare e, se serve, fermarsi"
@@ -12,7 +19,16 @@
   law: [CdS 141]
 4377:
   title: "Limiti per strada e per veicolo"
-  explanation: "Per moto, auto e altri autoveicoli fino a 3,5 tonnellate, autocarri compresi, i limiti sono 50 km/h in città, 90 sulle extraurbane secondarie, 110 sulle principali e 130 in autostrada. Su strade adatte, un segnale può alzarli a 70 in città e a 150 in autostrada. Con le precipitazioni (pioggia, neve, grandine) scendono a 110 in autostrada e a 90 sulle principali. I ciclomotori non superano i 45 km/h, i quadricicli non leggeri gli 80 fuori città, le macchine agricole e operatrici con le gomme i 40."
+  explanation: |-
+    Moto, auto e altri autoveicoli fino a 3,5 tonnellate seguono il limite della strada. Alcuni veicoli ne hanno uno proprio.
+
+    - Centri abitati: 50 km/h, fino a 70 con un segnale.
+    - Extraurbane secondarie e locali: 90 km/h.
+    - Extraurbane principali: 110 km/h, 90 con pioggia, neve o grandine.
+    - Autostrade: 130 km/h, 110 con pioggia, neve o grandine, fino a 150 con un segnale.
+    - Ciclomotori: 45 km/h.
+    - Quadricicli non leggeri: 80 km/h fuori città.
+    - Macchine agricole e operatrici con le gomme: 40 km/h.
   law: [CdS 142]
 4378:
   title: "Neopatentati, consumi e curve"
@@ -44,7 +60,7 @@
   law: [CdS 142, CdS 56]
 4385:
   title: "Dischi di velocità e condizioni della strada"
-  explanation: "I dischi con il bordo rosso si mettono sul retro dei veicoli che hanno limiti propri, come camion pesanti e autobus oltre le 8 tonnellate. I numeri sono le velocità massime di quel veicolo. Con qualunque mezzo, rallenta se sulla strada si mescolano veicoli lenti e veloci, pedoni o animali. Fai lo stesso se il fondo ha buche, tratti rovinati o foglie bagnate."
+  explanation: "I dischi con il bordo rosso stanno sul retro di veicoli con limiti propri: camion pesanti, autobus oltre le 8 tonnellate, rimorchi, quadricicli, macchine agricole e operatrici. I numeri sono le velocità massime di quel veicolo. Con qualunque mezzo, rallenta se sulla strada si mescolano veicoli lenti e veloci, pedoni o animali. Fai lo stesso se il fondo ha buche, tratti rovinati o foglie bagnate."
   law: [CdS 142, Reg 344, CdS 141]
 4386:
   title: "Dove andare molto piano"
@@ -56,7 +72,12 @@
   law: [CdS 141, CdS 142, Reg 343]
 4388:
   title: "Rimorchi, cantieri e file parallele"
-  explanation: "Se la tua auto traina un rimorchio per cavalli, moto o altro, il limite è 80 km/h in autostrada e 70 sulle altre extraurbane. Adatta la velocità quando trovi un cantiere o il triangolo di un veicolo fermo: più avanti c’è un ostacolo. Nelle file parallele e nelle corsie di canalizzazione, quelle che dividono il traffico per direzione, ogni fila avanza per conto suo. Quella di destra può quindi andare più veloce di quella di sinistra."
+  explanation: |-
+    La velocità cambia anche in questi casi:
+
+    - con un rimorchio per cavalli, moto o altro il limite è 80 km/h in autostrada e 70 sulle altre extraurbane;
+    - davanti a un cantiere o al triangolo di un veicolo fermo rallenti, perché più avanti c’è un ostacolo;
+    - nelle file parallele e nelle corsie di canalizzazione, che dividono il traffico per direzione, la fila di destra può essere più veloce.
   law: [CdS 142, CdS 141, Reg 346]
 4389:
   title: "Velocità, responsabilità e viaggi all’estero"
@@ -64,7 +85,13 @@
   law: [CdS 141, CdS 145]
 4390:
   title: "Fermi sui binari e discese a motore spento"
-  explanation: "Se il veicolo si blocca sui binari, spingilo subito fuori. Se non ci riesci, fai scendere tutti e avvisa la stazione, perché chi guida il treno lo sappia in tempo. In discesa non viaggiare mai in folle e a motore spento: servosterzo e servofreno smettono di aiutarti. Il volante diventa duro e non schivi gli ostacoli; frenare è sempre più difficile, lo spazio per fermarti si allunga e rischi un incidente."
+  explanation: |-
+    Sui binari conta ogni secondo; in discesa il motore deve restare acceso.
+
+    - Se il veicolo si blocca sui binari, spingilo subito fuori.
+    - Se non ci riesci, fai scendere tutti e avvisa la stazione, perché i treni siano fermati in tempo.
+    - In folle e a motore spento il servosterzo non funziona: il volante diventa duro e non schivi gli ostacoli.
+    - Non funziona nemmeno il servofreno: frenare è sempre più difficile e la frenata si allunga.
   law: [CdS 147, CdS 141]
 4391:
   title: "Emergenza al passaggio a livello"
