@@ -1,6 +1,13 @@
 4394:
   title: "Da che cosa dipende la distanza"
-  explanation: "La distanza di sicurezza ti evita di urtare chi hai davanti. Dipende dalla tua velocità e dalla sua, dai tuoi riflessi, dal traffico, dal meteo, da curve e pendenze («andamento planoaltimetrico»). Contano anche il tipo di veicolo, il carico e l’efficienza, soprattutto di freni e gomme. Da sgombraneve e spargisale al lavoro tieni almeno 20 metri. Fuori città, con una corsia per senso, i camion oltre le 3,5 tonnellate che hanno il divieto di sorpasso stanno ad almeno 100 metri tra loro."
+  explanation: |-
+    La distanza di sicurezza ti evita di urtare chi hai davanti.
+
+    - Dipende dalla tua velocità, dalla sua e dai tuoi riflessi.
+    - Dipende dal traffico, dal meteo, da curve e pendenze («andamento planoaltimetrico»).
+    - Dipende dal tipo di veicolo, dal carico e dallo stato di freni e gomme.
+    - Da sgombraneve e spargisale al lavoro è di almeno 20 metri.
+    - Tra camion con divieto di sorpasso è di almeno 100 metri, fuori città e con una corsia per senso.
   law: [CdS 149, Reg 348]
 4395:
   title: "Una distanza che cambia"
