@@ -16,11 +16,24 @@
   law: [CdS 116, CdS 115]
 4609:
   title: "Patente A1"
-  explanation: "La A1 si prende da 16 anni. Vale per le moto, anche con carrozzetta, che non superano nessuno di questi tre limiti: 125 cm³, 11 kW e 0,1 kW per ogni kg di peso. Vale anche per i tricicli fino a 15 kW e per i veicoli della AM. Puoi guidare pure le macchine agricole che non superano 40 km/h e restano nei limiti di dimensioni («sagoma») e di massa dei motoveicoli."
+  explanation: |-
+    La A1 si prende dai 16 anni di età. Vale per:
+
+    - le moto, anche con carrozzetta, entro tre limiti: 125 cm³, 11 kW e 0,1 kW per kg;
+    - i tricicli fino a 15 kW;
+    - i veicoli della AM;
+    - le macchine agricole fino a 40 km/h, entro i limiti di dimensioni («sagoma») e di massa dei motoveicoli.
   law: [CdS 116, CdS 115, CdS 124]
 4610:
   title: "Patente A2"
-  explanation: "La A2 si prende da 18 anni. Vale per le moto, anche con carrozzetta, fino a 35 kW e 0,2 kW/kg, se non derivano da un modello con più del doppio della potenza. Comprende i veicoli della A1 e della AM, quindi anche le macchine agricole entro i limiti di dimensioni e di massa dei motoveicoli. Porti un passeggero solo se la carta di circolazione prevede il suo posto. Dopo due anni di A2 puoi prendere la A senza aspettare i 24 anni."
+  explanation: |-
+    La A2 si prende dai 18 anni di età.
+
+    - Vale per le moto, anche con carrozzetta, fino a 35 kW e 0,2 kW/kg.
+    - La moto non deve derivare da un modello con più del doppio della potenza.
+    - Comprende i veicoli della A1 e della AM, quindi anche le piccole macchine agricole.
+    - Porti un passeggero solo se la carta di circolazione prevede il suo posto.
+    - Dopo due anni di A2 puoi prendere la A senza aspettare i 24 anni di età.
   law: [CdS 116, CdS 115, CdS 125]
 4611:
   title: "Patente A"
@@ -32,7 +45,15 @@
   law: [CdS 116, CdS 115]
 4613:
   title: "Patente B"
-  explanation: "Con la B guidi autoveicoli, camper compresi, fino a 3,5 t e con al massimo 8 passeggeri oltre a te. Puoi trainare un rimorchio leggero (fino a 750 kg), o uno più pesante se auto e rimorchio insieme restano entro 3,5 t. Vale anche per i veicoli di AM e B1 e per tutte le macchine agricole, pure eccezionali. Solo in Italia vale per i veicoli della A1 e, dai 21 anni, per i tricicli oltre 15 kW."
+  explanation: |-
+    Con la B puoi guidare:
+
+    - autoveicoli, camper compresi, fino a 3,5 t e con al massimo 8 passeggeri oltre a te;
+    - gli stessi veicoli con un rimorchio leggero, fino a 750 kg;
+    - auto con un rimorchio più pesante, se insieme restano entro 3,5 t;
+    - i veicoli della AM e della B1;
+    - tutte le macchine agricole, anche eccezionali;
+    - solo in Italia, i veicoli della A1 e, dai 21 anni di età, i tricicli oltre 15 kW.
   law: [CdS 116, CdS 125, CdS 124]
 4614:
   title: "Patente B con codice 96"
@@ -56,7 +77,16 @@
   law: [CdS 130, CdS 218, CdS 176]
 4619:
   title: "Sospensione della patente"
-  explanation: "La sospensione ti vieta di guidare per un periodo: è una sanzione accessoria, cioè per certe infrazioni si aggiunge alla multa. Scatta se superi il limite di oltre 40 km/h, se da neopatentato non rispetti i limiti di velocità e di potenza o se viaggi sulla corsia di emergenza quando non è permesso. Scatta anche se guidi ubriaco, rifiuti l’alcoltest, scappi dopo aver investito qualcuno o falsifichi i documenti dell’assicurazione. Per i quiz c’è la sospensione pure se usi un veicolo sequestrato; oggi però la legge prevede la revoca per chi lo ha in custodia."
+  explanation: |-
+    La sospensione ti vieta di guidare per un periodo. È una sanzione accessoria, cioè si aggiunge alla multa. Scatta se:
+
+    - superi il limite di oltre 40 km/h;
+    - da neopatentato non rispetti i limiti di velocità e di potenza;
+    - usi la corsia di emergenza quando non è permesso;
+    - guidi ubriaco o rifiuti l’alcoltest;
+    - scappi dopo aver investito qualcuno;
+    - falsifichi i documenti dell’assicurazione;
+    - usi un veicolo sequestrato: così dicono i quiz, ma oggi per il custode c’è la revoca.
   law: [CdS 129, CdS 218, CdS 213]
 4620:
   title: "Come funzionano i punti"
@@ -68,5 +98,13 @@
   law: [CdS 126-bis]
 4622:
   title: "Durata e rinnovo della patente"
-  explanation: "Per rinnovare la patente fai una visita da un medico autorizzato: se hai ancora i requisiti fisici e psichici, il Ministero dei trasporti la conferma. La durata dipende dall’età che hai al rilascio o al rinnovo. Le patenti A, B e BE durano 10 anni fino ai 50 anni di età, 5 anni tra i 50 e i 70, 3 anni tra i 70 e gli 80, poi 2 anni. La B speciale dura 5 anni fino ai 70. La scadenza può essere spostata al giorno del compleanno, o anticipata per motivi di salute."
+  explanation: |-
+    Se superi la visita di un medico autorizzato, il Ministero dei trasporti rinnova («conferma») la patente. La durata di A, B e BE dipende dall’età al rilascio o al rinnovo.
+
+    - Fino ai 50 anni di età durano 10 anni.
+    - Tra i 50 e i 70 durano 5 anni.
+    - Tra i 70 e gli 80 durano 3 anni.
+    - Dopo gli 80 durano 2 anni.
+    - La B speciale dura 5 anni, fino ai 70 di età.
+    - La scadenza può essere spostata al compleanno, o anticipata per motivi di salute.
   law: [CdS 126]
