@@ -52,7 +52,7 @@
   law: []
 4649:
   title: "Ferito incosciente"
-  explanation: "Se il ferito non risponde, chiama il 112 e controlla il respiro: appoggia una mano sulla pancia o in basso, sul lato del torace, e senti se si muove. Se respira male, libera subito naso e bocca. Muovilo solo se sei sicuro che la colonna vertebrale non ha subito colpi. Continua a controllarlo finché arriva l’ambulanza."
+  explanation: "Se il ferito non risponde, chiama il 112 e controlla il respiro, con una mano sulla pancia o sul lato basso del torace. Se respira male, libera naso e bocca. Se non respira, comincia il massaggio cardiaco, guidato dal 112. Per i quiz puoi muoverlo solo se sei sicuro che la colonna vertebrale non ha subito colpi. Continua a controllarlo finché arriva l’ambulanza."
   law: []
 4650:
   title: "Trauma al torace"
