@@ -56,5 +56,14 @@
   law: [CdS 193, CdS 180]
 4716:
   title: "Attenzione e percezione del rischio"
-  explanation: "La distrazione è tra le prime cause di incidenti, anche gravi: basta una frazione di secondo senza guardare la strada. L’attenzione si può allenare, ma è limitata, e i sensi non colgono tutto. La riducono stanchezza, ansia ed emozioni, musica alta, discussioni e passeggeri rumorosi, navigatore e telefono, anche in vivavoce. Con buio o maltempo vedi il pericolo e reagisci più tardi. Osserva che cosa fanno gli altri, davanti a te e ai bordi della strada; all’incrocio concentrati e, se hai un dubbio, fermati e lascia passare. Non sopravvalutarti: è facile credersi più bravi di quanto si è e correre rischi che non si sanno gestire. Rispetta le regole: riducono pericoli e intralci per tutti, con o senza motore."
+  explanation: |-
+    La distrazione è tra le prime cause di incidenti: basta un attimo senza guardare la strada.
+
+    - L’attenzione si può allenare, ma è limitata, e i sensi non colgono tutto.
+    - La riducono stanchezza, emozioni, musica alta, passeggeri, navigatore e telefono, anche in vivavoce.
+    - Con buio o maltempo vedi il pericolo e reagisci più tardi.
+    - Osserva gli altri, davanti a te e ai bordi della strada.
+    - All’incrocio concentrati e, se hai un dubbio, fermati e lascia passare.
+    - Non sopravvalutarti: è facile correre rischi che non sai gestire.
+    - Rispetta le regole: riducono pericoli e intralci per tutti, con o senza motore.
   law: [CdS 140, CdS 173]
