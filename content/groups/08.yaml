@@ -28,7 +28,7 @@
   law: [Reg 135]
 4274:
   title: "Senso unico parallelo"
-  explanation: "Il cartello sta all’incrocio e dice che la strada che incontri si percorre solo nel verso della freccia: a sinistra con A, a destra con B. Se giri da quella parte, nessuno ti viene incontro e non puoi fare inversione."
+  explanation: "Il cartello sta all’incrocio e dice che la strada che incontri si percorre solo nel verso della freccia: a sinistra con il cartello A, a destra con il cartello B. Se giri da quella parte, nessuno ti viene incontro e non puoi fare inversione."
   law: [Reg 135]
 4275:
   title: "Progressiva autostradale"
@@ -168,7 +168,7 @@
   law: [Reg 135]
 4309:
   title: "Strada riservata ai veicoli a motore"
-  explanation: "Il cartello sta dove comincia una strada per i soli veicoli a motore, con le stesse regole dell’autostrada. Passano le auto, ma anche autobus e autocarri. Non possono entrare le biciclette e gli altri veicoli senza motore. Con una barra rossa indica che la strada riservata finisce."
+  explanation: "Il cartello sta dove comincia una strada per i soli veicoli a motore, con le stesse regole dell’autostrada. Passano le auto, ma anche autobus e autocarri. Non possono entrare le biciclette, gli altri veicoli senza motore e, come in autostrada, i ciclomotori. Con una barra rossa indica che la strada riservata finisce."
   law: [Reg 135, CdS 175]
 4310:
   title: "Galleria"
