@@ -12,7 +12,13 @@
   law: [CdS 140, CdS 145, CdS 154]
 4412:
   title: "Il carico su auto e moto"
-  explanation: "Fissa il carico perché non cada e sistemalo in modo da vedere bene e muoverti liberamente. Il peso deve restare entro la portata scritta sulla carta di circolazione. Su un autoveicolo il carico può sporgere dietro al massimo per 3/10 della lunghezza del veicolo. In moto può sporgere di lato al massimo 50 cm, misurati dal centro del veicolo, e un animale viaggia solo in una gabbia o in un contenitore adatto."
+  explanation: |-
+    Fissa il carico perché non cada, non ti copra la vista e non ti limiti nei movimenti.
+
+    - Il peso resta entro la portata scritta sulla carta di circolazione.
+    - Su un autoveicolo il carico sporge dietro al massimo per 3/10 della lunghezza del veicolo.
+    - In moto sporge di lato al massimo 50 cm, misurati dal centro del veicolo.
+    - In moto un animale viaggia solo in una gabbia o in un contenitore adatto.
   law: [CdS 164, CdS 167, CdS 170]
 4413:
   title: "Usare bene la strada"
@@ -92,7 +98,14 @@
   law: [CdS 145, CdS 154]
 4432:
   title: "Avvicinarsi a un incrocio"
-  explanation: "Vicino a un incrocio serve la massima prudenza: preparati a dare le precedenze, scegli presto la corsia e metti in anticipo la freccia se devi svoltare. Entra solo se hai spazio per uscire dall’altra parte, altrimenti blocchi tutti. Anche su due ruote ti metti in fila dietro a chi aspetta: è la regola generale, quella che chiede il quiz. Solo dove c’è un semaforo o un agente il Regolamento ti permette di affiancarti agli altri, senza zig zag."
+  explanation: |-
+    Vicino a un incrocio serve la massima prudenza.
+
+    - Preparati a dare le precedenze.
+    - Scegli presto la corsia e, se svolti, metti la freccia in anticipo.
+    - Entra solo se hai spazio per uscire dall’altra parte.
+    - Anche su due ruote mettiti in fila: è la regola generale, quella che chiede il quiz.
+    - Solo con un semaforo o un agente il Regolamento permette alle due ruote di affiancarsi, senza zig zag.
   law: [CdS 145, Reg 346]
 4433:
   title: "Che cosa è vietato agli incroci"
@@ -113,7 +126,7 @@
 4437:
   title: "Dove l’inversione è vietata"
   explanation: "Durante l’inversione resti di traverso sulla strada, quindi gli altri devono vederti da lontano. Per questo è vietata su curve, dossi e incroci, e anche nelle loro vicinanze. Non puoi farla nemmeno negli altri casi in cui si vede poco, come con la nebbia."
-  law: [CdS 154, CdS 176]
+  law: [CdS 154, Reg 349]
 4438:
   title: "La precedenza nelle rotatorie"
   explanation: "Prima di una rotatoria rallenta e osserva gli altri. Se all’ingresso c’è il «dare precedenza», passa prima chi è già nell’anello e arriva dalla tua sinistra; se devi fermarti, fallo alla fila di triangoli bianchi. Senza quel segnale vale la precedenza a destra. Su una strada ripida e stretta, invece, di solito è chi scende a fermarsi e, se serve, a tornare indietro."
@@ -136,7 +149,7 @@
   law: [CdS 171, CdS 172, CdS 152]
 4443:
   title: "Lasciare un parcheggio a spina"
-  explanation: "I veicoli E e S devono fare retromarcia per lasciare il parcheggio. Chi li guida mette la freccia, controlla che la strada sia libera e arretra con prudenza. Deve stare attento ai pedoni dietro l’auto e lasciar passare ogni veicolo, da qualunque lato arrivi."
+  explanation: "Il veicolo E e il veicolo S devono fare retromarcia per lasciare il parcheggio. Chi li guida mette la freccia, controlla che la strada sia libera e arretra con prudenza. Deve stare attento ai pedoni dietro l’auto e lasciar passare ogni veicolo, da qualunque lato arrivi."
   law: [CdS 154]
 4444:
   title: "Accostare e fermarsi a destra"
