@@ -8,11 +8,28 @@
   law: [CdS 148]
 4499:
   title: "Sorpasso a destra, tram e sorpassi di fila"
-  explanation: "Devi passare a destra di chi segnala e comincia una svolta a sinistra o, in un senso unico, la manovra per accostare a sinistra. Nei sensi unici puoi superare il tram da tutti e due i lati, se c’è spazio. Un tram o un filobus fermo in mezzo alla strada si supera a destra solo se c’è il salvagente: senza, i passeggeri scendono proprio dove passi tu. Con almeno due corsie per senso puoi fare più sorpassi di seguito senza rientrare, se non ostacoli chi è più veloce."
+  explanation: |-
+    Di regola sorpassi a sinistra e poi rientri. Ecco le eccezioni:
+
+    - passi a destra di chi segnala e comincia una svolta a sinistra;
+    - nel senso unico passi a destra di chi accosta a sinistra;
+    - nel senso unico superi il tram da tutti e due i lati, se c’è spazio;
+    - passi a destra di un tram o filobus fermo in mezzo alla strada solo se c’è il salvagente;
+    - con almeno due corsie per senso fai più sorpassi di seguito, se non ostacoli chi è più veloce.
   law: [CdS 148]
 4500:
   title: "Divieti, eccezioni e spazio necessario"
-  explanation: "Il sorpasso è vietato se lo dice un segnale, oltre la striscia continua, nelle corsie di accelerazione e decelerazione e se l’altro rallenta o si ferma per dei pedoni, anche fuori dalle strisce. Non andare contromano per superare chi già sorpassa, o chi è fermo o lento in coda, ai semafori e ai passaggi a livello. Con poca visibilità, in curva e sui dossi non vedi chi arriva: sorpassi solo con senso unico, carreggiate separate o due corsie per senso, oppure nella discesa del dosso. Agli incroci puoi sorpassare con semaforo o agente, su strade con precedenza a carreggiate separate e corsie segnate, a destra di chi svolta a sinistra, o se superi una bici restando nella tua metà. Ai passaggi a livello senza barriere puoi farlo solo se c’è un semaforo. Serve più spazio se i veicoli sono lunghi, se le velocità sono simili o se l’altro accelera. Parti dalla distanza di sicurezza e stai attento a non urtare chi, davanti o dietro, esce insieme a te. Prima di rientrare guarda gli specchietti, per non far frenare chi hai superato."
+  explanation: |-
+    Il sorpasso è vietato dove non vedi chi arriva o non puoi rientrare.
+
+    - Mai contro un segnale, oltre la striscia continua o nelle corsie di accelerazione e decelerazione.
+    - Mai se l’altro rallenta o si ferma per dei pedoni.
+    - Mai contromano per superare una coda o chi già sorpassa.
+    - Curve, salite dei dossi e scarsa visibilità: solo con senso unico, carreggiate separate o due corsie per senso.
+    - Incroci: con semaforo o agente, o su strade con precedenza a carreggiate separate e corsie segnate.
+    - Agli incroci superi anche chi gira a sinistra, o una bici restando nella tua metà.
+    - Passaggi a livello senza barriere: solo con un semaforo.
+    - Veicoli lunghi e velocità simili richiedono più spazio. Tieni la distanza e guarda gli specchi prima di rientrare.
   law: [CdS 148, Reg 347, CdS 149]
 4501:
   title: "Velocità e segnalazioni nel sorpasso"
