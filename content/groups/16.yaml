@@ -8,7 +8,16 @@
   law: [CdS 157]
 4509:
   title: "Prima di partire"
-  explanation: "Regola sedile, poggiatesta e specchi per la tua altezza (gli specchi anche in moto) e impara dove sono i comandi e come funzionano. Assicurati che il veicolo sia efficiente, che la tua patente valga per quel mezzo e di avere con te tutti i documenti validi. Sistema il carico in modo che non cada; né i bagagli né i passeggeri devono coprirti la vista dietro e ai lati. Infine controlla che tutti abbiano la cintura."
+  explanation: |-
+    Prima di metterti in marcia:
+
+    - regola sedile, poggiatesta e specchi per la tua altezza (gli specchi anche in moto);
+    - impara dove sono i comandi e come funzionano;
+    - assicurati che il veicolo sia efficiente;
+    - controlla di avere la patente giusta e tutti i documenti validi;
+    - sistema il carico perché non cada;
+    - verifica che bagagli e passeggeri non ti coprano la vista;
+    - controlla che tutti abbiano la cintura.
   law: [CdS 79, CdS 164, CdS 180]
 4510:
   title: "Arresto e fermata"
