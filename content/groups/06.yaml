@@ -40,11 +40,11 @@
   law: [Reg 151, CdS 158]
 4220:
   title: "Direzioni con l’isola di traffico"
-  explanation: "L’isola e le strisce continue non si attraversano, quindi ogni veicolo ha un solo percorso. A può solo andare diritto. B e C possono solo girare a destra: B trova davanti la linea continua, C trova l’isola."
+  explanation: "L’isola e le strisce continue non si attraversano, quindi ogni veicolo ha un solo percorso. Il veicolo A può solo andare diritto. Gli altri due possono solo girare a destra: il veicolo B trova davanti la linea continua, il veicolo C trova l’isola."
   law: [CdS 40, Reg 150]
 4221:
   title: "Direzioni con le strisce di guida"
-  explanation: "Qui le strisce sono tratteggiate: suggeriscono il percorso, ma si possono attraversare. A può andare diritto o svoltare, C può andare diritto o a destra. B può girare da entrambe le parti; se va a sinistra lascia passare A, che arriva dalla sua destra."
+  explanation: "Qui le strisce sono tratteggiate: suggeriscono il percorso, ma si possono attraversare. Il veicolo A può andare diritto o svoltare, il veicolo C può andare diritto o a destra. Il veicolo B può girare da entrambe le parti; se va a sinistra lascia passare il veicolo A, che arriva dalla sua destra."
   law: [Reg 143, CdS 40, CdS 145]
 4222:
   title: "Tre corsie senza frecce"
@@ -64,7 +64,15 @@
   law: [Reg 152]
 4226:
   title: "Scritte e simboli sull’asfalto"
-  explanation: "Sull’asfalto sono ammesse solo scritte utili al traffico. In giallo trovi BUS, alle fermate dei mezzi di linea, e TAXI, dove sostano i taxi. In bianco trovi STOP, insieme al suo cartello, e i nomi delle località, vicino alle frecce. Le lettere PL con la croce di Sant’Andrea annunciano un passaggio a livello. Le strisce di traverso, sempre più larghe e vicine, sono rallentatori ottici: quando le vedi, riduci la velocità."
+  explanation: |-
+    Sull’asfalto sono ammessi solo simboli e scritte utili al traffico:
+
+    - BUS, in giallo, alle fermate dei mezzi di linea;
+    - TAXI, in giallo, dove sostano i taxi;
+    - STOP, in bianco, insieme al suo cartello;
+    - i nomi delle località, in bianco, vicino alle frecce;
+    - PL con la croce di Sant’Andrea, prima di un passaggio a livello;
+    - i rallentatori ottici, strisce di traverso sempre più larghe e vicine: riduci la velocità.
   law: [Reg 148, Reg 179]
 4227:
   title: "Senso unico: corsie e sorpasso"
@@ -76,7 +84,7 @@
   law: [Reg 145, CdS 40]
 4229:
   title: "Striscia trasversale di arresto"
-  explanation: "La larga linea bianca che taglia la corsia è la striscia di arresto. Ti fermi prima di questa linea quando il semaforo dell’incrocio è rosso o quando c’è il segnale di stop. Con lo stop trovi anche la scritta STOP sull’asfalto."
+  explanation: "La larga linea bianca che taglia la corsia è la striscia di arresto. Ti fermi prima di questa linea quando il semaforo dell’incrocio è rosso o quando c’è il segnale di STOP. In quel caso trovi anche la scritta STOP sull’asfalto."
   law: [CdS 40, Reg 144, Reg 148]
 4230:
   title: "Doppio senso con striscia discontinua"
@@ -116,5 +124,5 @@
   law: [CdS 176, Reg 141]
 4239:
   title: "Quando fermarsi alla linea di arresto"
-  explanation: "La striscia continua di traverso ti mostra dove fermarti quando devi farlo. L’ordine può arrivare dal semaforo rosso, da un vigile o dallo stop. Se sull’asfalto leggi STOP, ti fermi sempre a quella linea."
+  explanation: "La striscia continua di traverso ti mostra dove fermarti quando devi farlo. L’ordine può arrivare dal semaforo rosso, da un vigile o dal segnale di STOP. Se sull’asfalto leggi STOP, ti fermi sempre a quella linea."
   law: [CdS 40, Reg 144]
