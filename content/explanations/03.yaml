@@ -196,7 +196,7 @@
 19585:
   explanation: "Il bordo rosso dà un ordine, non un consiglio: avvicinarsi a meno di 70 metri da chi hai davanti è vietato."
 19586:
-  explanation: "È il contrario: tra un veicolo e l’altro devono esserci 70 metri o più."
+  explanation: "I 70 metri sono un minimo, che serve a lasciare spazio per frenare: puoi stare più lontano, non più vicino."
   keyPhrase: "a meno di"
 19587:
   explanation: "La distanza la tiene chi sta dietro. Chi è davanti non deve accelerare per allontanarsi."
@@ -299,7 +299,7 @@
   explanation: "La tromba rappresenta il clacson, non la sirena dei pompieri. Il segnale ti vieta di suonare."
   keyPhrase: "caserma dei vigili del fuoco"
 19625:
-  explanation: "Il segnale non parla della larghezza della strada: apre una zona dove il clacson è vietato."
+  explanation: "La strettoia si annuncia con un triangolo. Questo disco con la tromba barrata apre una zona dove il clacson è vietato."
   keyPhrase: "una strettoia"
 19626:
   explanation: "Un ingorgo non è un pericolo immediato. In coda devi aspettare senza suonare."
@@ -370,7 +370,7 @@
   explanation: "I veicoli a motore passano. Restano fuori solo quelli tirati da animali, come il carro del disegno."
   keyPhrase: "a motore"
 19651:
-  explanation: "Carri e carrozze non possono passare a nessuna ora, né in città né fuori."
+  explanation: "Senza pannelli il disco ferma carri e carrozze a ogni ora. La fascia dalle 8 alle 20 riguarda il divieto di sosta in città."
   keyPhrase: "8.00 alle ore 20.00"
 19652:
   explanation: "Il tipo di ruote non conta: se lo tira un animale, il veicolo non passa nemmeno con le gomme."
@@ -402,10 +402,10 @@
   explanation: "I pedoni non possono passare neanche di notte: senza pannelli, il divieto dura 24 ore."
   keyPhrase: "8.00 alle ore 20.00"
 19663:
-  explanation: "Il segnale non indica un parco giochi: chiude la strada a chi va a piedi."
+  explanation: "La persona disegnata è un pedone, e il bordo rosso lo tiene fuori: qui non si può né giocare né camminare."
   keyPhrase: "parco giochi"
 19664:
-  explanation: "I pedoni qui non possono camminare su nessun lato, né a sinistra né a destra."
+  explanation: "Il bordo rosso chiude tutta la strada a chi è disegnato: i pedoni non possono camminare su nessun lato."
   keyPhrase: "sul margine sinistro"
 19665:
   explanation: "Il percorso pedonale ha il disco blu. Con il fondo bianco e il bordo rosso, i pedoni restano fuori."
@@ -500,7 +500,7 @@
   explanation: "Non è un triangolo che avvisa di un pericolo: è un disco che vieta la strada ai carretti a mano."
   keyPhrase: "di pericolo"
 19700:
-  explanation: "Vale solo per i veicoli a braccia, e vale sempre: gli orari del mercato non c’entrano."
+  explanation: "Il disco ferma solo la categoria disegnata, cioè i carretti a mano. Senza un pannello con gli orari vale sempre."
   keyPhrase: "per tutti i veicoli"
 19701:
   explanation: "Nel disegno il carretto è spinto da una persona. Per i carri tirati da animali c’è un altro segnale, con il cavallo."
@@ -721,7 +721,7 @@
   explanation: "Il segnale non parla di sorpasso: chi trasporta esplosivi non può nemmeno entrare in questa strada."
   keyPhrase: "possono effettuare manovre di sorpasso"
 19782:
-  explanation: "Non è un invito a fare attenzione: è un divieto. I veicoli carichi di esplosivo qui non devono passare."
+  explanation: "Per chiedere attenzione si usa un triangolo. Il disco con il bordo rosso vieta: i veicoli carichi di esplosivo non possono entrare."
   keyPhrase: "fare attenzione"
 19783:
   explanation: "Il divieto riguarda tutti e due i carichi: basta che il prodotto prenda fuoco facilmente, anche se non esplode."
@@ -740,7 +740,7 @@
 19788:
   explanation: "L’innaffiatrice è il mezzo che bagna le strade. Ha una cisterna, ma dentro c’è solo acqua, che non inquina."
 19789:
-  explanation: "Le sostanze che inquinano l’acqua non possono passare su nessun veicolo, rimorchi compresi."
+  explanation: "Il disco guarda il carico, non il veicolo: anche da un rimorchio una sostanza inquinante può finire nell’acqua."
   keyPhrase: "è consentito"
 19790:
   explanation: "Le onde rappresentano l’acqua da proteggere dai carichi inquinanti. L’allagamento si segnala con un pannello rettangolare."
@@ -1162,7 +1162,7 @@
   explanation: "Accostare per far salire o scendere qualcuno è proprio una fermata: qui non puoi farlo."
   keyPhrase: "consente"
 19945:
-  explanation: "La fermata è vietata anche se la strada è libera e non dai fastidio a nessuno."
+  explanation: "La X rossa vieta la fermata senza condizioni: non sta a te decidere se il veicolo dà fastidio."
   keyPhrase: "consente"
 19946:
   explanation: "Con la X non puoi fermarti nemmeno un momento, quindi neppure parcheggiare. A differenza del disco con una barra, questo non ha orari in città."
@@ -1186,7 +1186,7 @@
   explanation: "Dove non puoi fermarti un momento, non puoi nemmeno parcheggiare: è vietata anche la sosta."
   keyPhrase: "consente la sosta"
 19954:
-  explanation: "Il divieto di fermata riguarda tutti i veicoli, quindi anche gli autobus."
+  explanation: "Sotto il disco non c’è un pannello con la parola «eccetto», quindi il divieto di fermata vale anche per gli autobus."
   keyPhrase: "non vale"
 19955:
   explanation: "La X vale per ogni veicolo, anche in servizio pubblico: il taxi deve prendere o lasciare il cliente altrove."
@@ -1231,7 +1231,7 @@
   explanation: "Il disco ha una sola barra, quindi vieta solo la sosta. Durante una fermata resti al volante e puoi liberare subito l’ingresso."
   keyPhrase: "non sia di intralcio"
 19986:
-  explanation: "Nessuno può togliere da solo un posto sulla strada: serve un permesso. I dati scritti sul cartello provano che quel permesso esiste."
+  explanation: "Un privato non può vietare la sosta sulla strada senza un permesso. I dati scritti sul cartello provano che quel permesso esiste."
 19987:
   explanation: "Garage e cancelli esistono anche fuori città: puoi trovare il passo carrabile pure sulle strade extraurbane."
   keyPhrase: "soltanto"

@@ -199,7 +199,7 @@
   explanation: "La forma rotonda e il fondo blu trasformano la freccia in un ordine: girare non è una scelta."
   keyPhrase: "si deve"
 20110:
-  explanation: "La svolta a destra è l’unica manovra permessa. Sono vietate le altre direzioni."
+  explanation: "La freccia su un disco blu mostra dove devi andare: la svolta a destra è l’unica manovra permessa."
   keyPhrase: "il divieto"
 20111:
   explanation: "Per un parcheggio vedresti la lettera P. La sola freccia sul disco blu obbliga a girare a destra."
@@ -233,7 +233,7 @@
 20123:
   explanation: "Un preavviso sta prima dell’incrocio. I metri scritti sotto ti aiutano a capire a quale strada dovrai girare."
 20124:
-  explanation: "Al prossimo incrocio la svolta a destra sarà permessa, anzi obbligatoria."
+  explanation: "Il disco blu mostra la direzione da prendere, non quella vietata: al prossimo incrocio dovrai girare proprio a destra."
   keyPhrase: "non è consentito"
 20125:
   explanation: "La freccia ha una sola punta, verso destra: andare diritto non è una scelta possibile."
@@ -279,7 +279,7 @@
   explanation: "La freccia piegata è un preavviso: girerai più avanti. Per svoltare subito la freccia è orizzontale."
   keyPhrase: "subito"
 20141:
-  explanation: "La destra è proprio la direzione da prendere. Non potrai invece andare diritto o a sinistra."
+  explanation: "La freccia bianca su fondo blu è un obbligo: dovrai andare proprio a destra. Sono escluse le altre direzioni."
   keyPhrase: "non consente"
 20142:
   explanation: "Il segnale sta prima di un incrocio, non su un ostacolo: annuncia che dovrai svoltare a destra."
@@ -303,7 +303,7 @@
 20150:
   explanation: "Tra il preavviso e la svolta c’è ancora un tratto di strada. Un pannello con i metri dice quanto è lungo."
 20151:
-  explanation: "Al prossimo incrocio dovrai girare proprio a sinistra: sono le altre direzioni a essere vietate."
+  explanation: "Sul disco blu la freccia indica la strada obbligatoria, qui la sinistra. Sono vietate le direzioni non disegnate."
   keyPhrase: "non è consentito"
 20152:
   explanation: "Per poter andare anche diritto servirebbe una seconda punta, verso l’alto. Qui c’è solo la sinistra."
@@ -658,7 +658,7 @@
 20284:
   explanation: "Le frecce che si inseguono in cerchio rappresentano i veicoli che girano intorno a un’isola centrale."
 20285:
-  explanation: "È rotondo e blu, quindi non si limita ad avvisare: impone di girare nel verso delle frecce."
+  explanation: "Il cartello è rotondo e blu, quindi non si limita ad avvisare: impone di girare nel verso delle frecce."
 20286:
   explanation: "Le frecce vanno in senso antiorario. Chi girasse al contrario, anche per uscire prima, si troverebbe contromano."
 20287:
@@ -850,7 +850,7 @@
   explanation: "Il segnale non dice nulla su dove attraversare. Avvisa solo che il percorso pedonale termina."
   keyPhrase: "vieta"
 20355:
-  explanation: "L’area che finisce era riservata ai pedoni, non vietata a loro."
+  explanation: "Il fondo blu indica uno spazio riservato a chi è disegnato: l’area che finisce era tutta per i pedoni."
   keyPhrase: "vietata"
 20356:
   explanation: "Il disco blu riserva la pista alle biciclette. Riservarla a una categoria significa chiuderla a tutte le altre."
@@ -936,7 +936,7 @@
   explanation: "Non ci sono due zone affiancate, ma un solo percorso condiviso da chi cammina e chi pedala."
   keyPhrase: "accanto"
 20392:
-  explanation: "Nessuno spartitraffico divide pedoni e biciclette: il segnale indica un percorso misto."
+  explanation: "Tra i due simboli manca la linea verticale, quindi niente separa pedoni e biciclette: il percorso è uno solo."
   keyPhrase: "separati da spartitraffico"
 20393:
   explanation: "Qui puoi pedalare, facendo attenzione ai pedoni. Il segnale non ti obbliga a scendere dalla bici."
@@ -1009,7 +1009,7 @@
 20420:
   explanation: "Il cavallo con una persona in groppa è un animale da sella. Sul disco blu la barra rossa significa «fine», non «vietato»."
 20421:
-  explanation: "È lo stesso disco blu che apre il percorso per questi animali, con in più la barra rossa che lo chiude."
+  explanation: "Il cavaliere su fondo blu indica un percorso solo per questi animali. La barra rossa segna il punto in cui termina."
 20422:
   explanation: "Le corse dei cavalli non c’entrano: il segnale sta dove termina un percorso per animali da sella e da soma."
   keyPhrase: "un ippodromo"
@@ -1017,7 +1017,7 @@
   explanation: "Il divieto per i carri ha il bordo rosso e mostra un carro. Qui la barra chiude un percorso riservato agli animali."
   keyPhrase: "vieta il transito"
 20424:
-  explanation: "Il tratto che finisce era riservato ai cavalli e agli altri animali da sella o da soma, non vietato."
+  explanation: "Il fondo blu riserva, non vieta: il tratto che finisce era proprio per gli animali da sella e da soma."
   keyPhrase: "vietato"
 20425:
   explanation: "Il percorso era per tutti gli animali da sella e da soma, anche asini e muli, non solo per i cavalli da corsa."
