@@ -60,7 +60,14 @@
   law: [CdS 3]
 4016:
   title: "Corsia"
-  explanation: "La carreggiata si divide in corsie: fasce larghe quanto basta per una sola fila di veicoli, segnate da strisce continue o tratteggiate. Servono per la marcia normale, il sorpasso o la svolta; a lato può esserci quella di emergenza, per guasti e malori. Quella di accelerazione fa entrare in autostrada, quella di decelerazione fa rallentare per uscire. Una corsia può anche essere riservata ad alcuni veicoli, come bus e taxi, vietata ad altri, o avere una velocità minima fissata dal proprietario della strada."
+  explanation: |-
+    La corsia è una fascia per una sola fila di veicoli, segnata da strisce continue o tratteggiate. Può:
+
+    - servire alla marcia normale, al sorpasso o alla svolta;
+    - essere di accelerazione, per entrare in autostrada, o di decelerazione, per uscire;
+    - essere di emergenza, per guasti e malori;
+    - essere riservata ad alcuni veicoli, come bus e taxi, o vietata ad altri;
+    - avere una velocità minima, fissata dal proprietario della strada.
   law: [CdS 3, CdS 142]
 4017:
   title: "Corsia di accelerazione"
@@ -149,10 +156,17 @@
 4038:
   title: "Gare di velocità"
   explanation: "Sfidarsi a chi va più forte su una strada pubblica è vietato: le competizioni si possono fare solo con un’autorizzazione. La gara abusiva tra veicoli a motore è un reato. La pena è la reclusione, cioè il carcere, sia per chi corre sia per chi fa scommesse."
-  law: [CdS 9, CdS 141]
+  law: [CdS 9, CdS 9-bis, CdS 9-ter, CdS 141]
 4039:
   title: "Non sporcare la strada"
-  explanation: "Non gettare nulla dal finestrino: un mozzicone acceso può colpire chi è su due ruote o incendiare un bosco. Uscendo da un cantiere o da un sentiero pulisci le ruote, perché spargere fango o terra è vietato e costa una multa. Se perdi olio o carburante, elimina il pericolo e avvisa subito la polizia o il proprietario della strada. Sulle pozzanghere vai piano, per non sbandare e non bagnare i passanti. Su due ruote puoi portare un animale in una gabbia che non sporga più di 50 cm."
+  explanation: |-
+    Non creare pericoli per chi passa dopo di te:
+
+    - non gettare nulla: un mozzicone acceso può colpire un motociclista o incendiare un bosco;
+    - uscendo da un cantiere o da un sentiero pulisci le ruote: spargere fango costa una multa;
+    - se perdi olio o carburante, elimina il pericolo e avvisa la polizia o il proprietario della strada;
+    - vai piano su pozzanghere e ghiaia;
+    - su due ruote porta un animale solo in una gabbia che non sporga più di 50 cm.
   law: [CdS 15, CdS 161, CdS 170]
 4040:
   title: "Prudenza e rispetto degli altri"
