@@ -16,7 +16,14 @@
   law: [CdS 161, Reg 356]
 4534:
   title: "Quando serve il triangolo"
-  explanation: "Ogni autoveicolo deve avere il triangolo, che è obbligatorio usare fuori dai centri abitati. Di giorno serve se il veicolo fermo o il carico caduto non si vedono bene da 100 metri. Di notte serve sempre per il carico, e per il veicolo se le luci posteriori di posizione o di emergenza mancano o non bastano. Mettilo almeno 50 metri dietro, visibile da 100. Se c’è un incrocio a meno di 50 metri, scegli il punto dove si nota meglio."
+  explanation: |-
+    Ogni autoveicolo deve avere il triangolo. Usarlo è obbligatorio fuori dai centri abitati.
+
+    - Di giorno serve se il veicolo fermo o il carico caduto non si vedono bene da 100 metri.
+    - Di notte serve se le luci posteriori di posizione o di emergenza mancano o non bastano.
+    - Di notte serve sempre per un carico caduto.
+    - Mettilo almeno 50 metri dietro l’ostacolo, visibile da 100.
+    - Se c’è un incrocio a meno di 50 metri, scegli il punto dove si nota meglio.
   law: [CdS 162, Reg 357, CdS 72]
 4535:
   title: "Dove mettere il triangolo"
@@ -48,7 +55,14 @@
   law: [CdS 176]
 4542:
   title: "Entrata, uscita e code in autostrada"
-  explanation: "Entri dalla corsia di accelerazione, lasciando passare chi è già in marcia. Per uscire ti porti a destra per tempo e prendi la corsia di decelerazione dall’inizio. Ogni cambio di corsia va segnalato in anticipo con la freccia. In coda, se la corsia di emergenza manca o non basta, chi è nella prima corsia di destra si avvicina alla striscia di sinistra, così i soccorsi passano alla sua destra. In un ingorgo puoi percorrere la corsia di emergenza solo per uscire, dal cartello che annuncia l’uscita a 500 metri."
+  explanation: |-
+    Su autostrade ed extraurbane principali:
+
+    - entri dalla corsia di accelerazione, lasciando passare chi è già in marcia;
+    - segnali in anticipo ogni cambio di corsia;
+    - per uscire ti porti a destra per tempo e prendi la corsia di decelerazione dall’inizio;
+    - in coda, se la corsia di emergenza manca o non basta, la fila di destra si stringe a sinistra per i soccorsi;
+    - in un ingorgo usi la corsia di emergenza solo per uscire, dal cartello posto a 500 metri.
   law: [CdS 176, CdS 144]
 4543:
   title: "La sosta di emergenza"
@@ -128,7 +142,16 @@
   law: [CdS 149]
 4562:
   title: "Viaggiare con un rimorchio"
-  explanation: "Il rimorchio ha una sua targa e di solito un freno a inerzia; da staccato va assicurato anche per il rischio statico, cioè i danni che può fare da fermo. Prima di partire controlla luci, frecce e visuale negli specchi, e metti i pesi vicino all’asse delle sue ruote. Con il rimorchio freni in più spazio, il vento può farti ribaltare più facilmente e in salita lo sforzo scalda il motore e il liquido di raffreddamento. Girando a destra le ruote dietro stringono la curva e possono salire sul marciapiede. Su un’auto guasta, trainata a motore spento, il servosterzo non aiuta e il volante è duro."
+  explanation: |-
+    Il traino cambia i controlli e la guida.
+
+    - Il rimorchio ha una sua targa e di solito un freno a inerzia.
+    - Da staccato va assicurato per il rischio statico, cioè i danni che può fare da fermo.
+    - Prima di partire controlla luci, frecce e specchi, e metti i pesi vicino all’asse delle ruote.
+    - Freni in più spazio e il vento può farti ribaltare più facilmente.
+    - In salita lo sforzo scalda il motore e il liquido di raffreddamento.
+    - Girando a destra, le ruote dietro possono salire sul marciapiede.
+    - Su un’auto guasta, trainata a motore spento, il volante è duro.
   law: [CdS 100, CdS 165]
 4563:
   title: "Quante persone puoi trasportare"
@@ -148,11 +171,28 @@
   law: []
 4567:
   title: "Le norme sui rimorchi"
-  explanation: "In viaggio il rimorchio è coperto dalla polizza della motrice, cioè dell’auto; staccato, in città sosta solo se un segnale lo permette. Il rapporto di traino (peso del rimorchio diviso peso dell’auto) è al massimo 0,5 senza freni e 1 per i rimorchi con i freni fino a 3,5 tonnellate, sempre nei limiti ammessi per l’auto. Gli specchi sporgono al massimo 20 cm dal veicolo più largo; il gancio che sporge, quando non lo usi, va tolto o ripiegato. Se a pieno carico l’insieme supera le 3,5 tonnellate, il tuo tasso alcolemico deve essere zero; se supera i 7 metri, nelle autostrade con almeno tre corsie usi solo le due di destra. I rimorchi T.A.T.S. portano attrezzature turistiche e sportive per il tempo libero, non da vendere."
-  law: [CdS 158, CdS 176, CdS 186-bis]
+  explanation: |-
+    Il rimorchio è un veicolo a sé, tirato da una motrice.
+
+    - In viaggio è coperto dalla polizza della motrice. Staccato, in città sosta solo dove un segnale lo permette.
+    - Rapporto di traino (peso del rimorchio diviso peso dell’auto): al massimo 0,5 senza freni.
+    - Con i freni e fino a 3,5 tonnellate il rapporto arriva a 1, nei limiti ammessi per l’auto.
+    - Gli specchi sporgono al massimo 20 cm dal veicolo più largo.
+    - Il gancio che sporge, quando non lo usi, va tolto o ripiegato.
+    - Se l’insieme supera le 3,5 tonnellate a pieno carico, il tasso alcolemico deve essere zero.
+    - Oltre i 7 metri, nelle autostrade con almeno tre corsie usi solo le due di destra.
+    - I rimorchi T.A.T.S. portano attrezzature turistiche e sportive per il tempo libero, non da vendere.
+  law: [CdS 56, CdS 63, CdS 158, CdS 176, CdS 186-bis, CdS 193, Reg 219]
 4568:
   title: "Come cambia la guida con il rimorchio"
-  explanation: "In curva il rimorchio passa più all’interno dell’auto e occupi più spazio: girando a destra fai attenzione ai pedoni vicino al marciapiede. Prima di ogni manovra controlla che intorno non ci siano persone o cose. Con il suo peso acceleri meno e in discesa vieni spinto; un liquido che ondeggia in un serbatoio rende tutto molto instabile. Verifica anche che il peso sul gancio non abbassi la coda dell’auto, alzando la luce dei fari."
+  explanation: |-
+    Con un rimorchio agganciato:
+
+    - in curva occupi più spazio, perché il rimorchio passa all’interno: attento ai pedoni vicino al marciapiede;
+    - prima di ogni manovra controlli che intorno non ci siano persone o cose;
+    - acceleri meno, e in discesa vieni spinto;
+    - un liquido che ondeggia in un serbatoio rende tutto molto instabile;
+    - troppo peso sul gancio abbassa la coda dell’auto e alza la luce dei fari.
   law: []
 4569:
   title: "Il gancio e gli organi di traino"
