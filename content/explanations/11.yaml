@@ -162,7 +162,7 @@
 22335:
   explanation: "Le moto non hanno limiti propri: in città seguono quello generale, che protegge pedoni e ciclisti."
 22336:
-  explanation: "È un’eccezione ai 130: la legge la permette su tratti con tre corsie più quella di emergenza e controllo della velocità media."
+  explanation: "La legge permette di superare i normali 130 sui tratti con tre corsie più quella di emergenza e controllo della velocità media."
   keyPhrase: "apposito segnale"
 22337:
   explanation: "I 50 km/h non sono fissi: sui grandi viali costruiti per il traffico veloce, un cartello può aggiungere fino a 20 km/h."
@@ -336,11 +336,11 @@
   explanation: "Chi gestisce l’autostrada può alzare i normali 130 dove ci sono tre corsie, corsia di emergenza e controllo della velocità media."
   keyPhrase: "apposito segnale"
 22398:
-  explanation: "È il limite generale fissato dalla legge: vale da quando entri in autostrada, senza bisogno di un cartello con il numero."
+  explanation: "Questo limite è fissato dalla legge per le strade più protette: vale da quando entri in autostrada, senza bisogno di un cartello con il numero."
 22399:
   explanation: "Basta il cartello con il nome del paese: da lì vale il limite urbano, pensato per strade con pedoni e incroci."
 22400:
-  explanation: "È la velocità massima per cui un ciclomotore è costruito: se va più forte, per la legge non è più un ciclomotore."
+  explanation: "Un ciclomotore è costruito per non superare questa velocità: se va più forte, per la legge non è più un ciclomotore."
 22401:
   explanation: "Trattori e ruspe sono mezzi da lavoro, pesanti e poco stabili: hanno un limite proprio, che senza gomme scende a 15 km/h."
   keyPhrase: "con pneumatici"
@@ -581,7 +581,7 @@
   explanation: "Il differenziale non ne soffre. A smettere di funzionare sono il servofreno e il servosterzo."
   keyPhrase: "anomalia al differenziale"
 22490:
-  explanation: "È molto pericoloso: perdi il freno motore e l’aiuto a freni e sterzo. Scendi con il motore acceso e una marcia bassa."
+  explanation: "In folle e a motore spento perdi il freno motore e l’aiuto a freni e sterzo. Scendi con il motore acceso e una marcia bassa."
   keyPhrase: "maggiore sicurezza"
 22491:
   explanation: "Se togli la chiave può scattare il bloccasterzo, e non riesci più a girare il volante."

@@ -20,7 +20,7 @@
   explanation: "Più peso porti, più lavoro devono fare i freni: a pieno carico ti servono più metri per fermarti."
   keyPhrase: "entità del carico"
 22536:
-  explanation: "È un minimo fissato dalla legge: lo sgombraneve solleva neve, copre la vista e può fermarsi all’improvviso."
+  explanation: "La legge fissa questo minimo perché lo sgombraneve solleva neve, copre la vista e può fermarsi all’improvviso."
   keyPhrase: "20 metri"
 22537:
   explanation: "Lo spargisale lancia granelli dietro di sé e lavora su un fondo scivoloso: la legge impone lo stesso minimo dello sgombraneve."
@@ -275,7 +275,7 @@
   explanation: "Le gomme in buono stato fanno più presa e ti fermano prima. Sono quelle consumate ad allungare l’arresto."
   keyPhrase: "non sono usurati"
 22632:
-  explanation: "È il contrario: più vai piano, meno metri ti servono per fermarti."
+  explanation: "Più vai piano, meno metri percorri sia mentre reagisci sia mentre freni: lo spazio per fermarti si accorcia."
   keyPhrase: "diminuisce"
 22633:
   explanation: "Sull’asfalto ruvido le gomme aderiscono meglio, quindi ti fermi in meno spazio."

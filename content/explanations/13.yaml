@@ -312,7 +312,7 @@
   explanation: "Le quattro frecce avvisano di un pericolo, come una coda improvvisa. Non si tengono accese solo perché c’è molto traffico."
   keyPhrase: "lampeggio simultaneo"
 22779:
-  explanation: "Così non lasci spazio a una moto per infilarsi alla tua destra, e chi va diritto può passarti a sinistra."
+  explanation: "Restando accostato non lasci a una moto lo spazio per infilarsi alla tua destra, e chi va diritto può passarti a sinistra."
 22780:
   explanation: "Per girare devi rallentare: la freccia fa capire il motivo a chi ti segue e avvisa i pedoni che stanno per attraversare."
 22781:
@@ -399,7 +399,7 @@
   explanation: "La svolta è sicura se metti la freccia, rallenti e dai le precedenze. Il clacson serve solo in caso di pericolo."
   keyPhrase: "suonare il clacson"
 22812:
-  explanation: "Così resti lontano da chi arriva di fronte e lasci a sinistra lo spazio per chi deve sorpassare."
+  explanation: "Tenendo la destra resti lontano da chi arriva di fronte e lasci spazio a chi deve sorpassare."
 22813:
   explanation: "L’aiuola verde separa i due sensi di marcia: nella carreggiata di sinistra ti troveresti contromano."
 22814:
@@ -636,7 +636,7 @@
 22901:
   explanation: "Resteresti di traverso proprio dove arrivano veicoli da più lati, e la tua freccia farebbe pensare a una semplice svolta."
 22902:
-  explanation: "Un veicolo parcheggiato lì toglie spazio a chi svolta e nasconde chi arriva, su strade dove si va veloci."
+  explanation: "Un veicolo parcheggiato nell’incrocio toglie spazio a chi svolta e nasconde chi arriva, su strade dove si va veloci."
 22903:
   explanation: "Fuori città i veicoli arrivano veloci: bastano pochi secondi perché un’auto ferma nell’incrocio copra la visuale o venga urtata."
   keyPhrase: "la fermata"
@@ -787,7 +787,7 @@
   explanation: "Entrare nello slargo vicino evita all’altro una retromarcia rischiosa: per questo lo fa anche chi sta salendo."
   keyPhrase: "piazzola di scambio"
 22959:
-  explanation: "È la differenza con lo STOP, dove ti fermi sempre: con il triangolo capovolto, se non arriva nessuno, puoi proseguire."
+  explanation: "Il triangolo capovolto chiede solo di non ostacolare gli altri: se non arriva nessuno, prosegui. È lo STOP che obbliga a fermarsi sempre."
   keyPhrase: "solo in caso di necessità"
 22960:
   explanation: "Allo STOP ti fermi sempre, anche se la striscia manca e la strada sembra vuota."
@@ -900,7 +900,7 @@
   explanation: "Gli occhi coprono solo ciò che hai davanti. Gli specchi aggiungono i lati e il retro senza che tu debba voltarti."
   keyPhrase: "visione panoramica"
 23002:
-  explanation: "È lo specchio che ti mostra chi ti segue: se è storto, freni o ti sposti senza sapere chi hai dietro."
+  explanation: "Lo specchio interno serve a controllare chi ti segue: se è storto, freni o ti sposti senza sapere chi hai dietro."
 23003:
   explanation: "Spostando il sedile cambia la posizione dei tuoi occhi: gli specchi sistemati prima non inquadrerebbero più la strada."
   keyPhrase: "dopo"

@@ -253,7 +253,7 @@
   explanation: "In folle le ruote sono libere di girare. Inserisci la marcia più bassa, che aiuta il freno a mano."
   keyPhrase: "in folle"
 23710:
-  explanation: "Così occupi meno carreggiata e riparti senza andare contromano. Puoi stare attaccato al bordo perché i pedoni hanno già il marciapiede."
+  explanation: "In questa posizione occupi meno carreggiata e riparti senza andare contromano. Non devi lasciare spazio ai pedoni, perché hanno già il marciapiede."
 23711:
   explanation: "Quel corridoio sostituisce il marciapiede: permette di passare, anche con un passeggino, senza finire tra i veicoli."
   keyPhrase: "un metro"
@@ -279,7 +279,7 @@
   explanation: "Nel senso unico raggiungi il lato sinistro senza andare contromano: l’unica condizione è non bloccare il passaggio."
   keyPhrase: "margine sinistro"
 23720:
-  explanation: "È circa la larghezza di una corsia: basta a far passare anche un camion o un mezzo di soccorso."
+  explanation: "Tre metri sono circa la larghezza di una corsia: bastano a far passare anche un camion o un mezzo di soccorso."
   keyPhrase: "tre metri"
 23721:
   explanation: "I posti in fila, a spina o a pettine sono disegnati secondo lo spazio disponibile: mettendoti diversamente ostacoli passaggio e manovre."
@@ -298,13 +298,13 @@
   explanation: "Dove c’è il parchimetro la sosta si paga fin dall’inizio, anche se dura poco."
   keyPhrase: "non occorre utilizzarlo"
 23727:
-  explanation: "Un’auto parcheggiata lì nasconde segnali e treno, e stringe la strada dove tutti devono liberare in fretta i binari."
+  explanation: "Un’auto parcheggiata vicino ai binari nasconde segnali e treno, e stringe la strada dove nessuno deve restare bloccato."
 23728:
   explanation: "Un tram non può aggirare l’ostacolo: anche uno specchietto che sporge troppo ferma la linea finché non torni."
 23729:
   explanation: "Chi entra dalla luce del giorno vede male per qualche secondo, e tra le pareti non ha spazio per evitare un’auto parcheggiata."
 23730:
-  explanation: "Sono passaggi coperti, di solito stretti e poco illuminati: un veicolo lasciato lì toglie spazio e si vede tardi."
+  explanation: "I passaggi coperti sono di solito stretti e poco illuminati: un veicolo lasciato lì toglie spazio e si vede tardi."
 23731:
   explanation: "Per aggirare la tua auto gli altri dovrebbero andare contromano, proprio dove non vedono chi sale dall’altra parte."
 23732:
@@ -332,7 +332,7 @@
 23740:
   explanation: "Il semaforo cambia in pochi secondi: basta coprirlo un attimo perché qualcuno non veda il rosso."
 23741:
-  explanation: "Sono le corsie con le frecce, una per ogni direzione: un solo veicolo fermo blocca tutti quelli diretti da quella parte."
+  explanation: "Prima di un incrocio ogni corsia con le frecce serve una direzione: un solo veicolo fermo blocca tutti quelli diretti da quella parte."
 23742:
   explanation: "Chi entra in una strada extraurbana deve vedere lontano per valutare veicoli veloci: un’auto ferma lì vicino glielo impedisce."
 23743:
@@ -404,7 +404,7 @@
 23767:
   explanation: "Una sola auto parcheggiata costringe ogni autobus a uscire nel traffico, e la corsia riservata perde il suo scopo."
 23768:
-  explanation: "Sono spazi lasciati a chi cammina: di regola i veicoli non possono nemmeno entrarci."
+  explanation: "Nelle aree pedonali lo spazio è lasciato a chi cammina: di regola auto e moto non possono nemmeno entrare."
 23769:
   explanation: "In una ZTL lo spazio è riservato a chi ha il permesso: se non puoi circolarci, non puoi nemmeno parcheggiarci."
   keyPhrase: "non autorizzati"

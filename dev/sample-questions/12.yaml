@@ -29,7 +29,7 @@
     keyPhrase: "sta già frenando"
   - text: "Da quando vedi un ostacolo a quando premi il freno passa circa un secondo"
     answer: true
-    explanation: "È il tempo medio che serve al cervello per capire e al piede per spostarsi sul pedale."
+    explanation: "Il cervello deve riconoscere il pericolo e il piede deve spostarsi sul pedale: nessuno frena all’istante."
 4398:
   - text: "A 100 km/h bastano dieci metri tra te e l’auto davanti"
     answer: false

@@ -78,7 +78,7 @@
     explanation: "Il bordo destro ti indica la direzione senza che tu fissi i fari, e andando piano puoi fermarti in tempo."
   - text: "Se un’auto ti abbaglia, fai bene a tenere accesi i tuoi abbaglianti finché è passata"
     answer: false
-    explanation: "Così sareste in due a non vedere la strada. Usa gli anabbaglianti e rallenta."
+    explanation: "Rispondendo con gli abbaglianti sareste in due a non vedere la strada. Usa gli anabbaglianti e rallenta."
     keyPhrase: "tenere accesi i tuoi abbaglianti"
 4419:
   - text: "Per guidare in sicurezza conoscere le norme non basta: serve anche rispetto per gli altri"
@@ -165,7 +165,7 @@
   - text: "Dalla sua corsia l’auto nera può scegliere una qualsiasi delle tre direzioni"
     answer: false
     figure: middle-lane-at-junction
-    explanation: "È nella corsia centrale, tra strisce continue: deve proseguire diritto."
+    explanation: "L’auto è nella corsia centrale, tra strisce continue: deve proseguire diritto."
     keyPhrase: "una qualsiasi"
   - text: "In una via a senso unico prepari la svolta a sinistra accostandoti a quel lato"
     answer: true
@@ -266,7 +266,7 @@
 4440:
   - text: "Le scritte luminose sul tetto di una pattuglia sono semplici consigli"
     answer: false
-    explanation: "Sono avvisi e ordini della polizia: devi rispettarli."
+    explanation: "Le scritte luminose valgono come gli ordini dati di persona da un agente: devi rispettarle."
     keyPhrase: "semplici consigli"
   - text: "Se una pattuglia davanti a te mostra la scritta «RALLENTARE», devi obbedire anche in moto"
     answer: true

@@ -29,7 +29,7 @@
     keyPhrase: "una fermata"
   - text: "Accostare pochi secondi per far salire un amico è una fermata"
     answer: true
-    explanation: "Lo scegli tu, dura pochi secondi e resti pronto a ripartire: non è né un arresto né una sosta."
+    explanation: "Accosti per scelta, per pochissimo tempo, e resti pronto a ripartire: non è né un arresto né una sosta."
 4511:
   - text: "Se lasci l’auto un minuto per entrare in un negozio, si tratta ancora di una fermata"
     answer: false
@@ -58,7 +58,7 @@
   - text: "Dove trovi questo cartello non puoi nemmeno accostare per far salire una persona"
     answer: false
     figure: no-parking
-    explanation: "È il divieto di sosta: non puoi parcheggiare, ma una breve fermata è permessa."
+    explanation: "Con una sola barra, il cartello è un divieto di sosta: non puoi parcheggiare, ma una breve fermata è permessa."
     keyPhrase: "non puoi nemmeno accostare"
   - text: "In città, senza segnali che lo permettano, non puoi accostare a due metri da un incrocio"
     answer: true
