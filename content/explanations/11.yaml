@@ -12,12 +12,10 @@
   explanation: "Più veicoli hai intorno, più sono probabili frenate e cambi di corsia improvvisi: ti serve tempo per reagire."
 22276:
   explanation: "La prudenza non protegge solo le persone: correndo puoi urtare auto in sosta, muri e cartelli, e devi rispondere dei danni."
-  keyPhrase: "danno alle cose"
 22277:
   explanation: "Più vai forte, meno tempo hai per evitare un pedone o un ciclista e più gravi sono le ferite in un urto."
 22278:
   explanation: "Chi va a scatti, troppo forte o troppo piano costringe gli altri a frenate e sorpassi, da cui nascono gli incidenti."
-  keyPhrase: "disordine"
 22279:
   explanation: "Il limite è un tetto fissato dalla legge: anche con strada libera e bel tempo puoi stare sotto, mai sopra."
 22280:
@@ -63,17 +61,14 @@
   explanation: "Materiali e veicoli fermi tolgono spazio e coprono la vista: dietro un ingombro può spuntare qualcuno."
 22297:
   explanation: "Al buio vedi solo il tratto illuminato, e devi riuscire a fermarti entro quei metri."
-  keyPhrase: "ore notturne"
 22298:
   explanation: "In un paese pedoni, biciclette e incroci si susseguono a pochi metri: gli imprevisti sono più frequenti."
 22299:
   explanation: "Da portoni e cortili possono uscire all’improvviso persone e veicoli, che i muri ti nascondono fino all’ultimo."
-  keyPhrase: "fiancheggiati da edifici"
 22300:
   explanation: "Quando due veicoli passano a fatica uno accanto all’altro, solo a bassa velocità si valuta bene lo spazio."
 22301:
   explanation: "Anche una nebbia leggera nasconde gli ostacoli lontani e fa sbagliare nel valutare le distanze."
-  keyPhrase: "foschia"
 22302:
   explanation: "Sulla neve le gomme slittano facilmente: la frenata è molto più lunga e in curva rischi di sbandare."
 22303:
@@ -121,10 +116,8 @@
   explanation: "Un pedone che esita può ripartire o tornare indietro di colpo: non puoi prevedere dove sarà quando arrivi."
 22320:
   explanation: "Un animale impaurito scatta in direzioni imprevedibili, e un veicolo che arriva veloce lo agita ancora di più."
-  keyPhrase: "animali"
 22321:
   explanation: "Una luce forte ti toglie la vista per qualche secondo: proseguire come prima significa guidare alla cieca."
-  keyPhrase: "abbagliati"
 22322:
   explanation: "Davanti a un passo carrabile non hai questo obbligo. È chi ne esce a doversi fermare e dare la precedenza."
   keyPhrase: "passi carrabili"
@@ -153,7 +146,6 @@
   explanation: "Tra pedoni e incroci vale il più basso dei quattro limiti generali (50, 90, 110, 130). Solo un segnale può cambiarlo."
 22332:
   explanation: "I limiti ridotti per il peso cominciano solo sopra le 3,5 tonnellate. Sotto, furgoni e camper viaggiano come le auto."
-  keyPhrase: "fino a 3,5 tonnellate"
 22333:
   explanation: "Conta la massa, non il nome «autocarro»: un furgone così leggero segue gli stessi limiti di un’auto."
   keyPhrase: "fino a 3,5 tonnellate"
@@ -219,7 +211,6 @@
   keyPhrase: "50 km/h"
 22355:
   explanation: "Un trattore è fatto per lavorare, non per viaggiare, e ha un limite proprio. Senza pneumatici scenderebbe a 15 km/h."
-  keyPhrase: "gommata"
 22356:
   explanation: "Ruspe e altri mezzi da lavoro con pneumatici sono pesanti e poco stabili: la legge dà loro lo stesso limite dei trattori."
 22357:
@@ -236,7 +227,6 @@
   explanation: "Più vai forte, più cresce la spinta verso l’esterno della curva. Quando supera la presa delle gomme, il veicolo sbanda."
 22362:
   explanation: "La forza centrifuga inclina il veicolo verso l’esterno e può sollevare le ruote interne, soprattutto se il mezzo è alto."
-  keyPhrase: "ribaltamento"
 22363:
   explanation: "Con la frizione premuta le ruote si staccano dal motore e controlli peggio l’auto. Rallenta prima e fai la curva con la marcia inserita."
   keyPhrase: "frizione abbassato"
@@ -251,7 +241,6 @@
   keyPhrase: "carrello appendice"
 22367:
   explanation: "Un rimorchio allunga la frenata e ad alta velocità può oscillare: l’auto che lo traina ha lo stesso limite degli autotreni."
-  keyPhrase: "con rimorchio"
 22368:
   explanation: "Avere due ruote non abbassa il limite: le moto ammesse in autostrada seguono quello delle auto."
 22369:
@@ -259,7 +248,6 @@
   keyPhrase: "fino a 3,5 tonnellate"
 22370:
   explanation: "Il caravan è la roulotte, cioè un rimorchio: insieme all’auto forma un autotreno, che ha un limite ridotto."
-  keyPhrase: "traina un caravan"
 22371:
   explanation: "Per le moto la legge non fissa limiti speciali: sulle principali vale quello generale, lo stesso delle auto."
 22372:
@@ -267,7 +255,6 @@
   keyPhrase: "carrello appendice"
 22373:
   explanation: "Un portabarche è un vero rimorchio, non un carrello appendice. Chi lo traina ha lo stesso limite ridotto su principali e secondarie."
-  keyPhrase: "con rimorchio"
 22374:
   explanation: "Un motociclo segue il limite generale della strada, come un’auto. È il ciclomotore ad avere un limite proprio, di 45 km/h."
 22375:
@@ -299,7 +286,6 @@
   keyPhrase: "70 km/h"
 22384:
   explanation: "Anche la lentezza senza motivo è un rischio: crea code e spinge gli altri a sorpassi azzardati."
-  keyPhrase: "intralcio"
 22385:
   explanation: "Dare la precedenza significa non costringere l’altro a frenare o a sterzare. Se arrivi veloce non fai in tempo."
 22386:
@@ -316,14 +302,12 @@
   keyPhrase: "tipo di cambio"
 22390:
   explanation: "Una curva, un dosso o una siepe possono nascondere un ostacolo: quando lo scopri restano pochi metri per frenare."
-  keyPhrase: "visuale non libera"
 22391:
   explanation: "Rispettare il limite non basta: con traffico o asfalto bagnato anche una velocità permessa può causare un incidente."
 22392:
   explanation: "Prima di frenare passa circa un secondo. Più vai forte, più metri perdi e meno spazio ti resta per evitare l’ostacolo."
 22393:
   explanation: "Stanchezza, malessere e agitazione rallentano i riflessi: andando più piano recuperi il tempo che ti serve per reagire."
-  keyPhrase: "condizioni psicofisiche"
 22394:
   explanation: "Un veicolo pieno ha più massa da fermare: alla stessa velocità frena in più metri di uno vuoto."
 22395:
@@ -343,7 +327,6 @@
   explanation: "Un ciclomotore è costruito per non superare questa velocità: se va più forte, per la legge non è più un ciclomotore."
 22401:
   explanation: "Trattori e ruspe sono mezzi da lavoro, pesanti e poco stabili: hanno un limite proprio, che senza gomme scende a 15 km/h."
-  keyPhrase: "con pneumatici"
 22402:
   explanation: "Sul bagnato la frenata si allunga e le gomme possono galleggiare sull’acqua: per questo i 130 scendono di 20 km/h."
   keyPhrase: "in caso di pioggia"
@@ -371,10 +354,8 @@
   keyPhrase: "traina caravan"
 22411:
   explanation: "Furgoni e camper leggeri sono trattati come le auto. Il limite si abbassa solo oltre le 3,5 tonnellate."
-  keyPhrase: "fino a 3,5t"
 22412:
   explanation: "Un autotreno è un veicolo con rimorchio, più difficile da fermare: ha un limite proprio, che sale a 80 solo in autostrada."
-  keyPhrase: "autotreni"
 22413:
   explanation: "Un autocarro che non supera le 3,5 tonnellate segue i limiti delle auto: qui 110 km/h."
   keyPhrase: "100 km/h"
@@ -397,7 +378,6 @@
   keyPhrase: "carrello appendice"
 22420:
   explanation: "Auto e portabarche insieme formano un autotreno, che frena peggio: si perdono 20 km/h rispetto ai normali 90."
-  keyPhrase: "con rimorchio"
 22421:
   explanation: "L’autocaravan è il camper, da non confondere con il caravan, la roulotte. Entro le 3,5 tonnellate viaggia come un’auto."
   keyPhrase: "autocaravan"
@@ -429,7 +409,6 @@
   keyPhrase: "80 km/h"
 22431:
   explanation: "I dischi devono essere letti da chi segue: avvisano che quel mezzo, per esempio un camion, ha limiti più bassi."
-  keyPhrase: "parte posteriore"
 22432:
   explanation: "Numero nero e bordo rosso, come nel segnale di limite: sono massimi. Se i dischi sono due, il più alto vale in autostrada."
 22433:
@@ -480,7 +459,6 @@
   keyPhrase: "seguiti da un autobus"
 22451:
   explanation: "Sabbia, ghiaia, olio e asfalto rovinato riducono la presa delle gomme, proprio come la pioggia."
-  keyPhrase: "pulizia"
 22452:
   explanation: "Una raffica può spingere il veicolo fuori dalla corsia: andando piano sbandi meno e correggi in tempo."
 22453:
@@ -513,7 +491,6 @@
   keyPhrase: "corsie di canalizzazione"
 22464:
   explanation: "Con il traffico diviso per direzioni ognuno resta nella propria corsia, e non deve adeguarsi alla fila accanto."
-  keyPhrase: "canalizzato"
 22465:
   explanation: "Anche con quattro corsie il limite è 130 km/h. Un segnale può alzarlo al massimo a 150."
   keyPhrase: "170 km/h"
@@ -573,7 +550,6 @@
   explanation: "A motore spento il servofreno smette di aiutarti: con la stessa spinta sul pedale i freni stringono molto meno."
 22487:
   explanation: "A motore spento il servofreno conserva una piccola riserva, che si esaurisce dopo poche frenate. Intanto la discesa continua a spingerti."
-  keyPhrase: "sempre più difficoltoso"
 22488:
   explanation: "A motore spento non si produce corrente, quindi non c’è sovraccarico. Il pericolo è che freno e sterzo diventano duri."
   keyPhrase: "sovraccarico di corrente elettrica"
@@ -597,12 +573,10 @@
   keyPhrase: "anche sfondando le barriere"
 22495:
   explanation: "Non c’è tempo per aspettare il carro attrezzi: il treno può arrivare prima, quindi va bene l’aiuto di chiunque sia lì."
-  keyPhrase: "facendosi trainare"
 22496:
   explanation: "In più persone un’auto si sposta a mano in pochi secondi, e bastano pochi metri per evitare un disastro."
 22497:
   explanation: "Se rompi barriere o segnali, il passaggio resta senza protezione anche per chi arriva dopo di te."
-  keyPhrase: "danneggiamento delle attrezzature"
 22498:
   explanation: "Le barriere possono cominciare a scendere mentre arrivi: solo andando piano riesci a fermarti prima di toccarle."
 22499:

@@ -13,18 +13,14 @@
   explanation: "Pioggia e neve rendono l’asfalto scivoloso, e con la nebbia ti accorgi più tardi che l’altro frena."
 22533:
   explanation: "Un camion, un’auto e una moto non frenano allo stesso modo: alla stessa velocità si fermano in spazi diversi."
-  keyPhrase: "tipo di veicolo"
 22534:
   explanation: "Con freni, gomme o ammortizzatori in cattivo stato ti fermi più lontano, quindi ti serve più margine."
 22535:
   explanation: "Più peso porti, più lavoro devono fare i freni: a pieno carico ti servono più metri per fermarti."
-  keyPhrase: "entità del carico"
 22536:
   explanation: "La legge fissa questo minimo perché lo sgombraneve solleva neve, copre la vista e può fermarsi all’improvviso."
-  keyPhrase: "20 metri"
 22537:
   explanation: "Lo spargisale lancia granelli dietro di sé e lavora su un fondo scivoloso: la legge impone lo stesso minimo dello sgombraneve."
-  keyPhrase: "20 metri"
 22538:
   explanation: "Se chi hai davanti va più piano di te, lo spazio tra voi si accorcia a ogni secondo."
 22539:
@@ -78,7 +74,6 @@
   keyPhrase: "marcia innestata"
 22556:
   explanation: "Sonno, malessere e agitazione allungano il tempo di reazione: percorri più metri prima di frenare."
-  keyPhrase: "condizioni psicofisiche"
 22557:
   explanation: "Chi hai davanti può frenare senza preavviso. Se gli stai attaccato, lo urti prima ancora di arrivare al pedale."
 22558:
@@ -168,7 +163,6 @@
   explanation: "Anche solo per accendere il telefono togli gli occhi dalla strada e una mano dal volante."
 22590:
   explanation: "Cerchi l’accendino e fissi la fiamma: per qualche secondo mani e occhi non sono impegnati nella guida."
-  keyPhrase: "sigaretta"
 22591:
   explanation: "Per trovare un tasto abbassi lo sguardo: a 50 km/h, in due secondi percorri 28 metri senza vedere la strada."
 22592:
@@ -204,10 +198,8 @@
   keyPhrase: "si quadruplica"
 22604:
   explanation: "La frenata non cresce come la velocità, ma come il suo quadrato: 3 × 3 = 9."
-  keyPhrase: "nove volte"
 22605:
   explanation: "Per sapere quanto si allunga la frenata, moltiplica per sé stesso l’aumento di velocità: 4 × 4 = 16."
-  keyPhrase: "sedici volte"
 22606:
   explanation: "La velocità è il fattore che pesa di più: più vai forte, più metri servono per frenare."
   keyPhrase: "indipendente"
@@ -309,7 +301,6 @@
   keyPhrase: "non dipende"
 22645:
   explanation: "Febbre, dolore e alcuni farmaci rallentano i riflessi, quindi cominci a frenare più tardi."
-  keyPhrase: "condizioni di salute"
 22646:
   explanation: "Il secondo di reazione vale per chi è attento. Da distratto ne impieghi di più, e lo spazio minimo non basta."
 22647:

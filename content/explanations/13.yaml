@@ -7,7 +7,6 @@
   explanation: "Da dentro l’auto si vede poco ciò che è dietro, e un pedone non si aspetta che un veicolo parcheggiato arretri."
 22665:
   explanation: "Uscendo, l’auto si mette di traverso davanti a chi sta già viaggiando: deve aspettare chi fa la manovra, non gli altri."
-  keyPhrase: "tutti"
 22666:
   explanation: "Le auto parcheggiate accanto coprono la visuale: la coda entra in strada prima che il conducente veda bene chi arriva."
 22667:
@@ -49,7 +48,6 @@
   explanation: "Un’auto potente non accorcia il tuo tempo di reazione e non rende meno grave un urto: i limiti restano gli stessi."
 22681:
   explanation: "«Crocevia» significa incrocio. Senza segnali, il turno dipende dal lato da cui si arriva, non da chi ha il motore più scattante."
-  keyPhrase: "di norma"
 22682:
   explanation: "Freni e gomme migliori non proteggono pedoni e ciclisti dalle tue manovre: la prudenza è il primo dovere di ogni conducente."
 22683:
@@ -77,7 +75,6 @@
   keyPhrase: "in apposita gabbia"
 22691:
   explanation: "Un oggetto più largo sbilancia la moto e può urtare veicoli e persone. La misura si prende dal centro del veicolo."
-  keyPhrase: "50 cm"
 22692:
   explanation: "Un pacco davanti a un vetro o a uno specchio può nasconderti proprio il pedone o il veicolo da evitare."
 22693:
@@ -86,7 +83,6 @@
   explanation: "Un oggetto perso in marcia diventa un ostacolo improvviso per chi segue, e può far cadere un motociclista."
 22695:
   explanation: "Una sporgenza maggiore sbilancia il veicolo e in curva si allarga troppo. Su un’auto di 4 metri il massimo è 1,20 metri."
-  keyPhrase: "tre decimi"
 22696:
   explanation: "Freni, gomme e sospensioni sono progettati per un peso massimo: oltre quello, la frenata si allunga e il veicolo perde stabilità."
 22697:
@@ -117,7 +113,6 @@
   explanation: "Il limite non tiene conto di code, buche o pioggia: tocca a te scegliere un’andatura che ti permetta di fermarti."
 22706:
   explanation: "Nessun codice può prevedere ogni situazione: dove manca una regola scritta, devi comunque evitare il pericolo."
-  keyPhrase: "comune prudenza"
 22707:
   explanation: "Frenando di colpo rischi un tamponamento o di restare in mezzo all’incrocio, proprio quando partono gli altri."
   keyPhrase: "sgombrare l'incrocio"
@@ -125,7 +120,6 @@
   explanation: "Le strisce sono lo spazio protetto di chi va a piedi: lì il pedone conta sul fatto che tu ti fermi."
 22709:
   explanation: "Il fascio basso degli anabbaglianti illumina la strada e ti rende visibile senza accecare gli altri. I lampioni non bastano."
-  keyPhrase: "anabbaglianti"
 22710:
   explanation: "La freccia annuncia una manovra già possibile. Se la corsia accanto è occupata, accenderla serve solo ad allarmare chi sta passando."
   keyPhrase: "prima di azionare"
@@ -199,7 +193,6 @@
   explanation: "In città si suona solo per un pericolo immediato. Un corteo è soltanto un’attesa, e il rumore non lo fa passare prima."
 22737:
   explanation: "Non sei obbligato ad aspettare: cambiando percorso non disturbi il corteo e non allunghi la coda."
-  keyPhrase: "una strada laterale"
 22738:
   explanation: "Un vuoto tra due gruppi può sembrare la fine del corteo: se riparti, ti ritrovi in mezzo alle persone."
 22739:
@@ -230,7 +223,6 @@
   explanation: "Un clacson ne chiama altri: chi è in difficoltà si agita e impiega ancora più tempo a ripartire."
 22749:
   explanation: "Un’auto guasta al semaforo blocca tutti: dare una mano a spostarla è senso civico e libera prima l’incrocio."
-  keyPhrase: "prestare aiuto"
 22750:
   explanation: "In città il clacson è ammesso solo per un pericolo immediato, e perdere qualche secondo di verde non lo è."
   keyPhrase: "è vietato"
@@ -252,7 +244,6 @@
   explanation: "Se rispondi con gli abbaglianti accechi anche l’altro, e vi incrociate senza che nessuno dei due veda la strada."
 22757:
   explanation: "Dopo aver fissato una luce forte, gli occhi impiegano secondi a riabituarsi al buio. Guarda il bordo destro, che ti fa da guida."
-  keyPhrase: "distogliere lo sguardo"
 22758:
   explanation: "Controluce non distingui un pedone o un ostacolo davanti a te: meno vedi, meno strada devi percorrere."
 22759:
@@ -278,10 +269,8 @@
   explanation: "Non esiste un modo di guidare buono ovunque: ciò che è sicuro con un’auto su strada libera può non esserlo con un furgone nel traffico."
 22767:
   explanation: "Le norme non descrivono ogni caso: anche una manovra permessa può essere rischiosa in quel momento."
-  keyPhrase: "buonsenso"
 22768:
   explanation: "Senso civico significa rispetto per gli altri. La strada è di tutti, e spesso è la pazienza a rimediare a un errore altrui."
-  keyPhrase: "senso civico"
 22769:
   explanation: "Stare sotto il limite non basta: con pioggia, traffico o pedoni vicini può servire andare molto più piano."
   keyPhrase: "limitarsi"
@@ -296,7 +285,6 @@
   keyPhrase: "limitarsi"
 22773:
   explanation: "Se tutti vanno alla stessa andatura, le distanze restano costanti. Chi è più lento o più veloce provoca frenate e cambi di corsia."
-  keyPhrase: "uniformandola"
 22774:
   explanation: "In fila le frenate sono improvvise e frequenti: proprio lì è più facile tamponare."
   keyPhrase: "sempre"
@@ -341,10 +329,8 @@
   keyPhrase: "solo per il sorpasso"
 22790:
   explanation: "La corsia di sinistra è di chi arriva di fronte. La linea tratteggiata ti permette di usarla per poco, quando è libera."
-  keyPhrase: "solo per il sorpasso"
 22791:
   explanation: "Su queste strade si viaggia fino a 110 km/h: un veicolo parcheggiato sul bordo sarebbe un ostacolo difficile da evitare."
-  keyPhrase: "solo nelle apposite aree"
 22792:
   explanation: "La carreggiata oltre lo spartitraffico è del senso opposto. Per sorpassare usi le corsie di sinistra della tua carreggiata."
   keyPhrase: "di sinistra per il sorpasso"
@@ -409,7 +395,6 @@
   explanation: "Oltre la linea di mezzo viaggia il senso opposto: puoi andarci per superare, perché è tratteggiata, ma poi devi rientrare."
 22816:
   explanation: "Le corsie di sinistra servono a sorpassare: chi le occupa senza motivo blocca i veicoli più veloci."
-  keyPhrase: "più libera a destra"
 22817:
   explanation: "Quando semaforo o vigile danno il via libera, più file partono insieme: nello stesso tempo passano più veicoli e la coda si accorcia."
 22818:
@@ -473,7 +458,6 @@
   explanation: "Anche nella nuova corsia ti serve la distanza di sicurezza: se lì la fila rallenta, rischi di tamponare."
 22841:
   explanation: "Solo la linea a tratti si può attraversare. Quella continua vieta lo spostamento anche se la corsia accanto è vuota."
-  keyPhrase: "tratteggiata"
 22842:
   explanation: "Solo la freccia mostra da quale lato ti sposterai, anche a chi si trova dove i tuoi specchi non arrivano."
 22843:
@@ -503,7 +487,6 @@
   keyPhrase: "senso unico"
 22852:
   explanation: "L’inversione è lenta, e intanto possono arrivare altri veicoli: anche loro devono capire che cosa stai facendo."
-  keyPhrase: "intera durata"
 22853:
   explanation: "L’auto è nella corsia centrale, tra strisce continue: può solo andare diritto. Per girare a destra doveva scegliere la corsia di destra."
   keyPhrase: "svoltare a destra"
@@ -543,7 +526,6 @@
   explanation: "Il verde dura poco: con due file affiancate passano più veicoli e la coda resta più corta."
 22867:
   explanation: "Quando la corsia di destra non basta per tutti, si usano anche le altre del proprio senso: in figura sono due."
-  keyPhrase: "traffico sia intenso"
 22868:
   explanation: "L’agente fa il lavoro di un semaforo: ferma e fa partire i veicoli a gruppi, che possono quindi occupare tutte le corsie del loro senso."
 22869:
@@ -585,7 +567,6 @@
   explanation: "Per tornare indietro ti metti di traverso e tagli entrambi i sensi di marcia: puoi farlo solo quando non ostacoli nessuno."
 22882:
   explanation: "All’indietro vedi poco e ti muovi contro il flusso normale, in un modo che gli altri non si aspettano."
-  keyPhrase: "a tutti"
 22883:
   explanation: "L’uscita di un garage o di un cortile non è un incrocio: non vale la precedenza a destra, e passa prima chi è sulla strada."
 22884:
@@ -669,7 +650,6 @@
   keyPhrase: "entrambi"
 22913:
   explanation: "Insistere per far valere il tuo diritto porta allo scontro. Lasciar passare chi sbaglia ti costa solo pochi secondi."
-  keyPhrase: "tolleranti"
 22914:
   explanation: "Muri, siepi e cancelli ti nascondono la strada, e chi passa non si aspetta di vederti uscire."
 22915:
@@ -767,7 +747,6 @@
   keyPhrase: "in discesa"
 22951:
   explanation: "La fila di triangoli ripete sull’asfalto la forma del cartello e segna l’inizio dell’incrocio: oltre, ostacoleresti chi ha la precedenza."
-  keyPhrase: "triangoli bianchi"
 22952:
   explanation: "Chi viene da sinistra passa prima solo se all’ingresso c’è un segnale che lo impone. Altrimenti vale la precedenza a destra."
   keyPhrase: "è obbligatorio"
@@ -837,7 +816,6 @@
   explanation: "Si può cadere già nei primi metri, e un casco slacciato vola via al primo urto."
 22978:
   explanation: "Un urto può capitare proprio mentre entri nel traffico. Fanno eccezione solo i casi previsti dalla legge, come certi motivi di salute."
-  keyPhrase: "salvo che non sia esentato"
 22979:
   explanation: "Una moto è stretta e si nota poco: per questo viaggia con il faro acceso anche di giorno e in città."
   keyPhrase: "proiettore anabbagliante"
@@ -873,7 +851,6 @@
   explanation: "Se qualcuno ti segue da vicino o ti sta affiancando, rallentare e spostarti in quel momento può causare un urto."
 22992:
   explanation: "Bici e scooter viaggiano proprio lungo il bordo destro, spesso fuori dalla vista degli specchi: accostando puoi chiuderli contro il marciapiede."
-  keyPhrase: "veicoli a due ruote"
 22993:
   explanation: "Chi ti segue non vede alcun motivo per cui dovresti rallentare: la freccia destra gli dà il tempo di prepararsi."
 22994:
@@ -889,7 +866,6 @@
   keyPhrase: "può evitare di segnalare"
 22998:
   explanation: "Partire senza freccia o senza dare la precedenza può causare un incidente: per questo la legge non si limita alla multa."
-  keyPhrase: "perdita di punti"
 22999:
   explanation: "Se entri nel traffico in modo scorretto le conseguenze sono due: la multa e la perdita di punti."
   keyPhrase: "non comporta"
@@ -898,7 +874,6 @@
   keyPhrase: "4 punti"
 23001:
   explanation: "Gli occhi coprono solo ciò che hai davanti. Gli specchi aggiungono i lati e il retro senza che tu debba voltarti."
-  keyPhrase: "visione panoramica"
 23002:
   explanation: "Lo specchio interno serve a controllare chi ti segue: se è storto, freni o ti sposti senza sapere chi hai dietro."
 23003:
@@ -910,7 +885,6 @@
   explanation: "Lo specchio va controllato con una rapida occhiata: se devi spostare testa e busto, perdi di vista la strada davanti."
 23006:
   explanation: "Lo specchio interno di solito è piano. Sono quelli esterni, curvi, a far sembrare i veicoli più piccoli e lontani."
-  keyPhrase: "ridurre al minimo"
 23007:
   explanation: "Una moto o una bici può affiancarti proprio dal lato in cui giri: senza guardare le taglieresti la strada."
 23008:
@@ -923,7 +897,6 @@
   explanation: "Qualcuno più veloce può aver già cominciato a superarti: uscendo senza guardare gli finiresti davanti."
 23012:
   explanation: "Gli specchi servono anche per rientrare: ti mostrano quando il veicolo superato è abbastanza lontano da non tagliargli la strada."
-  keyPhrase: "completare"
 23013:
   explanation: "La posizione antiriflesso è fatta proprio per la notte: attenua i fari dei veicoli dietro di te."
   keyPhrase: "non deve essere utilizzata"
@@ -979,7 +952,6 @@
   keyPhrase: "angolo cieco molto ampio"
 23032:
   explanation: "Chi ti ha quasi affiancato è nell’angolo cieco e non compare più nello specchio: lo vedi solo girando un attimo la testa."
-  keyPhrase: "controllo visivo laterale diretto"
 23033:
   explanation: "Lo specchio mostra chi arriva da lontano, ma non una bici già accanto a te: servono tutti e due i controlli."
 23034:

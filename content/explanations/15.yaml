@@ -6,12 +6,10 @@
   explanation: "Se chi è davanti esce mentre lo stai affiancando, ti chiude la strada. «Analoga manovra» significa che vuole sorpassare anche lui."
 23460:
   explanation: "Chi è già uscito dietro di te arriva più veloce: spostandoti gli taglieresti la strada."
-  keyPhrase: "che lo segue"
 23461:
   explanation: "A metà sorpasso è difficile rinunciare: lo spazio deve bastare per uscire, superare e anche rientrare."
 23462:
   explanation: "Se sei appena più veloce dell’altro guadagni pochi metri al secondo, e resti a sinistra per un tratto molto lungo."
-  keyPhrase: "differenza di velocità"
 23463:
   explanation: "Tu e chi arriva di fronte vi avvicinate con la somma delle due velocità: lo spazio libero finisce molto in fretta."
 23464:
@@ -34,7 +32,6 @@
   explanation: "Chi ti segue potrebbe uscire nello stesso momento: la freccia gli dice che stai per occupare la corsia di sinistra."
 23471:
   explanation: "I veicoli tengono la destra, quindi lo spazio libero è dall’altro lato, ed è lì che gli altri si aspettano di vederti passare."
-  keyPhrase: "di norma"
 23472:
   explanation: "L’altro può spostarsi per una buca o una raffica di vento, soprattutto se è su due ruote: quello spazio evita il contatto."
 23473:
@@ -137,7 +134,6 @@
   explanation: "Il veicolo fermo copre il pedone, che ti sbucherebbe davanti convinto di poter attraversare."
 23511:
   explanation: "Chi rallenta davanti alle strisce ha visto qualcuno che a te è ancora nascosto: il pericolo c’è già prima che si fermi."
-  keyPhrase: "abbia rallentato"
 23512:
   explanation: "Queste corsie servono a entrare e uscire in fila: chi le percorre sta cambiando velocità e può spostarsi da un momento all’altro."
 23513:
@@ -304,14 +300,12 @@
   explanation: "Chi è davanti o dietro può uscire nel tuo stesso momento, senza vederti perché sei nel suo angolo cieco."
 23572:
   explanation: "Prima di uscire acceleri verso l’altro e guardi lo specchietto: se lui frena in quell’istante, lo tamponi."
-  keyPhrase: "in fase di avvicinamento"
 23573:
   explanation: "Quando torni a destra l’altro è in una zona che vedi male: se ti sposti troppo presto, lo tocchi con la coda."
 23574:
   explanation: "Su una strada a doppio senso passi alcuni secondi contromano, e le due velocità si sommano: un errore di calcolo lascia pochissimo tempo."
 23575:
   explanation: "Su una strada stretta i veicoli passano a pochi centimetri: non resta margine per uno sbandamento."
-  keyPhrase: "ridotta larghezza"
 23576:
   explanation: "Il sorpasso deve durare poco: torna a destra appena puoi farlo in sicurezza."
   keyPhrase: "il più a lungo possibile"
@@ -407,10 +401,8 @@
   explanation: "Chi è più veloce non può superarti a destra: finché non rientri, dietro di te si forma una fila."
 23610:
   explanation: "Il veicolo che segui ti copre la vista: se frena per un ostacolo, te ne accorgi troppo tardi."
-  keyPhrase: "accodandosi"
 23611:
   explanation: "Accanto a un camion sei riparato dal vento, ma appena lo superi la raffica ti colpisce di colpo e può farti sbandare."
-  keyPhrase: "forte vento laterale"
 23612:
   explanation: "La piazzola è fuori dalla carreggiata, sul lato destro: non rende pericoloso un sorpasso fatto a sinistra."
   keyPhrase: "piazzola di sosta"

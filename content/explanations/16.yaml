@@ -56,7 +56,6 @@
   explanation: "I comandi cambiano da un modello all’altro: cercare luci o tergicristalli in marcia ti fa togliere gli occhi dalla strada."
 23637:
   explanation: "In un urto chi non è allacciato viene lanciato contro gli altri occupanti. Per i minorenni, inoltre, può risponderne il conducente."
-  keyPhrase: "i passeggeri"
 23638:
   explanation: "Il contachilometri parziale misura solo la lunghezza di un viaggio. Da regolare sono sedile, poggiatesta e specchi."
   keyPhrase: "contachilometri parziale"
@@ -76,7 +75,6 @@
   explanation: "Per un passeggero bastano pochi secondi e tu resti pronto a ripartire: è questo che distingue la fermata dalla sosta."
 23644:
   explanation: "La fermata non serve solo ai passeggeri: vale per ogni bisogno che si risolve in pochi istanti, senza lasciare il veicolo."
-  keyPhrase: "chiedere informazioni"
 23645:
   explanation: "Se resti fermo a lungo o ti allontani si parla di sosta; se è il traffico a bloccarti, di arresto."
 23646:
@@ -116,7 +114,6 @@
   keyPhrase: "motore acceso"
 23659:
   explanation: "Senza quel passaggio, chi cammina dovrebbe girare intorno alla tua auto, in mezzo al traffico."
-  keyPhrase: "un metro"
 23660:
   explanation: "Fuori città si viaggia veloci e nessuno si aspetta un’auto ferma in corsia: il rischio è un tamponamento violento."
 23661:
@@ -162,7 +159,6 @@
   keyPhrase: "La fermata"
 23677:
   explanation: "«Occultare» significa nascondere: chi passa in quei secondi potrebbe non vedere uno STOP o un divieto."
-  keyPhrase: "occultarne la vista"
 23678:
   explanation: "Se il tuo veicolo copre il semaforo anche per un attimo, chi arriva può passare con il rosso senza saperlo."
 23679:
@@ -171,7 +167,6 @@
   explanation: "Un veicolo fermo vicino all’incrocio copre la visuale a chi deve attraversarlo, proprio dove gli altri arrivano veloci."
 23681:
   explanation: "Gli angoli dell’incrocio devono restare liberi: servono per svoltare e per vedere in tempo veicoli e pedoni."
-  keyPhrase: "5 metri"
 23682:
   explanation: "Davanti a un distributore aperto è vietata la sosta. Una breve fermata è permessa."
   keyPhrase: "La fermata"
@@ -228,7 +223,6 @@
   explanation: "Mentre sei lontano non puoi intervenire: un’auto frenata male o messa di traverso può causare danni di cui rispondi tu."
 23701:
   explanation: "Con le chiavi a bordo potrebbe partire chiunque, anche un bambino: chiudere il veicolo protegge gli altri, non solo te."
-  keyPhrase: "senza il suo consenso"
 23702:
   explanation: "Le luci di posizione non servono se il veicolo è ben illuminato dai lampioni o è parcheggiato fuori dalla carreggiata."
   keyPhrase: "in ogni caso"
@@ -237,13 +231,11 @@
   keyPhrase: "più di tre ore"
 23704:
   explanation: "A motore spento la prima marcia è quella che trattiene di più le ruote: fa da riserva se il freno a mano cede."
-  keyPhrase: "rapporto più basso"
 23705:
   explanation: "Anche su una strada che sembra piana, una lieve inclinazione o un piccolo urto bastano a far muovere un’auto non frenata."
   keyPhrase: "indipendentemente dal grado di pendenza"
 23706:
   explanation: "Se freno e marcia non tengono, la ruota si appoggia al bordo del marciapiede e l’auto non scende lungo la strada."
-  keyPhrase: "ruote sterzate"
 23707:
   explanation: "Un motore acceso da fermo inquina e fa rumore senza motivo, e permette a chiunque di partire con il veicolo."
 23708:
@@ -256,7 +248,6 @@
   explanation: "In questa posizione occupi meno carreggiata e riparti senza andare contromano. Non devi lasciare spazio ai pedoni, perché hanno già il marciapiede."
 23711:
   explanation: "Quel corridoio sostituisce il marciapiede: permette di passare, anche con un passeggino, senza finire tra i veicoli."
-  keyPhrase: "un metro"
 23712:
   explanation: "Sulle strade extraurbane si arriva veloci e spesso al buio: un’auto parcheggiata in corsia è un ostacolo inatteso."
 23713:
@@ -280,7 +271,6 @@
   keyPhrase: "margine sinistro"
 23720:
   explanation: "Tre metri sono circa la larghezza di una corsia: bastano a far passare anche un camion o un mezzo di soccorso."
-  keyPhrase: "tre metri"
 23721:
   explanation: "I posti in fila, a spina o a pettine sono disegnati secondo lo spazio disponibile: mettendoti diversamente ostacoli passaggio e manovre."
 23722:
@@ -362,7 +352,6 @@
   explanation: "Chi ha parcheggiato in regola deve poter aprire la portiera e salire, senza aspettare il tuo ritorno."
 23752:
   explanation: "Un’auto chiusa dalla tua non può ripartire nemmeno per un’urgenza: per questo il divieto vale anche senza cartello."
-  keyPhrase: "dovunque"
 23753:
   explanation: "Un’auto in doppia fila blocca chi è parcheggiato e stringe la corsia. Per le due ruote, molto meno ingombranti, la legge fa un’eccezione."
   keyPhrase: "veicoli a due ruote"
@@ -370,7 +359,6 @@
   explanation: "Se lo spazio è occupato, il mezzo pubblico si ferma in mezzo alla strada e i passeggeri scendono tra le auto."
 23755:
   explanation: "Un autobus è lungo circa 12 metri e ha bisogno di spazio per accostare e ripartire, anche dove mancano le strisce."
-  keyPhrase: "15 metri"
 23756:
   explanation: "Le quattro frecce non danno alcun permesso: un’auto non può sostare in doppia fila, nemmeno per pochi minuti."
   keyPhrase: "è consentita"
@@ -382,10 +370,8 @@
   keyPhrase: "è consentita"
 23759:
   explanation: "I veicoli «in servizio di piazza» sono i taxi: quei posti servono loro per aspettare i clienti."
-  keyPhrase: "servizio di piazza"
 23760:
   explanation: "In quegli orari lo spazio serve a banchi e furgoni, che altrimenti dovrebbero fermarsi in mezzo alla strada."
-  keyPhrase: "nelle ore stabilite"
 23761:
   explanation: "La banchina non è un parcheggio: è la fascia laterale dove camminano i pedoni e dove ci si sposta in un’emergenza."
 23762:
@@ -407,7 +393,6 @@
   explanation: "Nelle aree pedonali lo spazio è lasciato a chi cammina: di regola auto e moto non possono nemmeno entrare."
 23769:
   explanation: "In una ZTL lo spazio è riservato a chi ha il permesso: se non puoi circolarci, non puoi nemmeno parcheggiarci."
-  keyPhrase: "non autorizzati"
 23770:
   explanation: "Vigili del fuoco, ambulanze e mezzi di pulizia devono trovare libero quello spazio, senza dover cercare il proprietario di un’auto."
 23771:
@@ -423,7 +408,6 @@
   keyPhrase: "così come la fermata"
 23776:
   explanation: "Senza il veicolo che lo traina («motrice»), un rimorchio non si può spostare subito e occupa a lungo lo spazio di tutti."
-  keyPhrase: "rimorchio staccato"
 23777:
   explanation: "Chi ha la patente deve conoscere il Codice: in curva o sulle strisce non si parcheggia, anche se nessun cartello lo ricorda."
   keyPhrase: "non è condizionata"
@@ -437,7 +421,6 @@
   explanation: "Occupare la fermata costringe i passeggeri a salire e scendere in mezzo al traffico: per questo la multa da sola non basta."
 23781:
   explanation: "Senza strisce, i 15 metri intorno al cartello valgono come spazio di fermata: la sanzione è la stessa."
-  keyPhrase: "sottrazione di punti"
 23782:
   explanation: "Togliere il posto a chi non può usarne un altro è tra le soste più gravi: la legge non si limita alla multa."
 23783:
@@ -461,7 +444,6 @@
   keyPhrase: "è consentita"
 23790:
   explanation: "«Avaria» significa guasto: non ti fermi per scelta né per il traffico, ma perché il veicolo non può proseguire."
-  keyPhrase: "avaria"
 23791:
   explanation: "L’emergenza non riguarda solo i guasti: anche un malore, di chiunque sia a bordo, non permette di aspettare un parcheggio."
   keyPhrase: "o di un passeggero"

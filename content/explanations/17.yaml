@@ -15,7 +15,6 @@
   explanation: "Un veicolo guasto in mezzo alla corsia può essere tamponato e costringe gli altri ad aggirarlo: ogni minuto aumenta il rischio."
 23811:
   explanation: "Anche senza motore un’auto si può spostare di qualche metro. Meno corsia occupa, meno rischia di essere urtata."
-  keyPhrase: "spingere"
 23812:
   explanation: "Segnalare l’ostacolo riduce il pericolo, ma solo toglierlo lo elimina: un conducente distratto potrebbe non vedere l’avviso."
 23813:
@@ -44,7 +43,6 @@
   keyPhrase: "non è stato posto"
 23822:
   explanation: "Questi materiali assorbono il liquido e ridanno presa alle gomme. Senza, l’asfalto resta scivoloso anche dopo che te ne sei andato."
-  keyPhrase: "sabbia, terra, segatura"
 23823:
   explanation: "Da un lato avvisa già il triangolo. I gesti servono dall’altro, dove chi arriva non trova nessun segnale."
   keyPhrase: "solo dalla parte"
@@ -69,7 +67,6 @@
   explanation: "Un guasto non si può prevedere e può spegnere anche le luci: il triangolo deve essere già a bordo."
 23831:
   explanation: "L’avviso serve solo se arriva in anticipo: dopo il triangolo deve restare strada per rallentare e spostarsi."
-  keyPhrase: "almeno 50 metri"
 23832:
   explanation: "A 50 metri il triangolo finirebbe prima dell’incrocio, e chi arriva dalla strada laterale non lo vedrebbe."
 23833:
@@ -100,7 +97,6 @@
   explanation: "Il triangolo deve trovarsi davanti a chi sta andando verso l’ostacolo. Le altre corsie restano libere per evitarlo."
 23842:
   explanation: "Troppo vicino al bordo, il triangolo si confonderebbe con erba e paletti. Più all’interno è davanti agli occhi di chi guida."
-  keyPhrase: "almeno un metro"
 23843:
   explanation: "Il triangolo va nella stessa corsia dell’ostacolo. Quella accanto deve restare libera per chi lo evita."
   keyPhrase: "immediatamente a sinistra"
@@ -111,7 +107,6 @@
   explanation: "Per mettere il triangolo cammini per decine di metri verso il traffico, dove nessuno si aspetta una persona a piedi."
 23846:
   explanation: "Un indumento solo colorato al buio non si vede: l’approvazione garantisce che rifletta davvero la luce dei fari."
-  keyPhrase: "di tipo approvato"
 23847:
   explanation: "Dal traffico veloce ti separa solo una striscia dipinta: chi non ti vede può sfiorarti o investirti."
   keyPhrase: "anche se"
@@ -129,7 +124,6 @@
   keyPhrase: "anche nei centri abitati"
 23853:
   explanation: "Tra veicoli che vanno a 110 o 130 km/h, un’auto così lenta verrebbe raggiunta di colpo, con il rischio di tamponamenti."
-  keyPhrase: "80 km/h"
 23854:
   explanation: "Un trattore non supera i 40 km/h: per chi arriva a velocità tripla è quasi un ostacolo fermo."
 23855:
@@ -160,7 +154,6 @@
   explanation: "A 130 km/h non si riesce a evitare chi cammina. Le aree di servizio e di sosta, invece, sono separate dal traffico veloce."
 23865:
   explanation: "Un cane libero può spaventarsi e raggiungere la carreggiata in pochi secondi: al guinzaglio questo rischio non c’è."
-  keyPhrase: "debitamente custoditi"
 23866:
   explanation: "Camminare accanto al traffico veloce è così rischioso che la legge lo ammette soltanto per necessità, come arrivare alla colonnina SOS."
   keyPhrase: "solo per raggiungere"
@@ -182,7 +175,6 @@
   keyPhrase: "solo nelle aree"
 23873:
   explanation: "Quei posti servono per le pause di chi viaggia, non come deposito: dopo un giorno il veicolo può essere rimosso."
-  keyPhrase: "24 ore"
 23874:
   explanation: "Il divieto di dare passaggi in autostrada vale verso chiunque, anche verso una persona con disabilità."
   keyPhrase: "è consentito"
@@ -255,7 +247,6 @@
   keyPhrase: "di un passeggero"
 23900:
   explanation: "Più resti fermo, più rischi di essere urtato e ostacoli i soccorsi. Passato quel tempo, il veicolo può essere rimosso."
-  keyPhrase: "tre ore"
 23901:
   explanation: "Il malore di un passeggero è un’emergenza: puoi fermarti, usando la corsia di emergenza o una piazzola."
   keyPhrase: "è vietato"
@@ -298,7 +289,6 @@
   keyPhrase: "al guinzaglio"
 23917:
   explanation: "Un bambino così piccolo non arriva alle pedane e non ha la forza per tenersi in frenata o in curva."
-  keyPhrase: "minori di anni 5"
 23918:
   explanation: "Su due ruote basta uno strappo del cavo, o una spinta di lato, per perdere l’equilibrio."
 23919:
@@ -332,16 +322,13 @@
   explanation: "La sagoma indica le misure massime ammesse. Corsie, ponti e gallerie sono pensati per quelle: un carico più grande può urtare."
 23931:
   explanation: "«Longitudinalmente» significa in lunghezza. Un oggetto oltre il muso entrerebbe negli incroci prima di te, colpendo chi passa."
-  keyPhrase: "parte anteriore"
 23932:
   explanation: "Ciò che non si può accorciare, come una trave, ha un margine sul retro: su un’auto di 4 metri sono 1,20 metri."
   keyPhrase: "fino ai 3/10"
 23933:
   explanation: "Al buio gli altri capiscono la tua larghezza dalle luci: una sporgenza piccola è ammessa, una maggiore verrebbe urtata."
-  keyPhrase: "30 centimetri"
 23934:
   explanation: "La parte che tocca terra rovina l’asfalto e può impigliarsi o perdere pezzi, anche se il resto poggia su ruote."
-  keyPhrase: "anche se"
 23935:
   explanation: "Gli altri calcolano lo spazio guardando il veicolo e possono non notare ciò che sporge: rispettare le misure non basta."
 23936:
@@ -394,12 +381,10 @@
   keyPhrase: "non sia un rimorchio"
 23954:
   explanation: "Non serve per forza una barra: conta che il collegamento regga gli strappi e si veda, così nessuno prova a passarci in mezzo."
-  keyPhrase: "fune, catena, cavo"
 23955:
   explanation: "Da lontano un cavo è quasi invisibile: senza un segnale, un pedone o una moto potrebbero infilarsi tra i due veicoli."
 23956:
   explanation: "Un collegamento che si spezza lascia il veicolo guasto in mezzo al traffico: per questo alla multa si aggiunge una piccola perdita di punti."
-  keyPhrase: "2 punti"
 23957:
   explanation: "In autostrada puoi trainare solo un rimorchio. Per un veicolo guasto devi chiamare il soccorso autorizzato."
   keyPhrase: "In autostrada"
@@ -441,7 +426,6 @@
   explanation: "Prima di girare il ciclomotore rallenta molto e può spostarsi: più vai forte, più in fretta sparisce lo spazio tra voi."
 23973:
   explanation: "Avere ragione non evita l’urto. Se ti aspetti l’errore dell’altro, tieni già lo spazio per frenare."
-  keyPhrase: "deve prevedere"
 23974:
   explanation: "Passando troppo vicino puoi far cadere chi è su due ruote anche senza toccarlo: bastano lo spavento o lo spostamento d’aria."
 23975:
@@ -488,7 +472,6 @@
   explanation: "Un paraurti rigido non si deforma, e stando in alto colpisce le parti meno protette dell’altra auto."
 23991:
   explanation: "Le grandi dimensioni lasciano poco margine nelle vie strette, e il baricentro alto rende il veicolo meno stabile in una sterzata brusca."
-  keyPhrase: "particolarmente impegnativa"
 23992:
   explanation: "Peso e altezza non garantiscono la sicurezza: un SUV si ribalta più facilmente e fa più danni agli altri."
   keyPhrase: "garantisce la massima sicurezza"
@@ -511,7 +494,6 @@
   explanation: "I montanti ai lati del parabrezza e i poggiatesta sono vicini ai tuoi occhi: bastano a coprire un pedone o una moto."
 24000:
   explanation: "Attraverso quei vetri guardi la strada, gli incroci e gli specchi: una pellicola toglie luce e nitidezza, soprattutto di notte."
-  keyPhrase: "vetri laterali anteriori"
 24001:
   explanation: "Sedere in alto fa vedere più lontano, ma non vicino: cofano e fiancate coprono chi è basso e accanto al veicolo."
 24002:
@@ -561,7 +543,6 @@
   keyPhrase: "solo"
 24018:
   explanation: "In salita ciò che si stacca scivola e rotola all’indietro, cioè proprio verso di te."
-  keyPhrase: "in salita"
 24019:
   explanation: "Finché resti dietro sei nel punto in cui il carico può cadere. Superando dove è sicuro esci dalla zona di pericolo."
   keyPhrase: "sorpassarlo appena possibile"
@@ -594,7 +575,6 @@
   explanation: "La massa da fermare è maggiore: quando freni, il rimorchio continua a spingere l’auto in avanti."
 24031:
   explanation: "Il rimorchio offre al vento una fiancata in più, ma ha poco peso che lo tenga a terra."
-  keyPhrase: "rimorchio leggero"
 24032:
   explanation: "Sopra le ruote il peso resta in equilibrio. Troppo avanti schiaccia il gancio; troppo indietro fa oscillare il rimorchio."
   keyPhrase: "al suo asse"
@@ -608,12 +588,10 @@
   explanation: "Un rimorchio alto o largo può nasconderti chi sta sorpassando: devi scoprirlo da fermo, quando puoi ancora sistemare gli specchi."
 24037:
   explanation: "Anche parcheggiato, un rimorchio può muoversi e fare danni. La polizza dell’auto lo copre solo finché è agganciato."
-  keyPhrase: "rischio statico"
 24038:
   explanation: "Il freno a inerzia è diffuso perché non va collegato ai freni dell’auto: si aziona da solo quando il rimorchio spinge sul gancio."
 24039:
   explanation: "Il rimorchio è un veicolo a sé, immatricolato a parte, e può essere trainato da auto diverse."
-  keyPhrase: "targa propria"
 24040:
   explanation: "Troppo peso sul gancio abbassa la coda dell’auto e alleggerisce lo sterzo. Gli oggetti pesanti vanno vicino all’asse del rimorchio."
   keyPhrase: "gancio di traino"
@@ -674,7 +652,6 @@
   keyPhrase: "non comprende il conducente"
 24061:
   explanation: "Chi ti segue regola la distanza su ciò che vede: il pannello deve quindi trovarsi nel punto più arretrato."
-  keyPhrase: "all'estremità"
 24062:
   explanation: "Il quadrato bianco e rosso avvisa che l’ingombro continua oltre il paraurti. I pannelli dei mezzi pesanti, invece, sono lunghi, gialli e rossi."
 24063:
@@ -712,7 +689,6 @@
   keyPhrase: "bandiera di colore rosso"
 24075:
   explanation: "Il baricentro è il centro del peso: più è alto, più la spinta laterale della curva riesce a inclinare la roulotte."
-  keyPhrase: "il più basso possibile"
 24076:
   explanation: "Una roulotte più pesante da un lato è già inclinata: in curva basta una spinta minore per sollevare la ruota opposta."
 24077:
@@ -723,7 +699,6 @@
   keyPhrase: "durante la circolazione"
 24079:
   explanation: "Un cavetto unisce il freno del rimorchio all’auto: se l’aggancio cede, si tende e blocca le ruote prima che il rimorchio prosegua da solo."
-  keyPhrase: "automaticamente"
 24080:
   explanation: "Con l’umidità, cavi e parti metalliche ferme da mesi si ossidano e scorrono male: prova i freni prima di partire."
 24081:
@@ -733,7 +708,6 @@
   keyPhrase: "non avviene simultaneamente"
 24083:
   explanation: "L’auto rallenta, ma il rimorchio tende a proseguire: così comprime un meccanismo nell’aggancio, che tira i suoi freni."
-  keyPhrase: "si avvicina"
 24084:
   explanation: "Quando freni il carico tende a continuare la sua corsa, quindi scivola in avanti."
   keyPhrase: "all'indietro"
@@ -751,13 +725,11 @@
   keyPhrase: "prima della motrice"
 24089:
   explanation: "Da solo un rimorchio non si può spostare in fretta, e in città finirebbe per usare la strada come un deposito."
-  keyPhrase: "rimorchio staccato"
 24090:
   explanation: "Agganciati, auto e rimorchio si muovono come un unico veicolo: dei danni risponde l’assicurazione di quello che traina."
   keyPhrase: "stessa polizza"
 24091:
   explanation: "Gli specchi devono uscire quanto basta per vedere oltre il rimorchio: se sporgono di più, possono colpire ciclisti e veicoli."
-  keyPhrase: "20 centimetri"
 24092:
   explanation: "Rapporto 1 significa che il rimorchio pesa quanto l’auto. Se pesasse di più, potrebbe spingerla e farla sbandare, anche avendo i freni."
   keyPhrase: "valore di 1"
@@ -839,12 +811,10 @@
   explanation: "Il rimorchio ti copre la vista e si sposta in modo diverso dall’auto: può urtare ciò che dal posto di guida non vedi."
 24120:
   explanation: "Le ruote del rimorchio non sterzano: vengono tirate verso il gancio, quindi tagliano la curva all’interno."
-  keyPhrase: "raggio inferiore"
 24121:
   explanation: "Un liquido non si può legare: a ogni manovra forma un’onda che sposta il peso di colpo e spinge il rimorchio."
 24122:
   explanation: "Troppo peso sul gancio abbassa la coda e alza il muso: lo sterzo perde presa e i fari abbagliano chi arriva."
-  keyPhrase: "fascio luminoso dei fari"
 24123:
   explanation: "Anche se vai piano, in curva il rimorchio fa un percorso più stretto di quello dell’auto."
   keyPhrase: "lo stesso percorso"
@@ -861,7 +831,6 @@
   explanation: "A ogni curva i pezzi sfregano tra loro: sporchi o asciutti si consumano, e l’aggancio può bloccarsi o allentarsi."
 24128:
   explanation: "Un «gioco» è un movimento tra pezzi allentati. Come una crepa, peggiora a ogni strappo finché il rimorchio può staccarsi."
-  keyPhrase: "giochi"
 24129:
   explanation: "Su un dosso l’auto scende mentre il rimorchio sta ancora salendo: un aggancio del tutto rigido si piegherebbe."
   keyPhrase: "sufficienti oscillazioni"
@@ -891,7 +860,6 @@
   keyPhrase: "aumentare la pressione"
 24139:
   explanation: "Con il peso sui sostegni le gomme non restano schiacciate nello stesso punto, quindi non si deformano."
-  keyPhrase: "sollevati da terra"
 24140:
   explanation: "Auto e rimorchio hanno gomme e pesi diversi. Per ciascuno usa la pressione indicata dal suo costruttore."
   keyPhrase: "deve essere la stessa"
