@@ -52,7 +52,14 @@
   law: [CdS 78, CdS 155]
 4684:
   title: "Smaltire olio, batterie e veicoli"
-  explanation: "Batterie, olio e antigelo contengono sostanze che la natura non riesce a eliminare e che avvelenano il terreno e l’acqua sotterranea: non abbandonarli e non versarli nelle fogne. Quando compri una batteria, il negozio ritira gratis quella vecchia. L’olio usato fa male anche alla pelle, quindi evita di toccarlo a lungo. Un veicolo da rottamare va a un demolitore autorizzato. I camper svuotano le acque sporche e il serbatoio del WC solo negli impianti fatti apposta."
+  explanation: |-
+    I rifiuti di un veicolo avvelenano il terreno e l’acqua sotterranea: abbandonarli è vietato.
+
+    - Non versare olio e antigelo a terra o nelle fogne.
+    - Non toccare a lungo l’olio usato: fa male alla pelle.
+    - Quando compri una batteria, il negozio ritira gratis quella vecchia.
+    - Un veicolo da rottamare va a un demolitore autorizzato.
+    - I camper svuotano acque sporche e WC solo negli impianti fatti apposta.
   law: [CdS 185]
 4685:
   title: "Rispettare la strada"
