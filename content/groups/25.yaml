@@ -80,7 +80,14 @@
   law: []
 4706:
   title: "Freni deboli o squilibrati"
-  explanation: "I freni rendono meno se nel circuito c’è aria o vapore, se pastiglie, dischi o tamburi sono consumati, o se si scaldano per le troppe frenate. Fanno frenare male anche un carico eccessivo o mal distribuito e una pressione diversa nelle gomme dello stesso asse. Con i freni squilibrati possono bloccarsi le ruote di un solo lato. Il veicolo sbanda verso la ruota che si blocca prima e le gomme si consumano in modo irregolare."
+  explanation: |-
+    Con i freni squilibrati possono bloccarsi le ruote di un solo lato: il veicolo sbanda da quella parte e le gomme si consumano male. La frenata diventa debole o squilibrata con:
+
+    - aria o vapore nel circuito;
+    - pastiglie, dischi o tamburi consumati;
+    - freni surriscaldati dalle troppe frenate;
+    - carico eccessivo o mal distribuito;
+    - pressione diversa nelle gomme dello stesso asse.
   law: [CdS 79]
 4707:
   title: "A che cosa servono le sospensioni"
@@ -100,7 +107,13 @@
   law: []
 4711:
   title: "Sterzo e servosterzo"
-  explanation: "Il servosterzo rende leggero il volante; quello idraulico lavora solo a motore acceso. Un volante duro può indicare un suo guasto oppure gomme sgonfie. Se fori, l’auto tira verso la ruota bucata e il servosterzo ti aiuta a tenerla dritta. Se il volante vibra, fai bilanciare le ruote davanti. Fai controllare anche la convergenza (l’allineamento delle ruote) e il gioco (il movimento a vuoto del volante): se non sono a posto, sterzi con poca precisione."
+  explanation: |-
+    Il servosterzo rende leggero il volante; quello idraulico lavora solo a motore acceso. Impara a riconoscere i problemi.
+
+    - Volante duro: servosterzo guasto oppure gomme sgonfie.
+    - Volante che vibra: ruote anteriori da bilanciare.
+    - Gomma forata: l’auto tira da quel lato e il servosterzo ti aiuta a tenerla dritta.
+    - Sterzata imprecisa: ruote non allineate (convergenza) o troppo movimento a vuoto del volante (gioco).
   law: []
 4712:
   title: "Impianto di scarico"
