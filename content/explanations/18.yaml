@@ -46,7 +46,7 @@
 24158:
   explanation: "Gocce e fiocchi nascondono la sagoma di un veicolo, mentre le sue luci si notano da più lontano: così gli altri possono frenare in tempo."
 24159:
-  explanation: "Gli anabbaglianti vanno accesi in tutte le gallerie, comprese quelle illuminate bene."
+  explanation: "Anche dove tu ci vedi bene, i fari servono a farti vedere dagli altri: vanno accesi in tutte le gallerie."
   keyPhrase: "solo se scarsamente illuminate"
 24160:
   explanation: "Nonostante il nome, quella luce non serve solo nella nebbia: anche gli spruzzi sollevati dalle ruote ti nascondono a chi ti segue."
@@ -63,7 +63,7 @@
   explanation: "Sotto i lampioni tu vedi la strada, ma pedoni e conducenti riconoscono un’auto in arrivo soprattutto dai suoi fari."
   keyPhrase: "anche se"
 24165:
-  explanation: "Nelle gallerie illuminate gli anabbaglianti non sono solo permessi: sono obbligatori."
+  explanation: "Gli anabbaglianti non accecano e ti rendono visibile: in galleria sono obbligatori anche se c’è l’illuminazione."
   keyPhrase: "non è consentito"
 24166:
   explanation: "Le luci di posizione non illuminano la strada. Dove servono gli anabbaglianti, non possono prenderne il posto."
@@ -312,7 +312,7 @@
   explanation: "Il divieto cittadino riguarda solo gli abbaglianti tenuti accesi. Un breve lampeggio avvisa chi ti precede senza accecarlo e senza fare rumore."
   keyPhrase: "anche all'interno dei centri abitati"
 24260:
-  explanation: "I brevi lampeggi sono permessi anche in città, per evitare un incidente o per annunciare un sorpasso."
+  explanation: "Un breve lampeggio non acceca, quindi è permesso anche in città, per evitare un incidente o annunciare un sorpasso."
   keyPhrase: "soltanto sulle strade extraurbane"
 24261:
   explanation: "Un pericolo può presentarsi a qualsiasi ora: nei centri abitati puoi lampeggiare anche di notte."
@@ -408,7 +408,7 @@
   explanation: "La spia della pressione dell’olio è rossa, perché segnala un guasto per cui devi fermarti subito."
   keyPhrase: "giallo ambra"
 24297:
-  explanation: "A essere troppo bassa è la pressione dell’olio, non la sua temperatura."
+  explanation: "L’oliatore è collegato a un sensore di pressione, non a un termometro: avvisa che l’olio non viene spinto abbastanza nel motore."
   keyPhrase: "temperatura troppo bassa"
 24298:
   explanation: "La spia non misura il consumo di olio: avvisa che la pressione non basta a lubrificare il motore."

@@ -39,7 +39,7 @@
   explanation: "Chi consegna la posta non è tra le persone esenti. Deve allacciarsi anche se sale e scende spesso."
   keyPhrase: "Il postino"
 24334:
-  explanation: "L’età non dà diritto all’esenzione: la cintura si allaccia anche dopo i 65 anni."
+  explanation: "In un urto una persona anziana rischia ferite ancora più gravi. L’età da sola non dà diritto all’esenzione."
   keyPhrase: "oltre 65 anni"
 24335:
   explanation: "Con il foglio rosa devi allacciarti come tutti. Durante la lezione è esente l’istruttore, non l’allievo."
@@ -54,10 +54,10 @@
   explanation: "La testa di un adulto è fragile quanto quella di un ragazzo: per il casco la legge non fa differenze di età né di posto."
   keyPhrase: "anche se maggiorenne"
 24340:
-  explanation: "Sul ciclomotore l’obbligo del casco non finisce a 18 anni: vale anche per i maggiorenni."
+  explanation: "In una caduta un adulto rischia quanto un ragazzo: l’obbligo del casco non finisce a 18 anni."
   keyPhrase: "solo se minorenni"
 24341:
-  explanation: "Il tipo di patente non conta. Anche con la B, sul ciclomotore a due ruote devi portare il casco."
+  explanation: "Avere la patente B non ti protegge la testa. L’obbligo del casco dipende dal veicolo, non dalla patente."
   keyPhrase: "non è obbligatorio"
 24342:
   explanation: "Anche cadendo da un ciclomotore puoi battere la testa: il casco è obbligatorio proprio come in moto."
@@ -109,7 +109,7 @@
   explanation: "In città gli urti sono frequenti e la cintura è molto efficace proprio alle velocità cittadine."
   keyPhrase: "utilità trascurabile"
 24361:
-  explanation: "La lunghezza del percorso non conta. Ti allacci anche per fare pochi metri in città."
+  explanation: "Un incidente può capitare anche a pochi metri da casa: la cintura è obbligatoria su qualsiasi percorso."
   keyPhrase: "Non è obbligatorio"
 24362:
   explanation: "In un urto un adulto non riesce a trattenere un bambino in braccio e può schiacciarlo. Il bambino deve stare nel suo seggiolino."
@@ -249,10 +249,10 @@
   explanation: "Anche cadendo da un ciclomotore puoi battere il mento e il viso: il casco integrale li protegge."
   keyPhrase: "è inutile"
 24418:
-  explanation: "Età ed esperienza non cambiano la regola: il casco è obbligatorio anche per chi guida da molti anni."
+  explanation: "Anche un conducente esperto può cadere, magari per colpa di altri. Il casco è obbligatorio a ogni età."
   keyPhrase: "non riguarda i maggiorenni"
 24419:
-  explanation: "Il caldo non è una scusa: devi tenere il casco allacciato con qualsiasi temperatura."
+  explanation: "Con il caldo una caduta non è meno pericolosa: devi tenere il casco allacciato con qualsiasi temperatura."
   keyPhrase: "diventa facoltativo"
 24420:
   explanation: "Una visiera pulita e senza graffi ti fa vedere bene e ripara gli occhi. Conviene tenerla abbassata."
@@ -331,7 +331,7 @@
   explanation: "I guanti coprono mano e polso. Il gomito è riparato dalle protezioni della giacca."
   keyPhrase: "coprono anche il gomito"
 24448:
-  explanation: "Gli stessi guanti vanno benissimo sul ciclomotore: anche lì, se cadi, le mani toccano l’asfalto."
+  explanation: "I guanti da moto servono anche sul ciclomotore: pure lì, se cadi, le mani toccano l’asfalto."
   keyPhrase: "non sono idonei"
 24449:
   explanation: "Il primo compito dei guanti è salvare le mani in una caduta. Per questo servono anche d’estate."

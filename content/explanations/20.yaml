@@ -179,7 +179,7 @@
   explanation: "Il quad ha il manubrio come una moto, ma per la patente contano le quattro ruote: è un quadriciclo, quindi rientra nella B1."
   keyPhrase: "con manubrio"
 24532:
-  explanation: "Queste sono le moto della patente A1. La B1 è per i quadricicli e non vale per nessun motociclo."
+  explanation: "Questi limiti descrivono le moto della patente A1. La B1 è per i quadricicli e non vale per nessun motociclo."
   keyPhrase: "motocicli"
 24533:
   explanation: "La B1 non si estende a tutti i tricicli quando compi 18 anni. Per quelli oltre 15 kW servono 21 anni e la A o, in Italia, la B."
@@ -472,7 +472,7 @@
   explanation: "Puoi perdere punti anche senza ritiro o sospensione: per esempio se usi male le luci."
   keyPhrase: "esclusivamente"
 24650:
-  explanation: "Nei primi tre anni i punti persi sono il doppio, non il triplo."
+  explanation: "Per i neopatentati i punti persi raddoppiano, non triplicano: un’infrazione da 5 punti ne costa 10, non 15."
   keyPhrase: "il triplo"
 24651:
   explanation: "Con la A o la B, corso ed esame ti ridanno 6 punti, non 9, e non ti portano oltre 20."
@@ -503,7 +503,7 @@
 24661:
   explanation: "Troppo peso allunga la frenata, e i passeggeri in più restano senza cintura. Ne risponde chi guida, anche con i punti."
 24662:
-  explanation: "«Omesso uso» significa non portarle. Senza le lenti che ti servono vedi tardi segnali e pedoni: è un pericolo, non una semplice dimenticanza."
+  explanation: "Senza le lenti che ti servono vedi tardi segnali e pedoni. Non portarle («omesso uso») è un pericolo, non una semplice dimenticanza."
 24663:
   explanation: "La corsia di emergenza deve restare libera per soccorsi e veicoli guasti. Occuparla crea un pericolo grave, punito anche con i punti."
 24665:
@@ -575,7 +575,7 @@
   explanation: "La patente è una sola, anche con più categorie: una visita rinnova sia la A sia la B."
   keyPhrase: "due specifiche visite mediche"
 24691:
-  explanation: "Tra i 50 e i 70 anni di età la B dura 5 anni, non 8."
+  explanation: "Le durate della B sono 10, 5, 3 e 2 anni. Tra i 50 e i 70 anni di età vale la seconda: 5 anni."
   keyPhrase: "otto anni"
 24692:
   explanation: "La BE ha le stesse scadenze della B: fino ai 50 anni di età dura 10 anni."

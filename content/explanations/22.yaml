@@ -182,7 +182,7 @@
   explanation: "La febbre alta non è il segno tipico dello shock. Di solito il ferito è freddo e ha i brividi."
   keyPhrase: "forte aumento della temperatura"
 24897:
-  explanation: "Il segno da cercare sulla pelle è un forte pallore, non le macchie scure."
+  explanation: "Nello shock alla pelle arriva poco sangue, quindi il segno da cercare è un forte pallore, non le macchie scure."
   keyPhrase: "ampie macchie scure"
 24898:
   explanation: "Chi è sotto shock è pallido e sente freddo, perché alla pelle arriva poco sangue."
@@ -312,7 +312,7 @@
 24945:
   explanation: "Un colpo violento provoca dolore e può far perdere sangue dentro il corpo, anche quando da fuori non si vede nulla."
 24946:
-  explanation: "Anche un’emozione molto forte, come paura, rabbia o gioia, è tra le cause dello shock."
+  explanation: "Un’emozione violenta agisce sul sistema nervoso, che regola cuore e pressione: per i quiz è tra le cause dello shock."
   keyPhrase: "non può dipendere"
 24947:
   explanation: "Un forte trauma è proprio una delle cause più comuni dello shock dopo un incidente."

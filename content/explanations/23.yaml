@@ -140,7 +140,7 @@
   explanation: "Un incidente può capitare anche in pochi metri, e nessuna polizza lo coprirebbe. Prima di usare il veicolo devi assicurarlo."
   keyPhrase: "si può continuare a usare"
 25023:
-  explanation: "L’obbligo di assicurazione vale anche in Italia: un veicolo scoperto non circola né qui né all’estero."
+  explanation: "Senza polizza le vittime non sono coperte, ovunque avvenga l’incidente: il veicolo non può circolare né in Italia né all’estero."
   keyPhrase: "si può utilizzare"
 25024:
   explanation: "Anche la sosta su una strada pubblica conta come circolazione, quindi richiede una polizza valida."
@@ -205,7 +205,7 @@
 25046:
   explanation: "Il «premio» è il prezzo della polizza e segue il tuo rischio: senza incidenti la classe migliora (bonus), con incidenti peggiora (malus)."
 25047:
-  explanation: "Il bonus-malus si usa anche nelle polizze delle moto, non solo in quelle delle auto."
+  explanation: "Il bonus-malus dipende dagli incidenti che causi, non dal numero di ruote: si usa anche nelle polizze delle moto."
   keyPhrase: "non si applica"
 25048:
   explanation: "Se causi più incidenti il contratto resta valido, ma al rinnovo paghi di più."
@@ -261,7 +261,7 @@
 31015:
   explanation: "Buio, nebbia e pioggia nascondono gli ostacoli: li vedi più tardi, e quindi cominci più tardi anche a frenare."
 31016:
-  explanation: "Quando sei in ansia la mente è occupata dalle preoccupazioni, e ne resta meno per ciò che succede in strada."
+  explanation: "Quando sei in ansia la mente è occupata dalle preoccupazioni, e noti più tardi ciò che succede in strada."
 31017:
   explanation: "Quasi tutti si credono più bravi della media, e stanchezza o alcol peggiorano proprio il giudizio su se stessi."
 31018:

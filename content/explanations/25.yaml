@@ -54,7 +54,7 @@
   explanation: "La velocità va adattata all’aderenza: più la strada è scivolosa, più devi andare piano."
   keyPhrase: "non condiziona"
 25190:
-  explanation: "Su un fondo scivoloso ti fermi in più metri, non in meno."
+  explanation: "Coefficiente basso significa fondo scivoloso: le gomme frenano meno e ti servono più metri per fermarti."
   keyPhrase: "riduce"
 25191:
   explanation: "Una strada scivolosa non fa risparmiare. Anzi, le ruote che slittano sprecano la spinta del motore."
@@ -107,7 +107,7 @@
 25209:
   explanation: "In curva un carico libero scivola verso l’esterno e sposta il peso proprio dal lato verso cui il veicolo tende a cadere."
 25210:
-  explanation: "Le ruote sono la base del veicolo. Come te con i piedi uniti, su una base stretta perde l’equilibrio con una spinta minore."
+  explanation: "Le ruote sono la base del veicolo. Su una base stretta basta una spinta minore per cadere, come quando stai a piedi uniti."
   keyPhrase: "carreggiata stretta"
 25211:
   explanation: "Più la curva è stretta, più bruscamente cambi direzione: alla stessa velocità, la forza centrifuga è maggiore."
@@ -304,7 +304,7 @@
 25282:
   explanation: "In frenata gli oggetti scivolano in avanti: una bottiglia incastrata sotto il pedale può impedirti di frenare."
 25283:
-  explanation: "Con il telefono in mano ne resta una sola per volante e cambio, e in un’emergenza non riesci a manovrare."
+  explanation: "Se reggi il telefono, ti resta una sola mano per volante e cambio, e in un’emergenza non riesci a manovrare."
 25284:
   explanation: "Un bambino può tirare la maniglia per gioco mentre l’auto viaggia, oppure scendere di colpo dal lato del traffico."
 25285:
@@ -560,7 +560,7 @@
   explanation: "Una molla più robusta rimbalza lo stesso. Per frenare le oscillazioni gli ammortizzatori servono sempre."
   keyPhrase: "possono essere sostituiti"
 25384:
-  explanation: "Un veicolo ha tutti e due: le molle delle sospensioni assorbono i colpi e gli ammortizzatori fermano i rimbalzi."
+  explanation: "Sospensioni e ammortizzatori lavorano insieme: le molle assorbono i colpi, gli ammortizzatori fermano i rimbalzi."
   keyPhrase: "difficilmente di tutti e due"
 25385:
   explanation: "Anche quelli sigillati si consumano e possono perdere olio. Vanno controllati e, se serve, cambiati."
@@ -626,7 +626,7 @@
   explanation: "I gas escono dal motore a centinaia di gradi. Lungo tubi e marmitte cedono calore, e arrivano fuori meno pericolosi."
   keyPhrase: "la temperatura"
 25409:
-  explanation: "Dell’impianto fa parte il silenziatore, che con le sue camere interne attutisce gli scoppi del motore."
+  explanation: "L’impianto di scarico comprende il silenziatore, che con le sue camere interne attutisce gli scoppi del motore."
 25410:
   explanation: "Prima di uscire, i gas attraversano il catalizzatore e spesso un filtro, che eliminano gran parte delle sostanze nocive e delle polveri."
 25411:

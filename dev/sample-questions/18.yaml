@@ -139,7 +139,7 @@
     answer: false
     explanation: "Devi passare agli anabbaglianti ogni volta che rischi di abbagliare qualcuno, pedoni compresi."
     keyPhrase: "puoi lasciare accesi gli abbaglianti"
-  - text: "Quando di notte raggiungi un’altra auto, devi abbassare i fari"
+  - text: "Quando di notte raggiungi un’altra auto, devi spegnere gli abbaglianti"
     answer: true
     explanation: "Gli abbaglianti si riflettono negli specchietti dell’altra auto e accecano chi la guida."
 4588:

@@ -140,7 +140,7 @@
     explanation: "Un pericolo ignorato può causare un secondo incidente e ferire anche te."
   - text: "Se un ferito ha molto male, puoi dargli un tuo antidolorifico"
     answer: false
-    explanation: "Non conosci le sue lesioni né le sue allergie: le medicine le dà solo il personale sanitario."
+    explanation: "Non conosci le lesioni né le allergie del ferito: le medicine le dà solo il personale sanitario."
     keyPhrase: "puoi dargli un tuo antidolorifico"
 4654:
   - text: "Può andare sotto shock solo chi ha perso sangue"
