@@ -68,7 +68,7 @@
   headingPrefix: "Ingombro della carreggiata"
   thumbnail: projecting-load-plate
 - number: 18
-  title: "Luci, clacson e spie"
+  title: "Luci, frecce e spie"
   headingPrefix: "Uso delle luci"
   thumbnail: low-beam-symbol
 - number: 19

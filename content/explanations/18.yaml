@@ -61,7 +61,7 @@
   explanation: "Gli anabbaglianti non accecano solo perché puntano verso il basso. Se il fascio è troppo alto, arriva agli occhi degli altri."
 24164:
   explanation: "Sotto i lampioni tu vedi la strada, ma pedoni e conducenti riconoscono un’auto in arrivo soprattutto dai suoi fari."
-  keyPhrase: "anche se"
+  keyPhrase: "l'illuminazione pubblica è sufficiente"
 24165:
   explanation: "Gli anabbaglianti non accecano e ti rendono visibile: in galleria sono obbligatori anche se c’è l’illuminazione."
   keyPhrase: "non è consentito"
@@ -117,7 +117,7 @@
   explanation: "La luce della targa serve anche di giorno, per esempio in galleria, con la nebbia o con la pioggia forte."
   keyPhrase: "solo di notte"
 24186:
-  explanation: "Quando parcheggi fuori dalla strada puoi spegnere tutte le luci, compresa quella della targa."
+  explanation: "La luce della targa serve a identificare un veicolo nel traffico. In sosta fuori dalla strada scaricherebbe soltanto la batteria."
   keyPhrase: "deve rimanere accesa"
 24187:
   explanation: "Le quattro frecce segnalano un’emergenza, e sul cruscotto il pericolo è rosso. Verde è la spia delle frecce usate per svoltare."
@@ -167,7 +167,7 @@
 24204:
   explanation: "I raggi inclinati indicano gli anabbaglianti, e il verde segnala un normale dispositivo in funzione. Il blu è per gli abbaglianti."
 24205:
-  explanation: "Il blu è per gli abbaglianti. Questo simbolo, con i raggi verso il basso, sta su una spia verde."
+  explanation: "I raggi inclinati verso il basso indicano gli anabbaglianti, che hanno la spia verde. Il blu è per gli abbaglianti, con i raggi orizzontali."
   keyPhrase: "blu"
 24206:
   explanation: "Qui manca la linea ondulata che rappresenta la nebbia: il simbolo è quello degli anabbaglianti."
@@ -194,7 +194,7 @@
   explanation: "Questa spia lampeggia quando metti la freccia. Le luci di posizione ne hanno un’altra, fissa."
   keyPhrase: "luci di posizione"
 24215:
-  explanation: "Le due frecce indicano la leva degli indicatori di direzione, non l’interruttore delle luci di posizione."
+  explanation: "Le due punte opposte indicano destra e sinistra: è il comando delle frecce. Le luci di posizione hanno come simbolo due piccole lampade."
   keyPhrase: "luci di posizione"
 24216:
   explanation: "Il triangolo richiama i segnali di pericolo. Disegnato doppio su un pulsante, indica le «quattro frecce», che nei quiz si chiamano segnalazione luminosa di pericolo."
@@ -211,7 +211,7 @@
   explanation: "La spia del freno a mano mostra di solito una P in un cerchio tra due parentesi. Il doppio triangolo indica le luci di emergenza."
   keyPhrase: "freno a mano inserito"
 24222:
-  explanation: "Le quattro frecce non partono da sole a ogni incidente: devi accenderle tu con il pulsante."
+  explanation: "Il doppio triangolo è il pulsante delle quattro frecce, che premi tu. Solo alcune auto le accendono da sole, e non per qualsiasi urto."
   keyPhrase: "automaticamente ad ogni incidente"
 24223:
   explanation: "Nella corsia accanto può arrivare qualcuno che non hai visto. La freccia gli dà il tempo di capire e di rallentare."
@@ -235,7 +235,7 @@
   explanation: "Lo spartitraffico non cambia la regola: la freccia serve per cambiare corsia, sorpassare e uscire."
   keyPhrase: "Non è mai necessario"
 24232:
-  explanation: "Se ti sposti verso il margine sinistro per fermarti, devi avvisare gli altri con la freccia sinistra."
+  explanation: "Senza freccia, chi ti segue potrebbe iniziare un sorpasso proprio mentre ti sposti a sinistra. Ogni spostamento di lato va segnalato."
   keyPhrase: "Non si devono usare"
 24233:
   explanation: "La frenata è segnalata dalle luci di arresto. Per un rallentamento improvviso usi le quattro frecce, non quella destra."
@@ -296,7 +296,7 @@
   explanation: "Una galleria urbana fa parte del centro abitato, dove si usano gli anabbaglianti. Anche a senso unico abbaglieresti chi ti precede, attraverso gli specchietti."
   keyPhrase: "nelle gallerie urbane"
 24254:
-  explanation: "Chi trasporta un ferito o un malato grave accende gli anabbaglianti. Per gli abbaglianti valgono i limiti di sempre."
+  explanation: "Avere un ferito a bordo non toglie il rischio di accecare gli altri. In quel caso tieni accesi gli anabbaglianti, anche di giorno."
   keyPhrase: "sempre ammesso"
 24255:
   explanation: "Con il sole negli occhi gli abbaglianti non aiutano. Di giorno in autostrada servono anabbaglianti o luci diurne."
@@ -352,7 +352,7 @@
 24275:
   explanation: "Leggi il disegno in due parti: il termometro indica il calore, le onde indicano il liquido che passa nel radiatore."
 24276:
-  explanation: "È normale che il liquido sia caldo. Un sensore accende la spia solo oltre la temperatura massima per cui quel motore è progettato."
+  explanation: "Il termometro tra le onde rappresenta il liquido che raffredda il motore. Che sia caldo è normale: la spia è un allarme, e scatta solo quando il motore rischia danni."
 24277:
   explanation: "«Integra» significa «completa»: la lancetta mostra i gradi, la spia con il termometro richiama la tua attenzione quando sono troppi."
   keyPhrase: "integra"
@@ -456,7 +456,7 @@
 24314:
   explanation: "Mentre guardi la strada potresti non notare la spia. Il suono ti avvisa comunque e ti spinge ad allacciarti."
 24315:
-  explanation: "Non c’è un pulsante per escludere questa spia: si spegne quando allacci la cintura."
+  explanation: "La spia delle cinture è un avviso di sicurezza: se bastasse un pulsante per escluderla, non servirebbe. Si spegne quando ti allacci."
   keyPhrase: "può essere disattivata"
 24316:
   explanation: "La spia delle cinture è rossa, perché viaggiare slacciati è un pericolo serio."

@@ -1,7 +1,7 @@
 4571:
   - text: "A mezzogiorno, con il cielo sereno, in autostrada puoi viaggiare a luci spente"
     answer: false
-    explanation: "In autostrada servono anche di giorno gli anabbaglianti o le luci di marcia diurna."
+    explanation: "Di giorno le luci servono a farti notare da lontano da chi va veloce: in autostrada accendi sempre anabbaglianti o luci diurne."
     keyPhrase: "a luci spente"
   - text: "Una lampadina inserita storta nel faro può dare fastidio a chi ti viene incontro"
     answer: true
@@ -25,7 +25,7 @@
 4574:
   - text: "Di notte, in un viale pieno di lampioni, bastano le luci di posizione"
     answer: false
-    explanation: "Di notte gli anabbaglianti sono obbligatori anche dove la strada è ben illuminata."
+    explanation: "Le luci di posizione sono deboli e si confondono con quelle della città. Per farti notare servono gli anabbaglianti."
     keyPhrase: "bastano le luci di posizione"
   - text: "La luce rossa per la nebbia serve anche sotto un violento acquazzone"
     answer: true
@@ -105,7 +105,7 @@
 4583:
   - text: "Quando riparti dal bordo della strada, guardare nello specchietto rende inutile la freccia"
     answer: false
-    explanation: "Devi fare tutte e due le cose: controllare e segnalare la partenza con la freccia."
+    explanation: "Lo specchietto informa solo te. Chi arriva capisce che stai per partire soltanto se vede la freccia."
     keyPhrase: "rende inutile la freccia"
   - text: "Devi mettere la freccia anche per girare nel cortile di casa"
     answer: true
@@ -137,7 +137,7 @@
 4587:
   - text: "Se ti viene incontro solo un pedone, puoi lasciare accesi gli abbaglianti"
     answer: false
-    explanation: "Devi passare agli anabbaglianti ogni volta che rischi di abbagliare qualcuno, pedoni compresi."
+    explanation: "Gli abbaglianti accecano anche chi cammina, che non vede più il bordo della strada. Passa agli anabbaglianti."
     keyPhrase: "puoi lasciare accesi gli abbaglianti"
   - text: "Quando di notte raggiungi un’altra auto, devi spegnere gli abbaglianti"
     answer: true
