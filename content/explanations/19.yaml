@@ -12,9 +12,9 @@
 24322:
   explanation: "In quella posizione la testa del bambino è vicinissima al cruscotto: l’airbag, aprendosi, colpirebbe il seggiolino con una forza che può uccidere."
 24323:
-  explanation: "Un airbag che non si può spegnere, in un urto, colpirebbe il seggiolino girato all’indietro proprio all’altezza della testa. Il bambino va sistemato dietro."
+  explanation: "Con lo «schienale verso la strada» il bambino guarda all’indietro e ha la testa vicino al cruscotto: un airbag che non puoi spegnere la colpirebbe aprendosi."
 24325:
-  explanation: "L’airbag si aggiunge alla cintura, non la sostituisce. Devi allacciarla anche nelle auto che ce l’hanno."
+  explanation: "L’airbag attutisce il colpo, ma non ti tiene sul sedile: senza cintura puoi finirgli contro con violenza o essere lanciato fuori."
   keyPhrase: "non vi è l'obbligo"
 24326:
   explanation: "Se ti tamponano, il sedile spinge avanti il busto e la testa scatta all’indietro. Il poggiatesta la ferma prima che il collo si pieghi troppo."
@@ -97,7 +97,7 @@
   explanation: "L’obbligo della cintura vale anche con l’airbag. Anzi, se non sei allacciato l’airbag può ferirti."
   keyPhrase: "Non è obbligatorio"
 24357:
-  explanation: "Sul cruscotto non c’è un comando per escludere quella spia. La spegni allacciando la cintura."
+  explanation: "Un avviso di sicurezza che si può escludere a piacere non proteggerebbe nessuno. La spia si spegne quando allacci la cintura."
   keyPhrase: "può essere disabilitata"
 24358:
   explanation: "La cintura protegge solo se aderisce al corpo. Gli accessori che la tengono lenta sono vietati, qualunque sia il peso della persona."
@@ -176,7 +176,7 @@
   explanation: "Airbag e cintura sono fatti per lavorare insieme: la cintura ti trattiene, il cuscino attutisce il colpo."
   keyPhrase: "non va usato insieme"
 24388:
-  explanation: "Il numero di porte non c’entra: hanno l’airbag anche le auto a due o tre porte."
+  explanation: "Gli airbag frontali stanno nel volante e nel cruscotto, che ogni auto possiede: il numero di porte non c’entra."
   keyPhrase: "meno di 4 porte"
 24389:
   explanation: "La soglia che fa aprire l’airbag è decisa dal costruttore. Chi guida non può regolarla."
@@ -222,7 +222,7 @@
 24407:
   explanation: "La visiera si appanna per l’umidità del respiro. Le prese d’aria la portano fuori dal casco."
 24408:
-  explanation: "«Decurtazione» significa perdita. Guidare senza casco mette in pericolo la vita, quindi oltre alla multa costa 5 punti."
+  explanation: "«Decurtazione» significa perdita. I punti non riguardano solo le auto: guidare senza casco mette in pericolo la vita, quindi la multa non basta."
   keyPhrase: "decurtazione di punti"
 24409:
   explanation: "Non tutti gli adesivi vanno bene: certe colle contengono solventi che indeboliscono la calotta."
@@ -316,7 +316,7 @@
 24442:
   explanation: "Strisciando sull’asfalto, un guanto aperto verrebbe strappato via. Un cinturino stretto al polso lo tiene sulla mano."
 24443:
-  explanation: "I guanti da moto omologati esistono: hanno superato prove di resistenza e sono quelli da scegliere."
+  explanation: "I guanti da moto sono dispositivi di protezione: vengono provati contro urti e sfregamento, e l’etichetta ne indica l’omologazione."
   keyPhrase: "Non esistono"
 24444:
   explanation: "I guanti da sci tengono caldo, ma sull’asfalto si strappano. Per il freddo ci sono guanti da moto invernali."

@@ -57,7 +57,7 @@
 4600:
   - text: "È chi guida a decidere il momento in cui far aprire l’airbag"
     answer: false
-    explanation: "L’airbag si apre da solo, quando un sensore sente un urto violento."
+    explanation: "Un urto dura meno del tuo tempo di reazione. Per questo ad aprire l’airbag è un sensore."
     keyPhrase: "chi guida a decidere"
   - text: "L’airbag ti protegge bene solo se hai anche la cintura allacciata"
     answer: true
