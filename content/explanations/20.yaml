@@ -33,7 +33,7 @@
 24471:
   explanation: "Fango o neve possono coprire lettere e numeri. Non è una questione estetica: per una targa illeggibile prendi una multa."
 24472:
-  explanation: "Cambiare anche un solo carattere nasconde chi guida e può far accusare un’altra persona. Per questo è un reato."
+  explanation: "Con un solo carattere cambiato il veicolo non è più rintracciabile, e può essere accusata un’altra persona. Per questo è un reato."
 24473:
   explanation: "La P avvisa chi ti incrocia e chi ti segue che stai imparando, così ti lascia più spazio. Il fondo riflettente la rende visibile di notte."
 24474:
@@ -94,7 +94,7 @@
   explanation: "Chi guida con la A1 può portare un passeggero anche minorenne: basta che il passeggero abbia almeno 5 anni."
   keyPhrase: "se lo stesso è maggiorenne"
 24499:
-  explanation: "Il passaggio alla A2 e alla A non avviene da solo con il tempo: ogni categoria va richiesta e conseguita."
+  explanation: "Il tempo che passa non dimostra che sai guidare una moto più potente: la A2 e la A vanno richieste e conseguite."
   keyPhrase: "diventa automaticamente"
 24500:
   explanation: "La A2 è il gradino intermedio tra gli 11 kW della A1 e la A. La condizione del «doppio» esclude le moto molto potenti soltanto depotenziate."
@@ -141,7 +141,7 @@
 24515:
   explanation: "Oltre 50 cm³ o 45 km/h un due ruote non è più un ciclomotore ma un motociclo, e la A vale per tutti i motocicli."
 24516:
-  explanation: "La A permette subito le moto più potenti. A chi non ha fatto esperienza con la A2, la legge chiede quattro anni di età in più."
+  explanation: "La A permette subito le moto più potenti. A 20 anni può prenderla solo chi ha fatto esperienza con la A2; agli altri la legge chiede più maturità."
 24517:
   explanation: "Fai il conto: la A2 si prende a 18 anni e servono due anni di esperienza. I 24 anni valgono solo per l’accesso diretto."
 24518:
@@ -383,7 +383,7 @@
   explanation: "Con la patente scaduta ci sono la multa e il ritiro del documento, non la revoca. Torni a guidare dopo il rinnovo."
   keyPhrase: "patente scaduta di validità"
 24612:
-  explanation: "Dimenticare la patente costa una multa, ma il documento resta valido."
+  explanation: "La revoca è per chi non è più idoneo o commette infrazioni gravissime. Una patente dimenticata a casa resta valida: paghi una multa."
   keyPhrase: "senza averla con sè"
 24613:
   explanation: "Se il problema di salute è temporaneo, la patente è sospesa finché guarisci. È revocata solo se è permanente."
@@ -436,14 +436,14 @@
   explanation: "Una patente rovinata va sostituita con un duplicato. Non è un motivo di sospensione."
   keyPhrase: "illeggibile o deteriorata"
 24635:
-  explanation: "Se non hai il triangolo a bordo prendi una multa, ma la patente non viene sospesa."
+  explanation: "La sospensione punisce i comportamenti di guida più pericolosi. Il triangolo è una dotazione del veicolo: se manca, prendi una multa."
   keyPhrase: "segnale mobile di pericolo"
 24636:
   explanation: "La perdita dei requisiti morali ha un effetto più grave della sospensione: la revoca."
   keyPhrase: "requisiti morali"
 24637:
   explanation: "Chi occupa un posto per disabili paga una multa, perde punti e rischia la rimozione dell’auto. La sospensione non è prevista."
-  keyPhrase: "La sospensione"
+  keyPhrase: "negli spazi destinati ai disabili"
 24638:
   explanation: "Il bollo è una tassa: se sei in ritardo paghi di più, ma la patente non viene toccata."
   keyPhrase: "il bollo dell'auto"
@@ -466,7 +466,7 @@
   explanation: "Si parte da 20 punti. 30 è il massimo, che raggiungi dopo anni di guida corretta."
   keyPhrase: "30 punti"
 24648:
-  explanation: "Tolgono punti solo le infrazioni indicate dalla legge. Per molte altre c’è soltanto la multa."
+  explanation: "I punti colpiscono soprattutto i comportamenti pericolosi. Per un normale divieto di sosta o un documento dimenticato c’è soltanto la multa."
   keyPhrase: "una qualunque infrazione"
 24649:
   explanation: "Puoi perdere punti anche senza ritiro o sospensione: per esempio se usi male le luci."
@@ -510,7 +510,7 @@
   explanation: "Una pista privata non è una strada pubblica: lì non perdi punti, qualunque sia la tua età. Le gare sono vietate su strada."
   keyPhrase: "su piste private"
 24666:
-  explanation: "Davanti a un passo carrabile rischi la multa e la rimozione dell’auto, ma i punti restano."
+  explanation: "Bloccare un passo carrabile crea un disagio, ma non è tra le infrazioni pericolose punite con i punti. Rischi la multa e la rimozione."
   keyPhrase: "davanti a un passo carrabile"
 24668:
   explanation: "Dimenticare la carta di circolazione non crea un pericolo: costa una multa, ma nessun punto."
@@ -529,10 +529,10 @@
   keyPhrase: "potenza superiore a 115 kW"
 24673:
   explanation: "Chi ha la C ha anche la B, quindi può guidare un’auto da otto posti. Non c’è alcuna infrazione."
-  keyPhrase: "comporta una perdita di punti"
+  keyPhrase: "con patente di categoria C"
 24674:
   explanation: "Puoi usare queste strade dal primo giorno di patente. Per tre anni devi solo restare entro 100 km/h in autostrada e 90 sulle extraurbane principali."
-  keyPhrase: "comporta una perdita di punti"
+  keyPhrase: "da meno di sei mesi"
 24675:
   explanation: "I divieti dei giorni festivi riguardano i mezzi pesanti. Un autocarro sotto le 3,5 t può circolare."
   keyPhrase: "inferiore a 3,5 tonnellate"
@@ -566,7 +566,7 @@
   explanation: "Il rinnovo spetta al Ministero dei trasporti, non al Prefetto. La visita controlla i requisiti fisici e psichici."
   keyPhrase: "dal Prefetto"
 24688:
-  explanation: "Dopo la scadenza non hai giorni di tolleranza. Se guidi, rischi la multa e il ritiro della patente."
+  explanation: "Dal giorno dopo la scadenza niente prova che sei ancora idoneo. Se guidi, rischi subito la multa e il ritiro della patente."
   keyPhrase: "continuare a guidare"
 24689:
   explanation: "Per il normale rinnovo basta la visita medica. Non devi rifare l’esame di guida a ogni scadenza."

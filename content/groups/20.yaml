@@ -37,11 +37,11 @@
   law: [CdS 116, CdS 115, CdS 125]
 4611:
   title: "Patente A"
-  explanation: "La A vale per tutti i motocicli, cioè le due ruote oltre 50 cm³ o oltre 45 km/h, anche con carrozzetta. Comprende A2, A1 e AM. Puoi prenderla a 20 anni se hai la A2 da almeno due anni (accesso graduale), altrimenti a 24 (accesso diretto). Vale anche per tutti i tricicli, ma per quelli oltre 15 kW devi avere 21 anni."
+  explanation: "La A vale per tutti i motocicli, cioè le due ruote oltre 50 cm³ o oltre 45 km/h, anche con carrozzetta. Comprende A2, A1 e AM. Puoi prenderla a 20 anni di età se hai la A2 da almeno due anni (accesso graduale), altrimenti a 24 (accesso diretto). Vale anche per tutti i tricicli, ma per quelli oltre 15 kW devi avere 21 anni."
   law: [CdS 116, CdS 115, CdS 125]
 4612:
   title: "Patente B1"
-  explanation: "La B1 si prende da 16 anni. Vale per i quadricicli non leggeri, compresi i quad con il manubrio, entro certi limiti: 15 kW di potenza e 400 kg a vuoto (550 kg se portano merci). Comprende i veicoli della AM, ma non le moto né le auto."
+  explanation: "La B1 si prende dai 16 anni di età. Vale per i quadricicli non leggeri, compresi i quad con il manubrio, entro certi limiti: 15 kW di potenza e 400 kg a vuoto (550 kg se portano merci). Comprende i veicoli della AM, ma non le moto né le auto."
   law: [CdS 116, CdS 115]
 4613:
   title: "Patente B"
