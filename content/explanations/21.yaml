@@ -29,7 +29,7 @@
   explanation: "Il semaforo fa passare i veicoli a turno e rende l’incrocio più sicuro."
   keyPhrase: "regolamentazione semaforica"
 24709:
-  explanation: "Il rischio aumenta quando le curve pericolose ci sono. Se mancano, la strada è più sicura."
+  explanation: "Qui a mancare è il pericolo, non una protezione: su un percorso senza curve difficili vedi più lontano e sbandi meno."
   keyPhrase: "mancanza di curve pericolose"
 24710:
   explanation: "L’acqua toglie aderenza alle gomme. Andando più piano freni in meno spazio e dai al battistrada il tempo di scaricarla."
@@ -189,7 +189,7 @@
   explanation: "Il marciapiede è dei pedoni. Con soli danni alle cose sposti il veicolo dove non intralcia; con feriti eviti di cambiare la scena."
   keyPhrase: "sul marciapiede"
 24771:
-  explanation: "L’obbligo di mettere il triangolo per un veicolo fermo vale solo fuori dai centri abitati."
+  explanation: "Il triangolo avvisa da lontano chi arriva veloce, perciò è obbligatorio solo fuori dai centri abitati. In città segnali il veicolo con le quattro frecce."
   keyPhrase: "anche nei centri abitati"
 24772:
   explanation: "La pompa di iniezione è un pezzo di precisione. La sua manutenzione va lasciata a un’officina."
@@ -229,7 +229,7 @@
   explanation: "La prima dà alle ruote una spinta molto forte, che le fa slittare e scavare. In seconda la spinta è più dolce."
   keyPhrase: "una marcia superiore"
 24786:
-  explanation: "Il ghiaccio è più scivoloso della neve: è lì che le gomme hanno meno aderenza."
+  explanation: "Nella neve i solchi della gomma trovano ancora un po’ di presa. Il ghiaccio è duro e liscio, quindi l’aderenza è ancora più bassa."
   keyPhrase: "minore"
 24787:
   explanation: "Al doppio della velocità la frenata è circa quattro volte più lunga: se chi è davanti rallenta, lo spazio non basta più."
@@ -273,13 +273,13 @@
   explanation: "In città il clacson è ammesso solo per un pericolo immediato, anche in moto. Avvicinarsi a un incrocio non basta."
   keyPhrase: "in ogni caso"
 24808:
-  explanation: "Le due ruote non hanno un permesso speciale: dove servono le catene, quando nevica non possono circolare."
+  explanation: "Sulla neve un veicolo a due ruote cade alla prima scivolata. Dove perfino le auto devono montare le catene, quando nevica non può circolare."
   keyPhrase: "è comunque concesso"
 24809:
   explanation: "Dentro un’auto il rumore di una moto si sente poco. I motociclisti restano più difficili da notare."
   keyPhrase: "più facilmente percepibili"
 24810:
-  explanation: "Proprio perché la sagoma è stretta, da lontano moto e ciclomotori si vedono di meno."
+  explanation: "«Ridotta sagoma frontale» significa che, visti da davanti, moto e ciclomotori sono stretti: da lontano si confondono con lo sfondo."
   keyPhrase: "più visibili"
 24811:
   explanation: "Anche su due ruote gli abbaglianti vanno spenti quando incroci o segui qualcuno. Per farti vedere bastano gli anabbaglianti."
