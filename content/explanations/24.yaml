@@ -28,7 +28,7 @@
   explanation: "Sul tetto i bagagli fanno resistenza all’aria. Per risparmiare mettili nel bagagliaio."
   keyPhrase: "sul tetto"
 25077:
-  explanation: "Scatti e frenate forti sprecano carburante. Consumi meno con una guida dolce e regolare."
+  explanation: "Ogni scatto brucia molto carburante, e la frenata che segue trasforma quell’energia in calore inutile. Risparmi con una guida regolare."
   keyPhrase: "energicamente"
 25078:
   explanation: "La marmitta attutisce gli scoppi del motore. Ruggine e urti possono bucarla, e dai fori il rumore esce senza ostacoli."
@@ -71,7 +71,7 @@
 25094:
   explanation: "Il clacson è tra i suoni più forti di un veicolo e dipende solo da te. Spesso basta rallentare per non averne bisogno."
 25095:
-  explanation: "Una marmitta bucata fa molto più rumore, e alterarla è vietato."
+  explanation: "Dai fori i gas escono senza attraversare le camere che attutiscono gli scoppi: il rumore aumenta. Alterare la marmitta è anche vietato."
   keyPhrase: "praticare dei fori"
 25096:
   explanation: "Un tubo più stretto fa lavorare male il motore e non è ammesso. Lo scarico deve essere del tipo approvato per quel veicolo."
@@ -205,7 +205,7 @@
   explanation: "In coda in galleria il ricircolo ti protegge, perché tiene fuori i gas di scarico degli altri veicoli."
   keyPhrase: "è dannoso"
 25148:
-  explanation: "Un Euro 4 rispetta limiti più severi e inquina molto meno di un Euro 0."
+  explanation: "Il numero Euro non misura i gas emessi: più è alto, più la norma è recente e severa. Gli Euro 0 sono i più inquinanti."
   keyPhrase: "maggiore"
 25149:
   explanation: "Un rimorchio aggiunge peso e resistenza all’aria, quindi fa consumare di più."
@@ -213,7 +213,7 @@
 25150:
   explanation: "Sicurezza, rumore ed emissioni sono stati approvati con i pezzi originali. Con modifiche non autorizzate il veicolo non è più quello omologato."
 25151:
-  explanation: "Nemmeno per inquinare meno puoi fare modifiche di tua iniziativa. Devono seguire le procedure della Motorizzazione."
+  explanation: "Solo prove ufficiali possono dire se una modifica è sicura e inquina meno. La buona intenzione non sostituisce l’approvazione della Motorizzazione."
   keyPhrase: "liberamente"
 25152:
   explanation: "«Non biodegradabile» significa che la natura non riesce a eliminarlo. Dalle fogne l’antigelo, che è tossico, può arrivare a fiumi e mare."
@@ -229,7 +229,7 @@
 25157:
   explanation: "Gli scarichi di un camper contengono batteri e detersivi: versati in strada o in un prato, contaminano il suolo e l’acqua."
 25158:
-  explanation: "Lasciare a terra olio, liquidi o pezzi usati è vietato e punito duramente. Vanno portati a un centro di raccolta."
+  explanation: "Olio e altri liquidi del veicolo scendono nel terreno e avvelenano l’acqua che beviamo. Per questo chi li abbandona viene punito."
   keyPhrase: "non viene sanzionato"
 25159:
   explanation: "Il concessionario non è l’unica possibilità: puoi portare il veicolo direttamente a un demolitore autorizzato."
@@ -253,5 +253,5 @@
   explanation: "Autobus e camion più lunghi di 10 metri circolano normalmente. Il divieto c’è solo dove lo indica un segnale."
   keyPhrase: "Su tutte le strade"
 25167:
-  explanation: "Nelle zone residenziali non c’è un divieto generale di sosta. Puoi parcheggiare seguendo i segnali del posto."
+  explanation: "Una zona residenziale ha regole particolari per proteggere chi ci abita, indicate dai segnali. La sosta è vietata solo se lo prevedono quelle o le regole generali."
   keyPhrase: "E' vietato"

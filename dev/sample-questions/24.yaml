@@ -57,7 +57,7 @@
 4678:
   - text: "Il fumo nero allo scarico indica che il carburante brucia bene"
     answer: false
-    explanation: "Il fumo scuro è segno che il carburante brucia male e che il motore inquina di più."
+    explanation: "Il nero è fuliggine, cioè carburante bruciato solo in parte. Un motore in ordine produce gas quasi invisibili."
     keyPhrase: "brucia bene"
   - text: "Respirare a lungo i gas del traffico fa male ai polmoni"
     answer: true
