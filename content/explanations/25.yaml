@@ -19,13 +19,13 @@
 25175:
   explanation: "L’acqua forma un velo tra gomma e strada e agisce come un lubrificante: le due superfici si toccano meno."
 25176:
-  explanation: "L’acqua rende la strada più scivolosa: sul bagnato le gomme tengono meno."
+  explanation: "L’acqua forma un velo che separa la gomma dai granelli dell’asfalto: la presa diminuisce."
   keyPhrase: "aumenta"
 25177:
   explanation: "Le foglie scivolano sotto le ruote, soprattutto se sono umide, e riducono la presa."
   keyPhrase: "aumenta"
 25178:
-  explanation: "Il ghiaccio è il fondo più scivoloso di tutti: l’aderenza scende quasi a zero."
+  explanation: "Il ghiaccio copre la ruvidità dell’asfalto con uno strato liscio, su cui la gomma non trova quasi nessuna presa."
   keyPhrase: "aumenta"
 25179:
   explanation: "Il fango riempie i solchi del battistrada e fa perdere presa alle gomme."
@@ -94,13 +94,13 @@
 25204:
   explanation: "Le gomme trattengono la base del veicolo, mentre la forza centrifuga ne spinge di lato la parte alta: se è troppa, le ruote interne si sollevano."
 25205:
-  explanation: "La forza centrifuga ti spinge verso l’esterno della curva, non verso l’interno."
+  explanation: "Sei tu a sterzare verso l’interno, mentre il veicolo tende a proseguire dritto. Per questo la forza centrifuga lo spinge verso l’esterno."
   keyPhrase: "verso l'interno"
 25206:
   explanation: "Più vai veloce, più sei spinto fuori dalla curva. Per non slittare devi rallentare prima."
   keyPhrase: "aumentare la velocità"
 25207:
-  explanation: "La velocità è proprio ciò che fa ribaltare un veicolo in curva. Il rischio cala se vai più piano."
+  explanation: "Accelerando fai crescere la forza centrifuga, che spinge di lato il veicolo fino a sollevare le ruote interne. Devi invece rallentare."
   keyPhrase: "aumentare la velocità"
 25208:
   explanation: "Il peso in alto fa da leva: come per un mobile alto, basta una spinta laterale più piccola per rovesciare tutto."
@@ -115,7 +115,7 @@
   explanation: "Ruote ben distanti danno una base larga, e il veicolo è più stabile. Si ribalta prima quello stretto."
   keyPhrase: "ampia distanza"
 25213:
-  explanation: "Il peso in basso rende il veicolo più stabile. È il carico in alto a farlo ribaltare."
+  explanation: "Il peso vicino a terra fa poca leva, come la base pesante di una lampada. A favorire il ribaltamento è il carico in alto."
   keyPhrase: "in basso"
 25214:
   explanation: "In una curva larga la spinta verso l’esterno è minore. Il rischio cresce nelle curve strette."
@@ -151,10 +151,10 @@
   explanation: "L’ABS tiene le ruote al limite del bloccaggio, proprio dove l’aderenza si sfrutta di più."
   keyPhrase: "impedisce"
 25227:
-  explanation: "L’ABS lavora su tutte le ruote, comprese quelle spinte dal motore."
+  explanation: "In frenata può bloccarsi qualsiasi ruota, anche una di quelle spinte dal motore. Per questo l’ABS le controlla tutte."
   keyPhrase: "non agisce"
 25228:
-  explanation: "L’ABS interviene anche con le gomme consumate, ma non può ridare loro la presa che hanno perso."
+  explanation: "L’ABS si accorge che una ruota sta per bloccarsi da come gira, non dallo stato del battistrada: interviene anche con le gomme consumate."
   keyPhrase: "non si attiva"
 25229:
   explanation: "Ogni gomma perde un po’ d’aria con il tempo, anche se non viaggia. Una ruota di scorta sgonfia è inutile proprio quando fori."
@@ -205,13 +205,13 @@
   explanation: "«Tubeless» significa senza camera d’aria: la gomma, spessa ed elastica, si stringe intorno al foro e lascia passare poca aria."
   keyPhrase: "lentamente"
 25246:
-  explanation: "Una camera d’aria bucata si svuota in fretta. A perdere aria piano sono le tubeless."
+  explanation: "La camera d’aria è sottile e tesa come un palloncino: una volta bucata si svuota in fretta. A perdere aria piano sono le tubeless."
   keyPhrase: "lentamente"
 25247:
   explanation: "Il chiodo fa da tappo: se lo togli, la gomma si sgonfia. Lascialo e vai piano dal gommista."
   keyPhrase: "estrarlo subito"
 25248:
-  explanation: "Con l’azoto la pressione resta quella indicata dal costruttore, la stessa che useresti con l’aria."
+  explanation: "A sostenere il veicolo è la pressione, non il tipo di gas: con azoto o aria il valore è quello indicato dal costruttore."
   keyPhrase: "a minore pressione"
 25249:
   explanation: "I chiodi aiutano sul ghiaccio, ma rovinano l’asfalto pulito. Per questo sono ammessi solo nei mesi freddi."
@@ -231,7 +231,7 @@
   explanation: "Sull’asfalto pulito le catene danno forti vibrazioni, che rovinano sospensioni e gomme. Toglile quando la neve finisce."
   keyPhrase: "non si danneggiano"
 25255:
-  explanation: "Con le normali gomme invernali valgono i soliti limiti della strada. I limiti ridotti riguardano quelle chiodate."
+  explanation: "Le gomme invernali migliorano la presa con il freddo e la neve, quindi non c’è motivo di imporre limiti più bassi: valgono quelli della strada."
   keyPhrase: "inferiori a quelli ordinari"
 25256:
   explanation: "Il cric ha una base piccola: in pendenza o sulla terra morbida si inclina, e l’auto può cadere."
@@ -256,10 +256,10 @@
   explanation: "Il cric si mette nel punto previsto vicino alla ruota da cambiare, perché è quella che devi sollevare."
   keyPhrase: "il più lontano possibile"
 25265:
-  explanation: "Il ruotino è solo per le emergenze: di solito non puoi superare gli 80 km/h."
+  explanation: "Il ruotino è più stretto di una ruota normale e tiene meno la strada: di solito il suo limite è 80 km/h."
   keyPhrase: "120 km/h"
 25266:
-  explanation: "Con il ruotino i passeggeri possono restare a bordo. Devi solo andare piano e far riparare presto la gomma."
+  explanation: "Il ruotino è costruito per reggere l’auto con le persone a bordo. Tiene meno la strada, perciò limita la velocità, non i passeggeri."
   keyPhrase: "non è consentito"
 25267:
   explanation: "È già l’ABS ad allentare il freno quanto basta, e per questo il pedale vibra. Se alleggerisci anche tu, ti fermi più tardi."
@@ -311,7 +311,7 @@
   explanation: "Il climatizzatore non serve solo a raffreddare: asciuga l’aria. Insieme al riscaldamento toglie in fretta brina e condensa."
   keyPhrase: "anche nel periodo invernale"
 25286:
-  explanation: "Scrivere messaggi alla guida è vietato: rischi un incidente, la multa e la sospensione della patente."
+  explanation: "Per scrivere togli gli occhi dalla strada e una mano dal volante per parecchi secondi. È vietato, e costa multa e sospensione della patente."
   keyPhrase: "è consentito"
 25287:
   explanation: "Il navigatore si imposta a veicolo fermo. In movimento ti toglie gli occhi dalla strada."
@@ -602,7 +602,7 @@
   explanation: "Con le mani in basso sterzi male. Tienile ai due lati del volante, come le lancette alle 9 e 15."
   keyPhrase: "nella sua parte bassa"
 25400:
-  explanation: "In quasi tutte le auto puoi alzare o abbassare il volante. Fallo da fermo, prima di partire."
+  explanation: "I conducenti hanno stature diverse, perciò in quasi tutte le auto il volante si alza e si abbassa. Regolalo prima di partire."
   keyPhrase: "non può essere regolato"
 25401:
   explanation: "Con sospensioni e ammortizzatori rovinati le ruote appoggiano male, e lo sterzo diventa impreciso."
@@ -648,7 +648,7 @@
   explanation: "Una tua dichiarazione non vale come approvazione. Lo scarico deve restare del tipo omologato."
   keyPhrase: "purché si autocertifichi"
 25417:
-  explanation: "Chi altera lo scarico viene punito su qualsiasi strada, in città come fuori."
+  explanation: "Uno scarico alterato fa più rumore e inquina di più, e in città disturba ancora più persone. La sanzione vale su ogni strada."
   keyPhrase: "non comporta alcuna sanzione"
 25419:
   explanation: "Dopo una caduta o con l’acceleratore bloccato può mancare il tempo di cercare la chiave. Per questo c’è un secondo comando vicino alla mano."
@@ -673,7 +673,7 @@
   explanation: "Questo interruttore spegne solo il motore. Per fermare le ruote devi usare i freni."
   keyPhrase: "blocco istantaneo delle ruote"
 25428:
-  explanation: "Il comando che usi per spegnere il motore in pendenza si trova sul manubrio, non sul cavalletto."
+  explanation: "Fermo in pendenza hai le mani sulle leve e i piedi che reggono la moto: per questo l’interruttore è sul manubrio, vicino al pollice."
   keyPhrase: "sul cavalletto laterale"
 25429:
   explanation: "L’interruttore si aziona con un dito, senza lasciare il manubrio. Con il piede destro di solito comandi il freno posteriore."

@@ -60,7 +60,7 @@
   law: []
 4701:
   title: "Incendio del veicolo"
-  explanation: "Dopo un incidente gira la chiave e spegni il quadro: senza corrente è più difficile che parta una scintilla. Un piccolo fuoco si spegne togliendogli l’aria. Se non hai un estintore, usa una coperta bagnata oppure butta terra o sabbia alla base delle fiamme."
+  explanation: "Dopo un incidente gira la chiave e spegni il quadro: senza corrente è più difficile che parta una scintilla. Un piccolo fuoco si spegne togliendogli l’aria. Se non hai un estintore, usa una coperta bagnata oppure butta terra o sabbia alla base delle fiamme. Se il fuoco cresce, allontana tutti e chiama il 112."
   law: []
 4702:
   title: "Sicurezza dentro l’auto"
