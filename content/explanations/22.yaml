@@ -24,7 +24,7 @@
 24836:
   explanation: "L’alcol arriva al cervello in pochi minuti e rallenta i riflessi già prima che tu ti senta ubriaco."
 24837:
-  explanation: "Un caffè non riduce la capacità di guidare. A farlo sono alcol, droghe e alcuni farmaci."
+  explanation: "Il caffè non dà sonno e non rallenta i riflessi, come fanno invece l’alcol e i sedativi."
   keyPhrase: "caffè amaro"
 24838:
   explanation: "Le bollicine non hanno effetto sui riflessi. Una bevanda è pericolosa per la guida se contiene alcol."
@@ -66,7 +66,7 @@
   explanation: "Il divieto di guidare ubriachi vale per ogni veicolo. Vieni punito anche se sei in bicicletta."
   keyPhrase: "non è soggetto"
 24853:
-  explanation: "L’alcol rallenta i riflessi: chi ha bevuto reagisce più tardi, anche se si sente pronto."
+  explanation: "L’alcol rallenta i messaggi tra cervello e muscoli: chi ha bevuto si sente pronto, ma il piede arriva tardi sul freno."
   keyPhrase: "più rapidi"
 24854:
   explanation: "Un ferito spesso non può chiedere aiuto da solo. Per questo chi lo ignora commette un reato, l’omissione di soccorso."
@@ -145,7 +145,7 @@
   explanation: "Camminando il cuore batte più forte e si perde più sangue. Il ferito deve stare seduto o sdraiato."
   keyPhrase: "far camminare l'infortunato"
 24883:
-  explanation: "Per i quiz un ferito cosciente può bere un po’ d’acqua. In un caso reale chiedi al 112 prima di dargli da bere."
+  explanation: "Per i quiz il divieto assoluto riguarda chi è svenuto, che può soffocare. In un caso reale non dare da bere, se non te lo dice il 112."
   keyPhrase: "assolutamente"
 24884:
   explanation: "L’occhio è delicatissimo: ogni tentativo di pulirlo può spingere la scheggia più a fondo. La benda lo tiene a riposo."
@@ -188,7 +188,7 @@
   explanation: "Chi è sotto shock è pallido e sente freddo, perché alla pelle arriva poco sangue."
   keyPhrase: "colorito rosso"
 24899:
-  explanation: "Con le gambe in alto il sangue scende verso cuore e cervello, che nello shock ne ricevono troppo poco."
+  explanation: "Le gambe in alto mandano sangue verso cuore e cervello, che nello shock ne ricevono poco. Non alzarle se sospetti lesioni a schiena, bacino o gambe."
   keyPhrase: "con le gambe sollevate"
 24900:
   explanation: "Con la circolazione così debole il corpo non riesce a scaldarsi, nemmeno d’estate, e il freddo aggrava lo shock."
@@ -209,7 +209,7 @@
 24906:
   explanation: "Chi è svenuto può smettere di respirare senza fare rumore. A ogni respiro costole e pancia si alzano, e la mano lo sente."
 24907:
-  explanation: "Nella colonna vertebrale passa il midollo: se una vertebra è rotta, un movimento sbagliato può causare una paralisi."
+  explanation: "Con una vertebra rotta, un movimento sbagliato può causare una paralisi. In un caso reale, però, se manca il respiro o c’è un incendio viene prima la vita."
   keyPhrase: "solo se"
 24908:
   explanation: "Chi è svenuto non riesce a tossire: sangue, vomito o terra possono soffocarlo in pochi minuti."
@@ -228,15 +228,15 @@
   explanation: "Semiseduto, chi è svenuto piega la testa in avanti e può soffocare. Quella posizione è per un ferito al torace che è cosciente."
   keyPhrase: "semiseduta"
 24914:
-  explanation: "Con il busto sollevato, gli organi della pancia non premono sui polmoni, che si riempiono con meno fatica."
+  explanation: "Con il busto sollevato, gli organi della pancia premono meno sui polmoni, che si riempiono con meno fatica."
   keyPhrase: "semi-seduto"
 24915:
-  explanation: "Da una ferita profonda al petto si può perdere molto sangue, e la pressione lo rallenta. Intanto chiama il 112 e segui le istruzioni."
+  explanation: "La pressione rallenta la perdita di sangue, che dal petto può essere grave. Non sigillare però la ferita con plastica o nastro, e segui le istruzioni del 112."
   keyPhrase: "comprimere subito"
 24916:
   explanation: "Le costole proteggono cuore e polmoni: una lesione interna non si vede, e il respiro può peggiorare all’improvviso."
 24917:
-  explanation: "Con un respiro profondo una costola rotta può ferire il polmone. Lascia che il ferito respiri senza sforzi."
+  explanation: "Un respiro forzato muove le costole colpite e aumenta il dolore. Lascia che il ferito respiri senza sforzi, semiseduto se è cosciente."
   keyPhrase: "profondi respiri"
 24918:
   explanation: "Sdraiato con le gambe in alto il ferito respira peggio: quella è la posizione per lo shock. Se è cosciente, mettilo semiseduto."
@@ -315,13 +315,13 @@
   explanation: "Un’emozione violenta agisce sul sistema nervoso, che regola cuore e pressione: per i quiz è tra le cause dello shock."
   keyPhrase: "non può dipendere"
 24947:
-  explanation: "Un forte trauma è proprio una delle cause più comuni dello shock dopo un incidente."
+  explanation: "Un trauma, cioè un colpo violento, causa forte dolore e perdite di sangue anche interne: proprio ciò che porta allo shock."
   keyPhrase: "non si verifica mai"
 24948:
   explanation: "Chi perde molto sangue rischia lo shock più degli altri, perché agli organi ne arriva troppo poco."
   keyPhrase: "non si verifica mai"
 24949:
-  explanation: "Lo shock è un’emergenza: senza un aiuto rapido la persona può morire."
+  explanation: "In medicina lo shock non è un semplice spavento: agli organi arriva troppo poco sangue, e senza aiuto si può morire."
   keyPhrase: "non rappresenta un pericolo"
 24950:
   explanation: "Il primo effetto dell’alcol è togliere l’autocontrollo: ti senti più sicuro, corri di più e tenti sorpassi che di solito eviteresti."
@@ -337,10 +337,10 @@
   explanation: "L’alcol può nascondere la stanchezza per poco, ma poi aumenta il sonno e il rischio."
   keyPhrase: "annulla la stanchezza"
 24956:
-  explanation: "Dopo aver bevuto ti concentri peggio e segui con più fatica quello che succede in strada."
+  explanation: "L’alcol agisce sul cervello come un sedativo: fai più fatica a seguire insieme strada, segnali e altri veicoli."
   keyPhrase: "facilita la guida"
 24957:
-  explanation: "Sentirsi più svegli dopo aver bevuto è un’illusione: in realtà l’attenzione cala."
+  explanation: "L’allegria iniziale può farti credere di essere più sveglio. In realtà l’alcol rallenta il cervello, e noti i pericoli più tardi."
   keyPhrase: "più vigili e attenti"
 24958:
   explanation: "L’allegria dell’alcol ti fa sottovalutare i rischi, quindi la guida diventa più pericolosa."

@@ -32,11 +32,11 @@
   law: []
 4644:
   title: "Ferite che sanguinano"
-  explanation: "Se la ferita è sporca di terra, sciacquala appena puoi con acqua pulita, per evitare infezioni. Per fermare il sangue coprila e premi con una garza sterile o con un panno pulito. Lascia al loro posto vetri, schegge e altri oggetti conficcati, senza premerci sopra: se li togli, può uscire più sangue."
+  explanation: "Se la ferita è sporca di terra, sciacquala appena puoi con acqua pulita, per evitare infezioni. Per fermare il sangue coprila e premi con una garza sterile o con un panno pulito; se il sangue è tanto, premi subito, senza lavare. Lascia al loro posto vetri, schegge e altri oggetti conficcati, senza premerci sopra: se li togli, può uscire più sangue."
   law: []
 4645:
   title: "Emorragia"
-  explanation: "Un’emorragia è una forte perdita di sangue e va fermata subito. Premi con forza sulla ferita con garze sterili o stoffa pulita e chiama il 112. Mentre aspetti, tieni il ferito seduto o sdraiato: così non fa sforzi e non cade se sviene."
+  explanation: "Un’emorragia è una perdita di sangue. Se è abbondante, va fermata subito. Premi con forza sulla ferita con garze sterili o stoffa pulita e chiama il 112. Mentre aspetti, tieni il ferito seduto o sdraiato: così non fa sforzi e non cade se sviene."
   law: []
 4646:
   title: "Corpo estraneo nell’occhio"
@@ -48,15 +48,23 @@
   law: []
 4648:
   title: "Aiutare chi è sotto shock"
-  explanation: "Fai sdraiare a terra il ferito e, se puoi, alzagli le gambe: così arriva più sangue al cuore e al cervello. Poi coprilo con quello che hai, perché perde calore in fretta. Chiama il 112 e resta con lui."
+  explanation: "Fai sdraiare a terra il ferito e, se puoi, alzagli le gambe: così arriva più sangue al cuore e al cervello. Non alzarle se sospetti lesioni a testa, schiena, petto, bacino o alle gambe stesse. Poi coprilo con quello che hai, perché perde calore in fretta. Chiama il 112 e resta con lui."
   law: []
 4649:
   title: "Ferito incosciente"
-  explanation: "Se il ferito non risponde, chiama il 112 e controlla il respiro, con una mano sulla pancia o sul lato basso del torace. Se respira male, libera naso e bocca. Se non respira, comincia il massaggio cardiaco, guidato dal 112. Per i quiz puoi muoverlo solo se sei sicuro che la colonna vertebrale non ha subito colpi. Continua a controllarlo finché arriva l’ambulanza."
+  explanation: |-
+    Se il ferito non risponde, chiama subito il 112.
+
+    - Controlla il respiro, con una mano sulla pancia o sul lato basso del torace.
+    - Se fatica a respirare, libera naso e bocca da ciò che li chiude.
+    - Se non respira, o fa solo rari respiri a scatti, comincia il massaggio cardiaco, guidato dal 112.
+    - Per i quiz puoi muoverlo solo se sei sicuro che la colonna vertebrale non ha subito colpi.
+    - In un caso reale, se rischia di soffocare o c’è un incendio, salvargli la vita viene prima.
+    - Continua a controllarlo finché arriva l’ambulanza.
   law: []
 4650:
   title: "Trauma al torace"
-  explanation: "Chi ha preso un colpo al petto respira con fatica. Se è cosciente, mettilo semiseduto, con la schiena sollevata e appoggiata: respirerà meglio. Se vedi una ferita profonda, premi subito con un panno pulito. Chiama il 112, segui le istruzioni e resta con lui fino all’arrivo dei medici."
+  explanation: "Chi ha preso un colpo al petto respira con fatica. Se è cosciente, mettilo semiseduto, con la schiena sollevata e appoggiata: respirerà meglio. Se vedi una ferita profonda, premi subito con un panno pulito, senza sigillarla con plastica o nastro. Chiama il 112, segui le istruzioni e resta con lui fino all’arrivo dei medici."
   law: []
 4651:
   title: "Fratture a braccia e gambe"

@@ -116,7 +116,7 @@
     explanation: "Da semiseduto la pancia non preme sui polmoni, che si allargano con meno fatica."
   - text: "A chi ha forse una costola rotta devi chiedere di respirare a fondo"
     answer: false
-    explanation: "Un respiro profondo muove le costole rotte, che possono ferire il polmone."
+    explanation: "Un respiro forzato muove la costola rotta e aumenta il dolore. Mentre aspetti i medici, lascia che il ferito respiri senza sforzi."
     keyPhrase: "respirare a fondo"
 4651:
   - text: "Prima di bloccare una gamba rotta devi raddrizzarla"
