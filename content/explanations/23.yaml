@@ -70,7 +70,7 @@
   explanation: "Un veicolo distrutto è un danno alle cose. Va risarcito, ma se non l’hai fatto apposta non è un reato."
   keyPhrase: "il veicolo vada completamente distrutto"
 24995:
-  explanation: "I danni involontari alle sole cose danno una responsabilità civile, non penale."
+  explanation: "Per la responsabilità penale serve un reato. Ammaccare per errore un’altra auto non lo è: devi soltanto pagare il danno."
   keyPhrase: "in tutti i casi"
 24996:
   explanation: "Di un reato risponde solo chi lo ha commesso. Se non si trova il conducente, la pena non passa al proprietario."
@@ -92,10 +92,10 @@
   explanation: "Se la vittima muore l’obbligo resta: il risarcimento va ai suoi familiari."
   keyPhrase: "è esclusa"
 25003:
-  explanation: "Si pagano anche i danni alle persone, come le ferite e le spese per curarle."
+  explanation: "Anche una ferita è un danno: porta dolore, spese mediche e giorni di lavoro persi. Il responsabile deve risarcire tutto questo."
   keyPhrase: "alle sole cose"
 25004:
-  explanation: "Anche un danno piccolo, come un graffio alla carrozzeria, va risarcito."
+  explanation: "Non esiste una soglia minima: anche un graffio costa, e la spesa tocca a chi lo ha fatto, non a chi lo ha subito."
   keyPhrase: "è esclusa"
 25005:
   explanation: "Senza assicurazione il danno da risarcire resta lo stesso. In più ricevi una sanzione, ma è amministrativa."
@@ -114,7 +114,7 @@
   explanation: "La procedura vale anche per le moto. Conta che i veicoli siano due, identificati e assicurati."
   keyPhrase: "è escluso"
 25012:
-  explanation: "Le foto dei danni sono utili, ma puoi chiedere il risarcimento anche senza."
+  explanation: "La compagnia può far esaminare il veicolo da un suo esperto, il perito. Le foto aiutano, ma la richiesta è valida anche senza."
   keyPhrase: "obbligatoriamente"
 25013:
   explanation: "La RCA protegge i passeggeri di ogni veicolo che può portare persone, anche di un’auto privata."
@@ -131,7 +131,7 @@
   explanation: "La responsabilità penale è personale: ricade su chi guidava, non su chi possiede il veicolo."
   keyPhrase: "del proprietario"
 25018:
-  explanation: "Anche per i danni alle cose il proprietario è tenuto a pagare insieme al conducente."
+  explanation: "Chi affida il proprio veicolo a un altro ne accetta i rischi: il proprietario paga insieme al conducente, per le cose come per le persone."
   keyPhrase: "solo del conducente"
 25021:
   explanation: "Un veicolo senza assicurazione viene subito sequestrato. Se poi non paghi la multa e una nuova polizza, passa allo Stato: è la confisca."
@@ -146,7 +146,7 @@
   explanation: "Anche la sosta su una strada pubblica conta come circolazione, quindi richiede una polizza valida."
   keyPhrase: "in sosta sulle strade pubbliche"
 25025:
-  explanation: "Per tornare a circolare basta riattivare l’assicurazione. Non è richiesto alcun collaudo."
+  explanation: "Il collaudo controlla la meccanica, che non cambia quando scade una polizza. Ciò che manca è la copertura: devi riattivare l’assicurazione."
   keyPhrase: "collaudo tecnico"
 25026:
   explanation: "La promessa di pagare di tasca tua non sostituisce la RCA, che è obbligatoria per tutti."
@@ -222,13 +222,13 @@
   explanation: "Le multe restano a carico tuo. La RCA serve a risarcire chi ha subito un danno."
   keyPhrase: "sanzioni amministrative pecuniarie"
 25053:
-  explanation: "La copertura si ferma al massimale. Quello che va oltre lo paghi tu."
+  explanation: "Il massimale è proprio il limite che la compagnia accetta nel contratto. La parte di danno che lo supera la paghi tu."
   keyPhrase: "superiore al massimale"
 25054:
   explanation: "La polizza è legata al veicolo e protegge sia chi lo guida sia il proprietario."
   keyPhrase: "solo la responsabilità del conducente"
 25055:
-  explanation: "Un solo contratto basta: la RCA paga i danni alle persone e anche quelli alle cose degli altri."
+  explanation: "La RCA assicura la tua responsabilità civile, che riguarda sia le ferite sia i beni degli altri: la stessa polizza paga anche l’auto che hai tamponato."
   keyPhrase: "solo i danni"
 25057:
   explanation: "Il certificato è la prova che il veicolo è coperto, e fino a quando: senza, non potresti dimostrarlo a un controllo."
@@ -263,7 +263,7 @@
 31016:
   explanation: "Quando sei in ansia la mente è occupata dalle preoccupazioni, e noti più tardi ciò che succede in strada."
 31017:
-  explanation: "Quasi tutti si credono più bravi della media, e stanchezza o alcol peggiorano proprio il giudizio su se stessi."
+  explanation: "Molti si credono più bravi di quanto sono, e stanchezza o alcol peggiorano proprio il giudizio su se stessi."
 31018:
   explanation: "La musica molto alta occupa la mente e copre i suoni che ti avvisano di un pericolo, come sirene e clacson."
 31019:
@@ -355,7 +355,7 @@
   explanation: "Gli incidenti capitano anche con poco traffico, e spesso a velocità più alta. Le regole valgono sempre."
   keyPhrase: "ma non quando"
 31053:
-  explanation: "Il divieto di sorpasso non scade dopo 10 minuti di attesa. Resta dietro finché il divieto finisce."
+  explanation: "Il divieto indica un tratto dove sorpassare è pericoloso, e il pericolo non diminuisce perché aspetti da molto. Resta dietro finché il divieto finisce."
   keyPhrase: "può non essere osservato"
 31054:
   explanation: "Stare al posto giusto sulla carreggiata evita scontri frontali e laterali. È un obbligo come gli altri."
@@ -379,7 +379,7 @@
   explanation: "Con 0,5 grammi per litro concentrazione e riflessi sono già peggiorati. Il meglio lo dai a zero alcol."
   keyPhrase: "concentrarsi meglio"
 31061:
-  explanation: "I sensi raccolgono solo una parte di ciò che hai intorno. Qualcosa può sempre sfuggirti."
+  explanation: "Gli occhi non vedono dietro di te e le orecchie non sentono i suoni troppo deboli: qualcosa può sempre sfuggirti."
   keyPhrase: "tutti gli stimoli"
 31062:
   explanation: "I sensi hanno dei limiti: una luce o un suono troppo deboli non li percepisci."

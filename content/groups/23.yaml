@@ -28,7 +28,7 @@
   law: []
 4664:
   title: "Assicurazione scaduta"
-  explanation: "Senza una RCA valida il veicolo non può stare su strada, nemmeno in sosta. Prendi una multa alta e il veicolo viene sequestrato. Se non paghi e non lo assicuri, arriva la confisca: lo perdi per sempre."
+  explanation: "Senza una RCA valida il veicolo non può stare su strada, nemmeno in sosta. Prendi una multa alta e il veicolo viene sequestrato. Se non paghi e non lo assicuri, arriva la confisca: lo perdi per sempre. Una polizza annuale copre ancora per 15 giorni dopo la scadenza, ma nei quiz «scaduta» significa che la copertura è finita."
   law: [CdS 193]
 4665:
   title: "Fondo per le vittime della strada"

@@ -57,7 +57,7 @@
 4664:
   - text: "Un’auto senza RCA può restare parcheggiata in strada, purché nessuno la guidi"
     answer: false
-    explanation: "Su una strada pubblica l’assicurazione è obbligatoria anche per un veicolo in sosta."
+    explanation: "Per la legge anche la sosta su una strada pubblica è circolazione: pure un’auto ferma può causare danni, per esempio se prende fuoco."
     keyPhrase: "può restare parcheggiata in strada"
   - text: "Se ti fermano senza assicurazione, l’auto viene sequestrata"
     answer: true
