@@ -166,7 +166,7 @@
   explanation: "Quando piove o nevica le gomme tengono meno: i normali 110 scendono di 20 km/h, anche senza cartelli."
   keyPhrase: "precipitazioni atmosferiche"
 22340:
-  explanation: "Un ciclomotore è costruito per non superare questa velocità: il suo limite resta uguale in città e fuori."
+  explanation: "Il ciclomotore ha un motore piccolo ed è costruito per andare piano. A differenza di una moto ha un limite proprio, uguale in città e fuori."
 22341:
   explanation: "I quadricicli sono meno robusti di un’auto e hanno un limite proprio. I 45 km/h riguardano solo quelli leggeri."
   keyPhrase: "non leggeri"
@@ -228,7 +228,7 @@
 22362:
   explanation: "La forza centrifuga inclina il veicolo verso l’esterno e può sollevare le ruote interne, soprattutto se il mezzo è alto."
 22363:
-  explanation: "Con la frizione premuta le ruote si staccano dal motore e controlli peggio l’auto. Rallenta prima e fai la curva con la marcia inserita."
+  explanation: "Con la frizione premuta il motore non trattiene più l’auto, che controlli peggio. Rallenta prima e percorri la curva senza premere quel pedale."
   keyPhrase: "frizione abbassato"
 22364:
   explanation: "Nei primi tre anni di patente, in autostrada il tuo massimo è 100 km/h."
@@ -410,7 +410,7 @@
 22431:
   explanation: "I dischi devono essere letti da chi segue: avvisano che quel mezzo, per esempio un camion, ha limiti più bassi."
 22432:
-  explanation: "Numero nero e bordo rosso, come nel segnale di limite: sono massimi. Se i dischi sono due, il più alto vale in autostrada."
+  explanation: "Numero nero e bordo rosso indicano un massimo, come nel segnale di limite. Se un veicolo ha due dischi, il numero maggiore vale in autostrada."
 22433:
   explanation: "Gli autobus oltre le 8 tonnellate hanno limiti propri, 80 km/h fuori città e 100 in autostrada, e devono mostrarli sul retro."
   keyPhrase: "alcuni autobus"
