@@ -96,7 +96,7 @@
   keyPhrase: "fissa"
 22564:
   explanation: "Non c’è una soglia sotto la quale puoi stare attaccato a chi precede. La distanza serve anche a passo d’uomo."
-  keyPhrase: "al di sopra"
+  keyPhrase: "sopra di una certa velocità"
 22565:
   explanation: "L’aderenza è la presa delle gomme sull’asfalto: quando è scarsa le ruote scivolano e la frenata si allunga."
 22566:
@@ -312,14 +312,14 @@
   explanation: "Il freno a mano si usa in sosta. Per la distanza conta l’efficienza dei freni che comandi con il pedale."
   keyPhrase: "freno a mano"
 22650:
-  explanation: "Lo spazio da lasciare davanti è lo stesso, che tu abbia qualcuno dietro oppure no."
+  explanation: "Chi ti segue non cambia i tuoi riflessi né la tua frenata. La distanza si misura dal veicolo che hai davanti."
   keyPhrase: "veicoli che seguono"
 22651:
-  explanation: "L’obbligo vale per tutti i veicoli, dalla bicicletta al camion."
+  explanation: "Qualsiasi veicolo può tamponare chi ha davanti: per questo l’obbligo vale per tutti, dalla bicicletta al camion."
   keyPhrase: "solo dai quadricicli"
 22652:
   explanation: "Finché sei dietro, l’altro può frenare proprio mentre guardi lo specchietto. Da lontano, inoltre, vedi meglio se la strada è libera."
-  keyPhrase: "anche prima di iniziare"
+  keyPhrase: "prima di iniziare un sorpasso"
 22653:
   explanation: "Chi guida in modo incerto può frenare o svoltare senza avvisare: ti serve più tempo per capire e reagire."
 22654:
