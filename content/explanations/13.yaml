@@ -6,7 +6,7 @@
 22664:
   explanation: "Da dentro l’auto si vede poco ciò che è dietro, e un pedone non si aspetta che un veicolo parcheggiato arretri."
 22665:
-  explanation: "Uscendo, l’auto si mette di traverso davanti a chi sta già viaggiando: deve aspettare chi fa la manovra, non gli altri."
+  explanation: "Uscendo, l’auto si mette di traverso davanti a chi sta già viaggiando: per questo chi fa la manovra deve aspettare."
 22666:
   explanation: "Le auto parcheggiate accanto coprono la visuale: la coda entra in strada prima che il conducente veda bene chi arriva."
 22667:
@@ -480,7 +480,7 @@
 22849:
   explanation: "Chi ti segue deve sapere che rallenterai e da che parte andrai, altrimenti può tamponarti o iniziare un sorpasso."
 22850:
-  explanation: "Guarda il punto bianco: ogni auto gira prima di raggiungerlo. In questo modo due veicoli opposti svoltano senza tagliarsi la strada."
+  explanation: "Guarda il punto al centro dell’incrocio: ogni auto gira prima di raggiungerlo. In questo modo due veicoli opposti svoltano senza tagliarsi la strada."
   keyPhrase: "alla nostra destra"
 22851:
   explanation: "Nel senso unico nessuno arriva di fronte: puoi portarti tutto a sinistra e lasciare libero il resto della carreggiata."
@@ -502,7 +502,7 @@
 22857:
   explanation: "Se tagli la curva finisci nella corsia di chi sta arrivando all’incrocio, e rischi uno scontro frontale."
 22858:
-  explanation: "Le traiettorie delle auto A e N non si toccano, perché entrambe girano prima del punto bianco. Passandogli intorno si incrocerebbero due volte."
+  explanation: "I percorsi delle due auto non si toccano, perché entrambe girano prima del punto centrale. Passandogli intorno si incrocerebbero due volte."
   keyPhrase: "alla nostra destra"
 22859:
   explanation: "Le corsie dividono i veicoli secondo la destinazione: girando da quella sbagliata attraverseresti il percorso di chi va diritto."
@@ -611,7 +611,7 @@
   keyPhrase: "suonare il clacson"
 22899:
   explanation: "La linea tratteggiata serve a raggiungere la corsia giusta, non a guadagnare posti: chi cambia fila di continuo è imprevedibile."
-  keyPhrase: "anche se"
+  keyPhrase: "sono segnate da strisce discontinue"
 22900:
   explanation: "Gli altri decidono se passare guardando la tua corsia e la tua freccia: se cambi idea di colpo, non possono evitarti."
 22901:
@@ -631,7 +631,7 @@
   explanation: "Agli incroci fuori città non esiste un limite fisso di 60 km/h. Devi moderare la velocità secondo la situazione e i cartelli."
   keyPhrase: "60 km/h"
 22907:
-  explanation: "Ogni svolta va segnalata con la freccia, anche in città e anche verso destra."
+  explanation: "La freccia avvisa chi ti segue che rallenterai, e avvisa pedoni e ciclisti che passerai davanti a loro: è obbligatoria in ogni svolta."
   keyPhrase: "non azionare"
 22908:
   explanation: "L’incrocio con semaforo è proprio uno dei casi in cui il sorpasso è permesso, se puoi farlo in sicurezza."
@@ -657,7 +657,7 @@
 22916:
   explanation: "Il veicolo sporge sul marciapiede prima che tu possa guardare ai lati, e all’indietro la parte che sporge è più lunga."
 22917:
-  explanation: "La larghezza della strada non conta. Senza segnali aspetta chi ha l’altro veicolo alla propria destra."
+  explanation: "La larghezza della strada non conta. Senza segnali, chi ha l’altro veicolo alla propria destra deve lasciarlo passare."
   keyPhrase: "la strada più stretta"
 22918:
   explanation: "Uscendo da un’area privata devi fermarti, guardare e dare la precedenza. Suonare non è un obbligo."
@@ -739,7 +739,7 @@
   explanation: "Basta un segnale di precedenza a ogni ingresso. È la soluzione più comune, perché l’anello si svuota e non si blocca."
   keyPhrase: "può essere disciplinata"
 22948:
-  explanation: "I segnali prevalgono sulla regola della destra: con il triangolo capovolto all’ingresso, aspetta chi entra."
+  explanation: "I segnali prevalgono sulla regola della destra: se all’ingresso c’è il triangolo capovolto, chi entra deve aspettare."
 22949:
   explanation: "Nell’anello i veicoli entrano, cambiano corsia ed escono in pochi metri: ti serve tempo per capire dove vanno."
 22950:
@@ -793,7 +793,7 @@
   explanation: "«ACCOSTARE» ti ordina di portarti sul bordo della strada e fermarti, non di girare in un’altra via."
   keyPhrase: "svoltare"
 22969:
-  explanation: "L’ordine di rallentare vale per tutti i veicoli, comprese auto e moto."
+  explanation: "La scritta avvisa di un pericolo che riguarda chiunque stia passando: devono rallentare tutti, comprese auto e moto."
   keyPhrase: "ai soli veicoli pesanti"
 22970:
   explanation: "Parti da fermo, mentre gli altri sono già veloci: se esci nel momento sbagliato li costringi a frenare o a scansarti."

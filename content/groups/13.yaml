@@ -113,7 +113,7 @@
   law: [Reg 346, CdS 148, CdS 158]
 4434:
   title: "Precedenza a destra e uscite private"
-  explanation: "Se due veicoli arrivano insieme a un incrocio, rallentano entrambi e, di regola, aspetta quello che viene da sinistra. Se qualcuno passa senza averne diritto, lascialo andare: evitare l’urto conta più che avere ragione. Quando esci da un cortile o da un garage vai piano, soprattutto in retromarcia, e fai passare pedoni e veicoli."
+  explanation: "Se due veicoli arrivano insieme a un incrocio, rallentano entrambi e, di regola, passa prima quello che viene da destra. Se qualcuno passa senza averne diritto, lascialo andare: evitare l’urto conta più che avere ragione. Quando esci da un cortile o da un garage vai piano, soprattutto in retromarcia, e fai passare pedoni e veicoli."
   law: [CdS 145, CdS 141]
 4435:
   title: "Un autotreno svolta a destra"
