@@ -45,8 +45,8 @@
   explanation: "Per primo parte soltanto il veicolo B. Il veicolo C resta fermo, perché ha sulla destra il veicolo H."
   keyPhrase: "contemporaneamente"
 23060:
-  explanation: "H aspetta solo B. Poi passa prima di C, che arriva dalla sua sinistra."
-  keyPhrase: "B e C"
+  explanation: "Il veicolo H aspetta solo il veicolo B, che ha sulla destra. Il veicolo C gli arriva da sinistra e passa dopo."
+  keyPhrase: "e C"
 23061:
   explanation: "Il motivo è sbagliato: H passa prima perché arriva dalla destra di C. Essere un autobus non dà la precedenza agli incroci."
   keyPhrase: "in quanto è un autobus"
@@ -93,7 +93,7 @@
 23078:
   explanation: "Il veicolo C vede arrivare il veicolo L da destra e il veicolo H da sinistra: deve la precedenza solo al primo."
 23079:
-  explanation: "L e C finiscono nella stessa corsia e non possono muoversi insieme. Prima va L, che arriva dalla destra di C."
+  explanation: "I veicoli L e C finiscono nella stessa corsia e non possono muoversi insieme. Il veicolo C ha l’altro sulla destra e deve aspettare."
   keyPhrase: "contemporaneamente"
 23080:
   explanation: "L’ordine è al contrario: comincia L, che ha la destra libera, poi C e infine H."
@@ -102,7 +102,7 @@
   explanation: "H non può cominciare, perché ha C alla sua destra. Passa dopo L e dopo C."
   keyPhrase: "il veicolo H"
 23082:
-  explanation: "L è davvero il primo, ma poi tocca a C: arriva dalla destra di H, che resta ultimo."
+  explanation: "Il veicolo L è davvero il primo. Poi però tocca al veicolo C, che arriva dalla destra del veicolo H."
   keyPhrase: "veicolo H, il veicolo C"
 23083:
   explanation: "C ha L sulla destra e deve aspettarlo. La sequenza giusta è L, C, H."
@@ -272,7 +272,7 @@
 23149:
   explanation: "Il veicolo B vuole entrare nella corsia del veicolo D, che gli arriva da destra: deve aspettarlo."
 23150:
-  explanation: "Il veicolo B aspetta solo i veicoli H e D. Precede invece il veicolo L, perché gli arriva da destra."
+  explanation: "Il veicolo B aspetta solo i veicoli H e D. Il veicolo L passa dopo, perché ha il veicolo B sulla destra."
   keyPhrase: "degli altri tre veicoli"
 23151:
   explanation: "Il veicolo H ha sulla destra solo il veicolo L e non lo incrocia: parte per primo. I veicoli D e B entrano dopo nella stessa strada."
@@ -347,7 +347,7 @@
   explanation: "Va letto al contrario: parte S, che non ha nessuno a destra, poi N e infine C."
   keyPhrase: "C, N, S"
 23178:
-  explanation: "Il veicolo N aspetta soltanto il veicolo S. Precede invece il veicolo C, perché gli arriva da destra."
+  explanation: "Il veicolo N aspetta soltanto il veicolo S. Il veicolo C passa dopo, perché ha il veicolo N sulla destra."
   keyPhrase: "dopo il veicolo C"
 23179:
   explanation: "C ha sulla destra sia N sia S, quindi attraversa dopo tutti e due."
@@ -355,7 +355,7 @@
 23180:
   explanation: "Il veicolo T è un tram: senza segnali, chi è su rotaie precede anche le auto che gli arrivano da destra."
 23181:
-  explanation: "Dopo il tram partono i veicoli L e A, che non si incrociano. Il veicolo C aspetta, perché incrocia il veicolo L, che ha sulla destra."
+  explanation: "Il tram è su rotaie e comincia. Poi partono i veicoli L e A, che non si incrociano. Il veicolo C deve aspettare il veicolo L, che ha a destra."
 23182:
   explanation: "Solo il veicolo C non incrocia nessuno che venga da destra. Poi si procede in senso orario: ognuno libera la destra del successivo."
 23183:
@@ -479,7 +479,7 @@
 23229:
   explanation: "Prima passano i veicoli C e R, senza segnale, poi i due con il «dare precedenza». In ogni coppia comincia chi arriva da destra."
 23230:
-  explanation: "Il segnale mette il veicolo H dopo i veicoli C e R. Il veicolo A ha lo stesso segnale, ma gli arriva da destra."
+  explanation: "Il veicolo H aspetta i veicoli C e R per il segnale. Poi aspetta anche il veicolo A, che ha lo stesso segnale ma è alla sua destra."
 23231:
   explanation: "Dei due veicoli con il «dare precedenza», il veicolo H è quello che ha l’altro sulla destra."
 23232:
@@ -493,7 +493,7 @@
   explanation: "H è alla destra di C, ma ha il «dare precedenza». C passa per primo e H per ultimo."
   keyPhrase: "deve attendere"
 23236:
-  explanation: "I veicoli A e H hanno lo stesso segnale, quindi tra loro conta la destra: passa prima il veicolo A."
+  explanation: "I veicoli A e H hanno lo stesso segnale, quindi tra loro conta la destra: il veicolo H ha il veicolo A da quel lato e deve aspettarlo."
   keyPhrase: "del veicolo H"
 23237:
   explanation: "Sono i veicoli H e A ad avere il «dare precedenza». Il veicolo R aspetta soltanto il veicolo C."
@@ -572,7 +572,7 @@
   explanation: "Il veicolo E va diritto, mentre il filobus R gli arriva di fronte e gira a sinistra. È quindi il filobus a dover aspettare."
   keyPhrase: "del veicolo R"
 23268:
-  explanation: "L gira subito a destra e non tocca il percorso del filobus: può partire per primo."
+  explanation: "Il veicolo L gira subito a destra e non tocca il percorso del filobus: può partire per primo."
   keyPhrase: "deve attendere"
 23269:
   explanation: "Prima del veicolo E passa soltanto il veicolo L, che è alla sua destra. L’autocarro e il filobus vengono dopo."
@@ -602,7 +602,7 @@
   explanation: "L’autobus F ha l’autocarro A sulla destra e non ha diritti speciali: passa per terzo."
   keyPhrase: "per primo"
 23280:
-  explanation: "L è alla destra di H, ma i loro percorsi non si toccano. H svolta per primo."
+  explanation: "Il veicolo H ha sulla destra il veicolo L, ma i loro percorsi non si toccano: può svoltare per primo."
   keyPhrase: "deve attendere"
 23281:
   explanation: "Il veicolo H non incrocia l’autobus F e parte subito. L’autobus passa solo dopo l’autocarro A."
@@ -655,7 +655,7 @@
   explanation: "Il veicolo A viene dalla destra dell’autotreno C e lo precede, dopo il tram e il veicolo B."
   keyPhrase: "C, A"
 23300:
-  explanation: "Il veicolo A aspetta il tram e il veicolo B, ma precede l’autotreno C, perché gli arriva da destra."
+  explanation: "Il veicolo A aspetta solo il tram e il veicolo B. L’ultimo è l’autotreno C, che ha il veicolo A sulla destra."
   keyPhrase: "per ultimo"
 23301:
   explanation: "Insieme si muovono solo il tram e il veicolo B. L’autotreno C ha la destra occupata dal veicolo A e passa per ultimo."
@@ -928,7 +928,7 @@
   explanation: "S non può cominciare, perché T arriva dalla sua destra. La sequenza è B, T, S."
   keyPhrase: "S, B, T"
 23407:
-  explanation: "T è un’auto, non un tram, e viene dalla sinistra di B: deve lasciarlo passare."
+  explanation: "Il veicolo T è un’auto, non un tram. Ha il veicolo B sulla destra, quindi deve lasciarlo passare."
   keyPhrase: "deve dare la precedenza"
 23408:
   explanation: "Vicino a un incrocio tutti devono moderare la velocità, anche chi ha la precedenza."
@@ -994,7 +994,7 @@
   explanation: "P parte per primo: girando a destra non tocca il percorso di L, l’unico che ha sulla destra."
   keyPhrase: "deve attendere"
 23433:
-  explanation: "Dopo P e D tocca a B. L lo ha sulla destra e deve restare ultimo."
+  explanation: "Dopo i veicoli P e D tocca al veicolo B. Il veicolo L lo ha sulla destra e passa per ultimo."
   keyPhrase: "L, B"
 23434:
   explanation: "I veicoli D e L vanno diritto, ma hanno entrambi la destra occupata. Comincia il veicolo P, che non deve aspettare nessuno."

@@ -234,7 +234,7 @@
   explanation: |-
     Il veicolo N entra per primo ed esce per ultimo:
 
-    - ha la precedenza sul veicolo R, perché gli arriva da destra;
+    - parte prima del veicolo R, che lo ha sulla destra e gli deve la precedenza;
     - si ferma al centro, perché girando a sinistra deve lasciar passare il veicolo A;
     - intanto attraversa il veicolo R, poi il veicolo A, che lo aveva sulla destra;
     - solo allora il veicolo N finisce la svolta.
@@ -284,7 +284,7 @@
   explanation: |-
     Il veicolo B entra per primo ed esce per ultimo:
 
-    - ha la precedenza sul veicolo R, perché gli arriva da destra;
+    - parte prima del veicolo R, che lo ha sulla destra e gli deve la precedenza;
     - si ferma al centro, perché girando a sinistra taglia il percorso del veicolo N;
     - intanto passano il veicolo R e poi i veicoli D e N;
     - solo allora il veicolo B finisce la svolta.

@@ -342,7 +342,7 @@
   - text: "D e L vanno nella stessa strada, e ci entra prima D"
     answer: false
     figure: five-way-b-d-l-s
-    explanation: "L arriva dalla destra di D e passa prima. L’ordine è S, B, L, D."
+    explanation: "Il veicolo L arriva dalla destra del veicolo D, che deve lasciarlo passare."
     keyPhrase: "prima D"
   - text: "L’auto L resta ferma finché non è passata l’auto B"
     answer: true
