@@ -57,7 +57,7 @@
   explanation: "Chi viene sorpassato non deve accelerare, e le gare di velocità su strada sono vietate."
   keyPhrase: "può gareggiare"
 23482:
-  explanation: "Se non vedi strada libera per tutta la manovra, devi rinunciare e restare dietro."
+  explanation: "Nel tratto che non vedi può arrivare un veicolo mentre sei ancora contromano. Se lo spazio visibile non basta, resta dietro."
   keyPhrase: "anche se"
 23483:
   explanation: "Con due corsie nel tuo senso non sei contromano, e uscire e rientrare di continuo sarebbe più rischioso che restare a sinistra."
@@ -86,7 +86,7 @@
   explanation: "Anche in autostrada si sorpassa a sinistra: chi rientra verso destra non si aspetta un veicolo più veloce su quel lato."
   keyPhrase: "a destra"
 23492:
-  explanation: "A sinistra si sorpassa normalmente, anche quando l’altro veicolo va dritto."
+  explanation: "Il lato sinistro è quello normale per ogni sorpasso, perché i veicoli tengono la destra. Lo usi anche quando l’altro va diritto."
   keyPhrase: "soltanto"
 23493:
   explanation: "Con almeno due corsie per senso puoi restare a sinistra e superare un altro veicolo, se non intralci chi arriva da dietro."
@@ -183,13 +183,13 @@
   explanation: "La destra libera non basta. Agli incroci il sorpasso è vietato, tranne in pochi casi, come con un semaforo o un agente."
   keyPhrase: "purché non provenga nessuno"
 23531:
-  explanation: "Nella corsia di accelerazione il sorpasso è vietato, anche se stai attento. Si entra uno dopo l’altro."
+  explanation: "Nella corsia di accelerazione chi è davanti può spostarsi a sinistra in ogni momento. Il sorpasso è vietato anche se stai attento."
   keyPhrase: "consentito"
 23532:
   explanation: "I divieti valgono anche con bici e moto. Per esempio, non puoi superarle se si sono fermate per far passare un pedone."
   keyPhrase: "sempre"
 23533:
-  explanation: "In un senso unico puoi sorpassare, se c’è spazio e nessun segnale lo vieta."
+  explanation: "Nel senso unico nessuno ti arriva di fronte, quindi il rischio è minore. Puoi sorpassare, se c’è spazio e nessun segnale lo vieta."
   keyPhrase: "vietato"
 23534:
   explanation: "Un veicolo della polizia si può superare come gli altri, quando non è in servizio di emergenza."

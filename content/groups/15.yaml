@@ -13,7 +13,7 @@
 
     - passi a destra di chi segnala e comincia una svolta a sinistra;
     - nel senso unico passi a destra di chi accosta a sinistra;
-    - nel senso unico superi il tram da tutti e due i lati, se c’è spazio;
+    - se c’è spazio superi il tram in marcia a destra; nel senso unico, da tutti e due i lati;
     - passi a destra di un tram o filobus fermo in mezzo alla strada solo se c’è il salvagente;
     - con almeno due corsie per senso fai più sorpassi di seguito, se non ostacoli chi è più veloce.
   law: [CdS 148]
@@ -22,13 +22,13 @@
   explanation: |-
     Il sorpasso è vietato dove non vedi chi arriva o non puoi rientrare.
 
-    - Mai contro un segnale, oltre la striscia continua o nelle corsie di accelerazione e decelerazione.
-    - Mai se l’altro rallenta o si ferma per dei pedoni.
-    - Mai contromano per superare una coda o chi già sorpassa.
-    - Curve, salite dei dossi e scarsa visibilità: solo con senso unico, carreggiate separate o due corsie per senso.
-    - Incroci: con semaforo o agente, o su strade con precedenza a carreggiate separate e corsie segnate.
+    - Non sorpassare con un cartello di divieto, oltre la striscia continua o nelle corsie di accelerazione e decelerazione.
+    - Non superare chi rallenta o si ferma per un pedone.
+    - Non andare contromano per superare una coda o chi sta già sorpassando.
+    - In curva, salendo un dosso o con scarsa visibilità servono senso unico, carreggiate separate o due corsie per senso.
+    - Agli incroci servono un semaforo, un agente oppure una strada con precedenza e corsie segnate, senza andare contromano.
     - Agli incroci superi anche chi gira a sinistra, o una bici restando nella tua metà.
-    - Passaggi a livello senza barriere: solo con un semaforo.
+    - Ai passaggi a livello senza barriere serve un semaforo.
     - Veicoli lunghi e velocità simili richiedono più spazio. Tieni la distanza e guarda gli specchi prima di rientrare.
   law: [CdS 148, Reg 347, CdS 149]
 4501:
