@@ -31,7 +31,7 @@
 23625:
   explanation: "La portiera si apre sul marciapiede e può colpire chi cammina, soprattutto se arriva da dietro."
 23626:
-  explanation: "In sosta il motore va spento sempre, anche se resti solo pochi minuti."
+  explanation: "Un motore acceso da fermo inquina e permette a chiunque di partire. In sosta va spento, anche se resti solo pochi minuti."
   keyPhrase: "motore acceso"
 23627:
   explanation: "In una strada stretta ti passa vicino anche chi arriva di fronte. Guarda sia avanti sia indietro."
@@ -310,7 +310,7 @@
   explanation: "La luce non cambia la regola: in galleria puoi sostare solo dove un segnale lo permette."
   keyPhrase: "è consentita"
 23736:
-  explanation: "In sottovia e sotto ponti, archi e portici è vietata anche la fermata, salvo segnali diversi."
+  explanation: "In sottovia e sotto ponti, archi e portici un veicolo fermo si vede tardi: per questo è vietata anche la fermata, salvo segnali diversi."
   keyPhrase: "ma non la fermata"
 23737:
   explanation: "Proprio su queste strade, dove si va più forte, il divieto si estende alle vicinanze del dosso."
@@ -404,7 +404,7 @@
   explanation: "In questi spazi è vietata soltanto la sosta. Una fermata è ammessa, perché resti pronto a ripartire."
   keyPhrase: "ed anche la fermata"
 23774:
-  explanation: "Davanti ai cassonetti non puoi parcheggiare, ma puoi fermarti un attimo."
+  explanation: "Ai cassonetti è vietata solo la sosta. In una fermata resti al volante e ti sposti subito se arriva il camion dei rifiuti."
   keyPhrase: "così come la fermata"
 23776:
   explanation: "Senza il veicolo che lo traina («motrice»), un rimorchio non si può spostare subito e occupa a lungo lo spazio di tutti."
