@@ -45,7 +45,7 @@
   explanation: "Questi materiali assorbono il liquido e ridanno presa alle gomme. Senza, l’asfalto resta scivoloso anche dopo che te ne sei andato."
 23823:
   explanation: "Da un lato avvisa già il triangolo. I gesti servono dall’altro, dove chi arriva non trova nessun segnale."
-  keyPhrase: "solo dalla parte"
+  keyPhrase: "dove è stato posto"
 23824:
   explanation: "Il clacson non fa capire dov’è la sostanza pericolosa e non sostituisce il triangolo, che devi mettere comunque."
   keyPhrase: "può evitare di presegnalare"
@@ -66,7 +66,7 @@
 23830:
   explanation: "Un guasto non si può prevedere e può spegnere anche le luci: il triangolo deve essere già a bordo."
 23831:
-  explanation: "L’avviso serve solo se arriva in anticipo: dopo il triangolo deve restare strada per rallentare e spostarsi."
+  explanation: "Dopo il triangolo deve restare strada per rallentare e spostarsi. Non confondere questi 50 metri con i 100 da cui il triangolo deve vedersi."
 23832:
   explanation: "A 50 metri il triangolo finirebbe prima dell’incrocio, e chi arriva dalla strada laterale non lo vedrebbe."
 23833:
@@ -231,7 +231,7 @@
   explanation: "La corsia di decelerazione va presa dove comincia. Entrando più avanti tagli la strada a chi la sta già percorrendo."
   keyPhrase: "anche nel tratto successivo"
 23895:
-  explanation: "La freccia è obbligatoria a ogni cambio di corsia, anche con l’autostrada quasi vuota."
+  explanation: "Anche con l’autostrada quasi vuota può arrivare un veicolo veloce che non hai visto: la freccia è obbligatoria a ogni cambio di corsia."
   keyPhrase: "non ha l'obbligo"
 23896:
   explanation: "Senza traffico devi viaggiare nella corsia libera più a destra. Le file parallele sono ammesse quando il traffico è intenso."
@@ -385,6 +385,7 @@
   explanation: "Da lontano un cavo è quasi invisibile: senza un segnale, un pedone o una moto potrebbero infilarsi tra i due veicoli."
 23956:
   explanation: "Un collegamento che si spezza lascia il veicolo guasto in mezzo al traffico: per questo alla multa si aggiunge una piccola perdita di punti."
+  keyPhrase: "2 punti"
 23957:
   explanation: "In autostrada puoi trainare solo un rimorchio. Per un veicolo guasto devi chiamare il soccorso autorizzato."
   keyPhrase: "In autostrada"
@@ -775,7 +776,7 @@
   explanation: "Le patenti BE e C non si sommano. Per un camion con rimorchio pesante devi ottenere la CE, con il suo esame."
   keyPhrase: "categoria CE"
 24107:
-  explanation: "I dischi con i limiti di velocità vanno messi dietro al rimorchio anche se pesa meno di 3,5 tonnellate."
+  explanation: "Anche con un rimorchio leggero valgono limiti ridotti, 70 e 80 km/h. I dischi sul retro sono obbligatori e li mostrano a chi segue."
   keyPhrase: "non vige l'obbligo"
 24108:
   explanation: "Trasportare animali non è un’emergenza. Le quattro frecce restano spente, altrimenti non puoi segnalare le svolte."

@@ -172,17 +172,17 @@
 4567:
   title: "Le norme sui rimorchi"
   explanation: |-
-    Il rimorchio è un veicolo a sé, tirato da una motrice.
+    Il rimorchio è un veicolo a sé, con targa e revisione proprie. Il veicolo che lo tira si chiama motrice.
 
     - In viaggio è coperto dalla polizza della motrice. Staccato, in città sosta solo dove un segnale lo permette.
-    - Rapporto di traino (peso del rimorchio diviso peso dell’auto): al massimo 0,5 senza freni.
-    - Con i freni e fino a 3,5 tonnellate il rapporto arriva a 1, nei limiti ammessi per l’auto.
+    - Senza freni pesa al massimo la metà della motrice: il «rapporto di traino» è 0,5.
+    - Con i freni e fino a 3,5 tonnellate può pesare quanto la motrice (rapporto 1), se questa lo ammette.
     - Gli specchi sporgono al massimo 20 cm dal veicolo più largo.
     - Il gancio che sporge, quando non lo usi, va tolto o ripiegato.
     - Se l’insieme supera le 3,5 tonnellate a pieno carico, il tasso alcolemico deve essere zero.
-    - Oltre i 7 metri, nelle autostrade con almeno tre corsie usi solo le due di destra.
+    - Se l’insieme supera i 7 metri, nelle autostrade con almeno tre corsie usi solo le due di destra.
     - I rimorchi T.A.T.S. portano attrezzature turistiche e sportive per il tempo libero, non da vendere.
-  law: [CdS 56, CdS 63, CdS 158, CdS 176, CdS 186-bis, CdS 193, Reg 219]
+  law: [CdS 56, CdS 63, CdS 80, CdS 100, CdS 158, CdS 176, CdS 186-bis, CdS 193, Reg 219]
 4568:
   title: "Come cambia la guida con il rimorchio"
   explanation: |-
