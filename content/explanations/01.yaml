@@ -80,7 +80,7 @@
   explanation: "Un’auto parcheggiata sulle strisce costringe i pedoni a girarle intorno, in mezzo al traffico e poco visibili."
 18346:
   explanation: "Nessuna striscia gialla lo separa: l’attraversamento è dipinto proprio sulla carreggiata, con strisce bianche parallele."
-  keyPhrase: "una striscia gialla"
+  keyPhrase: "separata dalla carreggiata"
 18347:
   explanation: "I veicoli possono passare sulle strisce, dopo aver dato la precedenza ai pedoni. Sono vietate la fermata e la sosta."
   keyPhrase: "vietata al transito"
@@ -133,7 +133,7 @@
   explanation: "Curve e dossi possono esserci anche qui. Quello che manca sono gli incroci a raso."
   keyPhrase: "non vi sono"
 18366:
-  explanation: "I pannelli luminosi con i messaggi sul traffico possono esserci, ma non sono obbligatori."
+  explanation: "A definire questa strada sono le carreggiate separate e l’assenza di incroci a raso. I pannelli luminosi con i messaggi sono solo un aiuto in più."
   keyPhrase: "devono"
 18367:
   explanation: "Poiché nessuno può passarci sopra, l’isola obbliga i veicoli a dividersi in file ordinate, ognuna verso la propria uscita."
@@ -203,7 +203,7 @@
   explanation: "Strada e binari si incrociano a raso nel passaggio a livello. «Livelli sfalsati» vuol dire che le strade sono ad altezze diverse."
   keyPhrase: "incrocio a raso"
 18393:
-  explanation: "I limiti di velocità valgono anche su rampe, sovrappassi e sottopassi. Anzi, spesso i segnali li abbassano."
+  explanation: "Anche rampe, sovrappassi e sottopassi sono strada, quindi hanno i loro limiti. Anzi, nelle curve strette delle rampe i segnali spesso li abbassano."
   keyPhrase: "non valgono"
 18394:
   explanation: "Di regola i semafori non servono: le strade passano ad altezze diverse e i veicoli non si incrociano direttamente."
@@ -271,7 +271,7 @@
   explanation: "Un cavalcavia è un ponte. Al passaggio a livello, invece, strada e binari si incrociano alla stessa altezza."
   keyPhrase: "cavalcavia"
 18420:
-  explanation: "Le luci che annunciano il treno sono rosse, fisse o lampeggianti, e non gialle."
+  explanation: "Il giallo lampeggiante chiede solo prudenza, ma davanti a un treno devi fermarti. Per questo le luci sono rosse, fisse o lampeggianti."
   keyPhrase: "gialle"
 18421:
   explanation: "Ad attraversare la strada sono i binari del treno o del tram. Le autostrade non hanno incroci a raso."
@@ -326,7 +326,7 @@
   explanation: "La strada è un’area a uso pubblico, non riservata ai motori: può usarla anche chi cammina, va a cavallo o guida un gregge."
   keyPhrase: "degli animali"
 18441:
-  explanation: "Le banchine sono fuori dalla carreggiata, ma appartengono comunque alla strada."
+  explanation: "La strada è tutta l’area pubblica, bordi compresi. A finire alla striscia di margine, prima della banchina, è solo la carreggiata."
   keyPhrase: "non comprende"
 18442:
   explanation: "La strada non è solo di auto e moto: la usano anche gli altri veicoli, i pedoni e gli animali."
@@ -335,7 +335,7 @@
   explanation: "Mancano i pedoni: anche loro circolano sulla strada, insieme a veicoli e animali."
   keyPhrase: "soli veicoli e animali"
 18444:
-  explanation: "Anche il marciapiede è strada. È dalla carreggiata che resta escluso."
+  explanation: "La strada serve anche ai pedoni, quindi contiene il loro spazio. Il marciapiede resta fuori soltanto dalla carreggiata, dove scorrono i veicoli."
   keyPhrase: "non comprende"
 18445:
   explanation: "Conta l’uso pubblico, non l’asfalto: una strada può essere sterrata. Le strisce pedonali, poi, la attraversano e non ne segnano i bordi."
@@ -374,7 +374,7 @@
   keyPhrase: "solo gli autoveicoli"
 18459:
   explanation: "Ciclomotori e moto di piccola cilindrata sono troppo lenti per il traffico dell’autostrada, perciò sono esclusi."
-  keyPhrase: "tutti"
+  keyPhrase: "tutti i motocicli"
 18460:
   explanation: "Tutte le sue corsie possono andare nella stessa direzione: succede, per esempio, in ognuna delle due metà di un’autostrada."
 18461:
@@ -404,7 +404,7 @@
   explanation: "Le piazzole di sosta stanno a lato, oltre la banchina: appartengono alla strada ma non alla carreggiata."
   keyPhrase: "piazzole di sosta"
 18471:
-  explanation: "La carreggiata è lo spazio dove scorrono i veicoli: le corsie sono solo le fasce in cui viene divisa."
+  explanation: "La carreggiata è lo spazio dove scorrono i veicoli. Le strisce la dividono in fasce, una per ogni fila: sono le corsie di marcia."
 18472:
   explanation: "L’attraversamento è dipinto sopra le corsie, dove passano anche le auto. È la pista ciclabile a restare fuori."
   keyPhrase: "attraversamenti ciclabili"
@@ -461,7 +461,7 @@
   explanation: "Per andare da un lato all’altro della strada i pedoni attraversano proprio le corsie, usando le strisce dove ci sono."
   keyPhrase: "mai"
 18494:
-  explanation: "È la carreggiata a contenere le corsie, e non il contrario."
+  explanation: "La corsia è la parte più piccola, larga quanto una fila di veicoli. Più corsie formano una carreggiata, e non il contrario."
   keyPhrase: "due carreggiate"
 18495:
   explanation: "La corsia non è un tipo di strada, ma solo una sua parte, larga abbastanza per una fila di veicoli."
@@ -531,7 +531,7 @@
   explanation: "Chi cammina ha bisogno di uno spazio al riparo dal traffico. I veicoli ci salgono solo per eccezione, per esempio nei posti segnati."
 18520:
   explanation: "Le strisce di parcheggio sono l’eccezione: vengono dipinte dove resta abbastanza spazio per i pedoni. Se mancano, la sosta è vietata."
-  keyPhrase: "solo in presenza"
+  keyPhrase: "apposite strisce di parcheggio"
 18521:
   explanation: "La strada comprende gli spazi di tutti, la carreggiata solo quello dei veicoli. Il marciapiede le sta accanto, per proteggere chi cammina."
 18522:
@@ -622,7 +622,7 @@
   explanation: "I 45 km/h sono un limite del veicolo, non della strada: il ciclomotore non può superarli nemmeno fuori città."
   keyPhrase: "60 km/h"
 18554:
-  explanation: "La revisione è obbligatoria anche per i ciclomotori: la prima dopo quattro anni, poi ogni due."
+  explanation: "Freni, luci e gomme si consumano anche su un mezzo piccolo: il ciclomotore va revisionato dopo quattro anni, poi ogni due."
   keyPhrase: "non sono soggetti"
 18555:
   explanation: "«Simmetriche» vuol dire una ruota al centro e due ai lati. È questo a distinguere il triciclo dalla moto con sidecar."
@@ -643,7 +643,7 @@
   explanation: "Un tre ruote che resta entro 50 cm³ e 45 km/h è un ciclomotore. Il triciclo a motore supera questi limiti."
   keyPhrase: "inferiore a 50 cm3"
 18562:
-  explanation: "Anche i tricicli vanno revisionati: dopo quattro anni la prima volta, poi ogni due."
+  explanation: "Un triciclo con freni o gomme consumati è pericoloso come ogni altro veicolo a motore: va revisionato dopo quattro anni, poi ogni due."
   keyPhrase: "non sono soggetti"
 18563:
   explanation: "I quadricicli leggeri sono trattati come i ciclomotori, quindi per il motore a benzina hanno lo stesso limite di cilindrata."
@@ -653,7 +653,7 @@
   explanation: "«Assimilati» significa trattati allo stesso modo. Anche con quattro ruote arrivano solo a 45 km/h, quindi hanno gli stessi divieti."
   keyPhrase: "assimilati ai ciclomotori"
 18568:
-  explanation: "I 15 kW sono il tetto della categoria: un mezzo a quattro ruote più potente non viene classificato come quadriciclo."
+  explanation: "Anche i «non leggeri» sono mezzi piccoli, che proteggono meno di un’auto: perciò hanno un limite di potenza. Con più di 15 kW il veicolo cambia categoria."
   keyPhrase: "sempre"
 18569:
   explanation: "Freni, luci e gomme si consumano anche su minicar e quad: vanno controllati a scadenze fisse, come sulle auto."
@@ -664,7 +664,7 @@
   explanation: "A seguire le regole dei ciclomotori sono solo i quadricicli leggeri. Gli altri sono motoveicoli."
   keyPhrase: "non leggeri"
 18573:
-  explanation: "È vietata ogni modifica che rende il quadriciclo leggero più veloce, anche se cambi solo la marmitta."
+  explanation: "Freni e telaio del quadriciclo leggero sono approvati per 45 km/h: non puoi renderlo più veloce, nemmeno cambiando solo la marmitta."
   keyPhrase: "aumentare la velocità massima"
 18574:
   explanation: "A 14 anni puoi guidare solo i quadricicli leggeri. Per gli altri servono 16 anni e la patente B1."
@@ -676,7 +676,7 @@
   explanation: "Il motore deve restare come è stato approvato: aumentare la cilindrata è vietato, anche se la velocità non cambia."
   keyPhrase: "aumentare la cilindrata"
 18577:
-  explanation: "Un quadriciclo leggero deve restare entro i 45 km/h. Montare un motore per andare più forte è vietato."
+  explanation: "Il quadriciclo leggero è costruito e approvato per non superare i 45 km/h. Con un motore più veloce non sarebbe più sicuro né in regola."
   keyPhrase: "oltre i 45 km/h"
 18578:
   explanation: "Anche su minicar e quad freni e gomme si consumano: la revisione è obbligatoria per tutti i quadricicli."
@@ -727,7 +727,7 @@
 18596:
   explanation: "La roulotte è un rimorchio: per circolare deve essere immatricolata e riconoscibile, anche se non ha il motore."
 18597:
-  explanation: "In viaggio tutti devono stare nel veicolo che traina. La roulotte si abita solo da ferma."
+  explanation: "La roulotte non ha posti con le cinture e in marcia oscilla. Perciò si abita solo da ferma: in viaggio tutti stanno nel veicolo che traina."
   keyPhrase: "durante la circolazione"
 18598:
   explanation: "Nei campi si usano i rimorchi agricoli. La roulotte è un rimorchio fatto per dormire e soggiornare."
@@ -754,7 +754,7 @@
   explanation: "A costruire e riparare le strade sono le macchine operatrici. Il camper è fatto per viaggiare e abitarci."
   keyPhrase: "opere stradali"
 18607:
-  explanation: "Quando il camper si muove devi stare seduto e con la cintura, anche per un tragitto breve."
+  explanation: "In una frenata chi è in piedi viene scagliato in avanti, anche in un tragitto breve. Nel camper in marcia stai seduto, con la cintura."
   keyPhrase: "viaggiare in piedi"
 18608:
   explanation: "Cinque anni sono troppi: un camper fino a 3,5 tonnellate fa la prima revisione dopo quattro anni, poi ogni due."
@@ -897,7 +897,7 @@
 18662:
   explanation: "«Rimorchiare» significa tirare: questi veicoli si muovono solo agganciati a una motrice, come la roulotte dietro l’auto."
 18663:
-  explanation: "Si conta il peso del rimorchio più il suo carico massimo. I 750 kg sono anche la soglia entro cui basta sempre la patente B."
+  explanation: "Si conta il peso del rimorchio più il suo carico massimo. Entro questa soglia puoi trainarlo con l’auto e la normale patente B, senza altre prove."
   keyPhrase: "750 kg"
 18664:
   explanation: "L’autosnodato è l’autobus lungo che si piega al centro. Le sue due parti formano un solo veicolo, con un motore proprio."
@@ -990,7 +990,7 @@
   explanation: "Anche un divieto o uno STOP fuori posto può causare un incidente: per questo non si sposta nessun segnale."
   keyPhrase: "consentito spostare"
 18700:
-  explanation: "Avvisare la polizia non ti autorizza. I segnali li sposta solo chi gestisce la strada o ne ha l’incarico."
+  explanation: "Un segnale fuori posto inganna chi guida, anche se hai avvisato la polizia. Può spostarlo solo chi gestisce la strada o ne ha l’incarico."
   keyPhrase: "consentito spostare"
 18701:
   explanation: "Anche coni e barriere sono segnaletica: proteggono un cantiere o un punto pericoloso e devi lasciarli dove sono."
@@ -1010,7 +1010,7 @@
   explanation: "Una gara richiede un percorso controllato e misure per proteggere gli altri: per questo serve sempre un’autorizzazione."
   keyPhrase: "senza autorizzazione"
 18707:
-  explanation: "Non esiste un orario libero: una gara non autorizzata è vietata anche in piena notte."
+  explanation: "Anche di notte sulla strada passano persone che una corsa metterebbe in pericolo. Senza autorizzazione le gare sono vietate a ogni ora."
   keyPhrase: "anche se non autorizzate"
 18708:
   explanation: "Bastano due auto che si sfidano per fare una gara abusiva, punita con il carcere."
@@ -1045,7 +1045,7 @@
   explanation: "I cartelli temporanei valgono come quelli fissi: non puoi spostarli per farti posto."
   keyPhrase: "consentito spostare"
 18722:
-  explanation: "Dal veicolo non si getta niente, nemmeno un pezzo di carta. Tienilo con te fino a un cestino."
+  explanation: "Anche un pezzo di carta sporca la strada e può finire in faccia a un motociclista. Dal veicolo non si getta niente."
   keyPhrase: "consentito lanciare"
 18723:
   explanation: "Anche la banchina è strada: buttarci oggetti è vietato, come sulla carreggiata."
@@ -1080,10 +1080,10 @@
   explanation: "La precedenza dipende dalle regole e dai segnali. Un camion non ha più diritti di una piccola auto."
   keyPhrase: "di grandi dimensioni"
 18736:
-  explanation: "Un motore potente non ti autorizza a passare prima: lascia la precedenza a chi ne ha diritto."
+  explanation: "La precedenza funziona solo se tutti seguono lo stesso ordine. Chi scatta per passare prima sorprende gli altri e rischia uno scontro."
   keyPhrase: "può approfittare"
 18737:
-  explanation: "Anche chi guida un mezzo pesante deve essere corretto ed evitare di ostacolare o innervosire gli altri."
+  explanation: "Chi si innervosisce dietro a un camion può tentare un sorpasso azzardato. Anche con un mezzo pesante devi quindi evitare di ostacolare gli altri."
   keyPhrase: "può tenere"
 18738:
   explanation: "Gli agenti vanno rispettati anche senza divisa, quando si fanno riconoscere, per esempio con la paletta."
@@ -1119,7 +1119,7 @@
   keyPhrase: "fare lo slalom"
 18750:
   explanation: "Una moto può sostare sul marciapiede solo se ci sono posti segnati. Altrimenti lo spazio è dei pedoni."
-  keyPhrase: "anche se non vi sono"
+  keyPhrase: "non vi sono appositi spazi"
 18751:
   explanation: "Il marciapiede non è una scorciatoia: resta riservato ai pedoni anche quando il traffico è fermo."
   keyPhrase: "circolare sul marciapiede"
@@ -1178,7 +1178,7 @@
   explanation: "Luci e clacson spaventano e possono far cadere una persona anziana. Fermati e aspetta senza mettere fretta."
   keyPhrase: "lampeggiare e suonare il clacson"
 18774:
-  explanation: "Il lato da cui parte l’anziano non conta: lascialo passare sia da destra sia da sinistra."
+  explanation: "Un anziano fatica a scansare un veicolo, da qualunque lato sia partito. Devi lasciarlo passare anche se arriva da destra."
   keyPhrase: "solo"
 18775:
   explanation: "Una persona cieca non vede né le strisce né te. Devi fermarti già quando «si accinge», cioè sta per attraversare."
@@ -1198,10 +1198,10 @@
   explanation: "Accelerare mette in pericolo chi non può vederti. Devi fermarti, che ci sia il cane guida oppure no."
   keyPhrase: "deve accelerare"
 18782:
-  explanation: "La precedenza è della persona cieca, anche lontano dalle strisce. Tocca a te fermarti."
+  explanation: "Una persona cieca non ti vede arrivare e non può evitarti. Per questo tocca a te fermarti, anche lontano dalle strisce."
   keyPhrase: "deve passare per primo"
 18783:
-  explanation: "La distanza dalle strisce non conta: davanti a chi attraversa con il bastone bianco ti fermi sempre."
+  explanation: "Chi non vede può non sapere dove sono le strisce. Perciò la distanza non conta: davanti al bastone bianco ti fermi sempre."
   keyPhrase: "solo se"
 18784:
   explanation: "Devi fermarti anche se ha il bastone tutto bianco o il cane guida. Quello bianco e rosso distingue le persone sordocieche."
@@ -1239,7 +1239,7 @@
   explanation: "Rallentare non basta: devi fermarti sia per il bastone bianco sia per quello bianco e rosso."
   keyPhrase: "deve solo rallentare"
 18798:
-  explanation: "Non cercare mai di passare prima del pedone. Rallenta, fermati e lascialo attraversare."
+  explanation: "Sulle strisce la precedenza è del pedone. Se acceleri e lui allunga il passo, non hai più lo spazio per fermarti."
   keyPhrase: "deve accelerare"
 18799:
   explanation: "Chi si blocca sulle strisce può essere solo incerto o spaventato. Ha ancora la precedenza e può ripartire in ogni momento."
@@ -1315,10 +1315,10 @@
   explanation: "Il taxi che lascia il posteggio si immette nel traffico, quindi è lui a dover dare la precedenza a te."
   keyPhrase: "deve dare la precedenza"
 18828:
-  explanation: "Che parta da destra o da sinistra, il taxi deve lasciar passare chi è già in marcia."
+  explanation: "Chi lascia un posteggio entra nel traffico e deve far passare i veicoli già in marcia. Vale anche per il taxi, da qualunque lato parta."
   keyPhrase: "deve dare la precedenza"
 18829:
-  explanation: "I posti dei taxi restano riservati anche di notte: gli altri veicoli non possono sostarvi."
+  explanation: "I taxi lavorano anche di notte e devono trovare liberi i loro posti. Perciò gli altri veicoli non possono sostarvi nemmeno in quelle ore."
   keyPhrase: "può sostare"
 18830:
   explanation: "Un pedone può fare un passo di lato e una bici può sbandare: lo spazio evita che un piccolo scarto diventi un urto."
@@ -1363,10 +1363,10 @@
   explanation: "Gli scivoli devono restare liberi giorno e notte: passeggini e sedie a rotelle passano a ogni ora."
   keyPhrase: "consentito posteggiare"
 18847:
-  explanation: "Devi lasciar passare una donna incinta da qualunque lato arrivi, non solo da sinistra."
+  explanation: "Una donna incinta si muove piano e fatica a scansarsi, da qualunque lato parta. Lasciala passare anche se arriva da destra."
   keyPhrase: "solo se"
 18848:
-  explanation: "La direzione non cambia nulla: chi attraversa con una carrozzina va fatto passare anche se viene da destra."
+  explanation: "Una carrozzina non si sposta in fretta, in nessuna direzione. Chi la spinge va fatto passare anche se viene da destra."
   keyPhrase: "solo se"
 18849:
   explanation: "Sul marciapiede di regola non si parcheggia. Se lo blocchi, costringi chi ha un passeggino a scendere tra le auto."

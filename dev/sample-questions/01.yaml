@@ -32,7 +32,7 @@
   - text: "Puoi aspettare un amico con l’auto sulle strisce pedonali, se resti al volante"
     answer: false
     explanation: "Restare al volante non basta: sulle strisce sono vietate sia la fermata sia la sosta."
-    keyPhrase: "se resti al volante"
+    keyPhrase: "sulle strisce pedonali"
   - text: "Un pedone che cammina sulle strisce si trova sulla carreggiata"
     answer: true
     explanation: "Le strisce sono dipinte sopra le corsie, cioè nello spazio dove scorrono i veicoli."
