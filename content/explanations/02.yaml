@@ -67,7 +67,7 @@
   explanation: "Il segnale parla dello stato del fondo, non della larghezza della strada. Un restringimento è annunciato dal segnale di strettoia."
   keyPhrase: "restringimento"
 18877:
-  explanation: "Il segnale di strada deformata chiede prudenza e velocità moderata, ma da solo non vieta di sorpassare."
+  explanation: "Il triangolo avvisa solo di un fondo rovinato, che non ti nasconde chi arriva. Per vietare il sorpasso servirebbe il disco con le due auto."
   keyPhrase: "vietato il sorpasso"
 18878:
   explanation: "Devi rallentare anche con la strada vuota: le buche possono farti sbandare e rovinare le sospensioni."
@@ -184,7 +184,7 @@
   explanation: "Vedere bene non basta: una cunetta presa veloce può farti perdere il controllo. Devi rallentare comunque."
   keyPhrase: "non è necessario rallentare"
 18922:
-  explanation: "Il segnale di cunetta non vieta il sorpasso. Su una strada a senso unico puoi sorpassare, con prudenza."
+  explanation: "Il triangolo avvisa soltanto della cunetta. A senso unico nessuno arriva di fronte, quindi puoi sorpassare, con prudenza."
   keyPhrase: "vietato il sorpasso"
 18923:
   explanation: "Il pericolo annunciato è una cunetta, dove si abbassa tutta la strada. Il bordo che cede ha un altro segnale: banchina pericolosa."
@@ -638,7 +638,7 @@
   explanation: "La doppia croce si trova subito prima dei binari. È il triangolo di preavviso a stare 150 metri prima."
   keyPhrase: "a 150 metri"
 19099:
-  explanation: "Il segnale B annuncia le barriere, mentre la doppia croce si usa dove mancano. Perciò segue il triangolo con la locomotiva."
+  explanation: "Il segnale B annuncia le barriere, mentre la doppia croce si usa dove mancano. La trovi quindi dopo il triangolo con la locomotiva."
   keyPhrase: "si trova dopo"
 19100:
   explanation: "Le due croci non sono incroci tra strade: segnalano una ferrovia con più binari e senza barriere."
@@ -715,7 +715,7 @@
   explanation: "La precedenza spetta al tram, perché va su rotaie. Il filobus segue le stesse regole degli altri veicoli."
   keyPhrase: "filobus"
 19128:
-  explanation: "Il segnale avvisa della presenza dei tram, ma non vieta di sorpassarli: puoi farlo se c’è spazio."
+  explanation: "Il triangolo è un avviso, non un divieto. Restano le normali regole: se c’è spazio puoi superare il tram, di solito a destra."
   keyPhrase: "vieta il sorpasso"
 19129:
   explanation: "Il passaggio a livello senza barriere ha una locomotiva a vapore. Qui è disegnato un tram."
@@ -731,7 +731,7 @@
   keyPhrase: "si può circolare sui binari"
 19133:
   explanation: "Il salvagente è la piattaforma che protegge i passeggeri. Senza, scenderebbero proprio nella corsia in cui stai passando."
-  keyPhrase: "solo se esiste"
+  keyPhrase: "solo se esiste l'apposito salvagente"
 19134:
   explanation: "Per salire sul tram o dopo essere scese, le persone attraversano spesso la tua corsia di fretta."
 19135:
@@ -745,7 +745,7 @@
   explanation: "Non c’è un divieto speciale per le moto: possono sorpassare il tram con le stesse regole delle auto."
   keyPhrase: "vietato esclusivamente ai motocicli"
 19139:
-  explanation: "Puoi guidare sopra i binari, a patto di non intralciare il tram e di liberarli quando arriva."
+  explanation: "I binari nell’asfalto fanno parte della carreggiata, che il tram divide con gli altri veicoli. Puoi passarci sopra, se non lo intralci."
   keyPhrase: "è vietata"
 19140:
   explanation: "Di regola il tram si sorpassa a destra, se lo spazio basta. Sulle strade a senso unico puoi farlo dai due lati."
@@ -806,16 +806,16 @@
   explanation: "Chi attraversa sulle strisce ha diritto di farlo con calma. Fermati e aspetta, senza usare il clacson."
   keyPhrase: "suonare il clacson"
 19162:
-  explanation: "Vicino alle strisce devi rallentare per tutti i pedoni, di qualunque età."
+  explanation: "Il triangolo annuncia le strisce, dove ha la precedenza ogni pedone, anche adulto. Devi quindi arrivarci sempre piano, pronto a fermarti."
   keyPhrase: "solo se"
 19163:
-  explanation: "Sull’attraversamento è il contrario: sono i veicoli a dover lasciar passare i pedoni."
-  keyPhrase: "i pedoni devono dare"
+  explanation: "Le strisce servono a dare un passaggio sicuro a chi non ha protezioni. Perciò lì sono i veicoli a dover aspettare."
+  keyPhrase: "pedoni devono dare la precedenza"
 19164:
   explanation: "Lasciar passare chi è sulle strisce è un obbligo. Se non lo fai, paghi una multa e perdi punti."
   keyPhrase: "non è obbligatorio"
 19165:
-  explanation: "I pedoni sulle strisce hanno la precedenza da qualunque lato arrivino, destra o sinistra."
+  explanation: "Destra e sinistra contano per la precedenza tra veicoli. Le strisce, invece, proteggono il pedone da qualunque lato arrivi."
   keyPhrase: "solo"
 19166:
   explanation: "Il pedone disegnato cammina sulle strisce: attraversa sulla carreggiata, non su un ponte sopra la strada."
@@ -866,8 +866,8 @@
   explanation: "Il clacson può spaventare un ciclista e farlo cadere. Devi fermarti e lasciarlo attraversare."
   keyPhrase: "suonare il clacson"
 19185:
-  explanation: "Sull’attraversamento ciclabile passano prima i ciclisti: sei tu a dover dare la precedenza."
-  keyPhrase: "i ciclisti devono dare"
+  explanation: "L’attraversamento ciclabile protegge le bici come le strisce proteggono i pedoni: lì sei tu a dover dare la precedenza."
+  keyPhrase: "ciclisti devono dare la precedenza"
 19186:
   explanation: "Qui non conta la regola della destra: lasci passare anche i ciclisti che attraversano da sinistra."
   keyPhrase: "solo"
@@ -1069,7 +1069,7 @@
 19264:
   explanation: "Le luci avvisano che il ponte si sta muovendo o è aperto: proseguendo rischieresti di cadere in acqua."
 19265:
-  explanation: "Il ponte mobile interrompe la strada come un passaggio a livello, perciò può avere gli stessi pannelli che contano la distanza."
+  explanation: "Il ponte mobile interrompe la strada come un passaggio a livello. Perciò sotto il triangolo può esserci lo stesso pannello, che indica quanto manca."
   keyPhrase: "pannello distanziometrico"
 19266:
   explanation: "Le onde sono l’acqua sotto un ponte mobile, che può trovarsi anche lontano da un porto."
@@ -1108,7 +1108,7 @@
   explanation: "L’auto disegnata sbanda per il fondo scivoloso. Il vento laterale ha come simbolo una manica a vento."
   keyPhrase: "vento laterale"
 19280:
-  explanation: "Su una strada sdrucciolevole l’aderenza diminuisce: le gomme scivolano più facilmente."
+  explanation: "L’aderenza è la presa delle gomme sull’asfalto. L’auto del disegno sbanda proprio perché su quel tratto la presa diminuisce."
   keyPhrase: "aumenta"
 19281:
   explanation: "Con poca aderenza l’auto impiega più metri a fermarsi: lo spazio di frenatura aumenta."
@@ -1141,7 +1141,7 @@
   explanation: "Un colpo di acceleratore sul bagnato fa slittare le ruote. Accelera poco alla volta."
   keyPhrase: "accelerare bruscamente"
 19292:
-  explanation: "Con la pioggia il segnale chiede più prudenza, ma non diventa un divieto di sorpasso."
+  explanation: "Il triangolo avvisa soltanto che puoi scivolare, quindi chiede prudenza. Per vietare il sorpasso servirebbe il disco con le due auto."
   keyPhrase: "sempre vietato"
 19293:
   explanation: "Sul ghiaccio una frenata brusca ti fa perdere il controllo. Rallenta in anticipo e con dolcezza."
@@ -1193,16 +1193,16 @@
   explanation: "Sei vicino a una scuola o a un parco, e un bambino è abbastanza basso da sparire dietro un’auto parcheggiata."
 19311:
   explanation: "Dal marciapiede alla tua corsia c’è un solo passo, e un bambino che gioca può farlo senza guardare."
-  keyPhrase: "anche se si trovano"
+  keyPhrase: "sui marciapiedi"
 19312:
   explanation: "I bambini agiscono d’impulso: possono partire di corsa, bloccarsi o tornare indietro anche se ti hanno visto."
 19313:
   explanation: "Un’auto ferma copre del tutto un bambino che le passa davanti: lo vedresti solo quando è troppo tardi."
 19314:
   explanation: "Guarda anche i bambini sul marciapiede: in un attimo possono correre in strada, per esempio dietro a un pallone."
-  keyPhrase: "e non a quelli"
+  keyPhrase: "non a quelli sul marciapiede"
 19315:
-  explanation: "Il transito resta permesso a ogni ora. Quando i bambini escono da scuola devi solo essere ancora più prudente."
+  explanation: "Il triangolo avvisa che puoi incontrare bambini, ma non chiude la strada: servirebbe un disco di divieto. All’uscita da scuola passi, molto piano."
   keyPhrase: "è vietato transitare"
 19316:
   explanation: "Il segnale chiede di moderare la velocità, ma non fissa un numero. Un limite di 30 km/h ha il suo cartello."
@@ -1281,7 +1281,7 @@
   explanation: "I due sensi di marcia useranno la stessa carreggiata, senza separazione: il pericolo è proprio questo."
   keyPhrase: "due carreggiate separate"
 19347:
-  explanation: "Succede l’opposto: il senso unico finisce e comincia il doppio senso."
+  explanation: "Le due frecce puntano in versi opposti: da qui arriveranno veicoli anche di fronte. Il senso unico quindi finisce, non comincia."
   keyPhrase: "a senso unico"
 19348:
   explanation: "Nel doppio senso ognuno procede sul proprio lato. La precedenza a chi arriva di fronte è imposta dal disco con una freccia rossa."
@@ -1404,7 +1404,7 @@
   explanation: "Una parete con pietre che rotolano indica la caduta massi. Per la strada deformata il simbolo ha due gobbe."
   keyPhrase: "deformata"
 19394:
-  explanation: "Il segnale avvisa che possono cadere massi, ma non contiene un divieto di sorpasso."
+  explanation: "Il triangolo avvisa soltanto che possono cadere massi. Il divieto di sorpasso è un disco con due auto affiancate."
   keyPhrase: "vietato il sorpasso"
 19395:
   explanation: "Guarda da che parte è la parete nera: sta a destra, e i blocchi si staccano da lì."
@@ -1430,7 +1430,7 @@
   explanation: "A cedere è la roccia sopra la strada, non la banchina. Il segnale indica caduta massi."
   keyPhrase: "banchine cedevoli"
 19404:
-  explanation: "Devi moderare la velocità, ma il segnale di caduta massi non stabilisce un limite di 30 km/h."
+  explanation: "Nel triangolo della caduta massi non c’è nessun numero: devi solo moderare la velocità. Un limite preciso starebbe in un disco con il bordo rosso."
   keyPhrase: "30 km/h"
 19405:
   explanation: "I punti neri sono pietre che si staccano dalla montagna, non chicchi di grandine."
@@ -1455,7 +1455,7 @@
   explanation: "Qui «sempre» non è un tranello: fuori città la velocità è alta, quindi ogni semaforo va annunciato in anticipo."
   keyPhrase: "sempre obbligatorio"
 19414:
-  explanation: "L’unico disco che può diventare una luce lampeggiante è quello giallo. Il rosso resta solo disegnato."
+  explanation: "Una luce rossa lampeggiante ordinerebbe di fermarsi, mentre questo è solo un avviso. Può lampeggiare soltanto il disco giallo."
   keyPhrase: "luce rossa lampeggiante"
 19415:
   explanation: "I tre dischi colorati annunciano un semaforo. La ferrovia senza barriere è annunciata dalla locomotiva."
@@ -1470,7 +1470,7 @@
   explanation: "Il ponte mobile ha un suo triangolo e luci rosse lampeggianti. Qui è annunciato un semaforo con rosso, giallo e verde."
   keyPhrase: "ponte mobile"
 19419:
-  explanation: "Se al centro c’è una luce gialla vera, è lampeggiante e non fissa."
+  explanation: "Il giallo fisso è quello del vero semaforo, che ti fa fermare. Sul triangolo la luce serve solo ad attirare l’attenzione, perciò lampeggia."
   keyPhrase: "fissa"
 19420:
   explanation: "In decollo e in atterraggio gli aerei usano fari molto potenti, che da vicino possono toglierti la vista per un attimo."
@@ -1655,7 +1655,7 @@
   explanation: "Di solito si tiene bene la destra, ma qui il bordo può cedere sotto le ruote: serve un po’ di distanza."
   keyPhrase: "non avvicinarsi troppo"
 19491:
-  explanation: "Il segnale di banchina pericolosa può stare da solo. Aggiungere un limite di velocità non è obbligatorio."
+  explanation: "Il triangolo basta da solo ad avvisarti che il bordo può cedere. Un limite di velocità si aggiunge solo dove chi gestisce la strada lo ritiene utile."
   keyPhrase: "deve essere integrato"
 19492:
   explanation: "È un segnale di pericolo, come mostra il triangolo con il bordo rosso. Quelli di indicazione danno informazioni utili al viaggio."
@@ -1696,7 +1696,7 @@
   explanation: "Il segnale non riguarda l’imbarco sui traghetti: annuncia un semaforo stradale con le luci affiancate."
   keyPhrase: "pontile d'imbarco"
 19506:
-  explanation: "Può lampeggiare soltanto il giallo, al centro. Il disco rosso non viene mai sostituito da una luce."
+  explanation: "Il rosso lampeggiante ferma il traffico, come ai passaggi a livello. Su un preavviso può lampeggiare solo il giallo, che significa «attenzione»."
   keyPhrase: "luce rossa lampeggiante"
 19507:
   explanation: "Una ferrovia senza barriere si annuncia con la locomotiva. I tre dischi colorati avvisano invece di un semaforo."
