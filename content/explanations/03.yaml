@@ -115,7 +115,7 @@
   explanation: "Il divieto viene dal segnale, non dalla striscia. Un’auto non può sorpassarne un’altra, anche se la linea è tratteggiata o manca."
   keyPhrase: "consente"
 19556:
-  explanation: "Con il disco delle due auto conta chi hai davanti, e le moto sono un’eccezione. È il disco con il camion rosso che lo vieta agli autocarri pesanti."
+  explanation: "Con il disco delle due auto conta chi hai davanti, e una moto si può superare. Solo il disco con il camion rosso lo impedisce agli autocarri pesanti."
   keyPhrase: "un motociclo"
 19557:
   explanation: "Il divieto ha due eccezioni tra i veicoli a motore: ciclomotori e motocicli. Sono stretti, quindi superarli richiede meno spazio."
@@ -126,12 +126,12 @@
 19559:
   explanation: "Qui il peso non conta. La soglia delle 3,5 tonnellate appartiene a un altro segnale, quello con il camion rosso."
 19560:
-  explanation: "Per superare un’auto, un autobus o un trattore serve molto spazio. Moto e ciclomotori sono stretti, perciò restano esclusi dal divieto."
+  explanation: "Per superare un’auto, un autobus o un trattore serve molto spazio. Moto e ciclomotori sono stretti, perciò si possono ancora sorpassare."
 19561:
   explanation: "Il divieto riguarda solo il sorpasso dei veicoli a motore. Un carro tirato da cavalli non ha motore."
   keyPhrase: "a trazione animale"
 19562:
-  explanation: "Con l’auto devi restare dietro l’autocarro. Tra i veicoli a motore puoi sorpassare solo moto e ciclomotori."
+  explanation: "Il disco vieta di superare ogni autoveicolo, e l’autocarro lo è. Tra i veicoli a motore puoi sorpassare solo moto e ciclomotori."
   keyPhrase: "un autocarro"
 19563:
   explanation: "Puoi trovarlo su ogni tipo di strada, anche in città: si mette dove sorpassare è pericoloso."
@@ -149,7 +149,7 @@
   explanation: "Conta il veicolo che hai davanti: un autobus non si può sorpassare, neppure in moto."
   keyPhrase: "superare un autobus"
 19568:
-  explanation: "Il divieto non copre tutti i veicoli a motore: esclude ciclomotori e moto, che sono stretti e lasciano spazio per passare."
+  explanation: "Un ciclomotore è stretto e lascia spazio per passare. Insieme alla moto, è l’unico veicolo a motore che qui puoi ancora superare."
   keyPhrase: "ciclomotori a due ruote"
 19569:
   explanation: "Anche se è potente, una moto occupa solo una piccola parte della corsia. Per questo è tra le eccezioni al divieto."
@@ -231,7 +231,7 @@
   explanation: "Il numero è la velocità massima: 80 chilometri all’ora. Il segnale della distanza minima mostra due auto e la lettera «m»."
   keyPhrase: "distanza di sicurezza"
 19599:
-  explanation: "Il limite vale per ogni veicolo: anche in moto non puoi andare oltre gli 80 km/h."
+  explanation: "Nel disco c’è solo un numero, senza disegni o pannelli che scelgano una categoria. Perciò gli 80 km/h valgono anche in moto."
   keyPhrase: "non si riferisce"
 19600:
   explanation: "Il bordo rosso dà un ordine, non un consiglio. La velocità consigliata è scritta in un quadrato blu."
@@ -262,7 +262,7 @@
 19610:
   explanation: "Il bordo rosso fissa solo un massimo. A vietare di andare più piano sarebbe il limite minimo, che ha il disco blu."
 19611:
-  explanation: "Devono rispettarlo tutti i veicoli, non solo gli autoveicoli: per esempio anche le moto."
+  explanation: "Per limitarlo agli autoveicoli servirebbe un pannello sotto il disco. Da solo, il numero vale per ogni veicolo, moto comprese."
   keyPhrase: "solo per autoveicoli"
 19612:
   explanation: "Non sei obbligato ad arrivare a 80 km/h. Il bordo rosso indica la velocità da non superare."
@@ -316,7 +316,7 @@
   explanation: "Conta la massa di chi sorpassa, non quella di chi sta davanti. Un autocarro leggero è sotto la soglia del divieto."
   keyPhrase: "inferiore a 3,5 tonnellate"
 19631:
-  explanation: "Il camion rosso rappresenta i mezzi pesanti non destinati alle persone. L’autobus porta passeggeri, quindi è escluso a qualsiasi peso."
+  explanation: "Il camion rosso rappresenta i mezzi pesanti non destinati alle persone. L’autobus porta passeggeri, quindi il divieto non lo riguarda, qualunque sia il peso."
   keyPhrase: "un autobus"
 19632:
   explanation: "Il divieto è per i mezzi pesanti non destinati alle persone. Un’auto trasporta persone, e il carrello appendice non cambia la sua categoria."
@@ -336,7 +336,7 @@
   explanation: "L’autocaravan trasporta persone, quindi può sorpassare anche se pesa più di 3,5 tonnellate."
   keyPhrase: "autocaravan"
 19638:
-  explanation: "Per gli autocarri oltre 3,5 tonnellate qui non ci sono eccezioni tra i veicoli a motore: neanche la moto si può sorpassare."
+  explanation: "La moto si può superare con il disco delle due auto. Il camion rosso è più severo: i mezzi merci pesanti restano dietro a ogni veicolo a motore."
   keyPhrase: "consente"
 19639:
   explanation: "Il disegno mostra un camion che non deve sorpassare. Per le auto non cambia nulla: gli autocarri si sorpassano a sinistra."
@@ -351,7 +351,7 @@
   explanation: "Il divieto scatta sopra le 3,5 tonnellate. Un autocarro da 3 tonnellate è libero di sorpassare."
   keyPhrase: "pari a 3 tonnellate"
 19643:
-  explanation: "I veicoli per persone, come gli autobus, sono esclusi a qualsiasi peso. Il divieto è per gli altri mezzi oltre 3,5 tonnellate."
+  explanation: "Il camion rosso rappresenta solo i mezzi pesanti che non portano persone. Autobus e camper possono sorpassare, qualunque sia il loro peso."
   keyPhrase: "trasporto di persone"
 19644:
   explanation: "«A trazione animale» significa tirato da animali, come il carro del disegno. Il bordo rosso esclude dalla strada la categoria disegnata."
@@ -430,7 +430,7 @@
   explanation: "Sul segnale non c’è un orario, quindi le biciclette restano fuori 24 ore su 24."
   keyPhrase: "8.00 alle ore 20.00"
 19674:
-  explanation: "Di notte il divieto non si interrompe: in bici non passi a nessuna ora."
+  explanation: "Sotto il disco non c’è un pannello con gli orari. Il divieto quindi dura 24 ore: in bici non passi nemmeno di notte."
   keyPhrase: "consente"
 19675:
   explanation: "Il disegno è una bicicletta, quindi le moto passano. Nel divieto per le moto vedi anche il motociclista."
@@ -463,7 +463,7 @@
   keyPhrase: "tutti"
 19686:
   explanation: "Non c’è una soglia di cilindrata: resta fuori anche una moto di 125 cm³ o meno."
-  keyPhrase: "ai soli motocicli"
+  keyPhrase: "superiore ai 125 cm3"
 19687:
   explanation: "Una moto con il tetto e la struttura di protezione resta un motociclo, quindi non può passare."
   keyPhrase: "consente"
@@ -686,7 +686,7 @@
   explanation: "Puoi incontrarlo sulle normali strade pubbliche, ovunque si vogliano tenere fuori i trattori."
   keyPhrase: "soltanto"
 19769:
-  explanation: "Una fiera non sospende il divieto: le macchine agricole restano fuori tutti i giorni."
+  explanation: "Un’eccezione per le fiere dovrebbe essere scritta su un pannello. Da solo, il disco ferma le macchine agricole tutti i giorni."
   keyPhrase: "è consentito"
 19770:
   explanation: "L’arancione è il colore che distingue i carichi pericolosi. Qui è sul retro di un camion, dentro il bordo rosso del divieto."
@@ -776,13 +776,13 @@
   explanation: "Il limite vale anche senza motore: un carro più largo di 2,30 metri non passa."
   keyPhrase: "possono transitare"
 19802:
-  explanation: "Gli autobus non fanno eccezione: se sono più larghi di 2,30 metri devono cambiare strada."
+  explanation: "In un passaggio stretto conta l’ingombro, non chi è a bordo. Un autobus più largo di 2,30 metri deve cambiare strada, come un camion."
   keyPhrase: "non riguarda gli autobus"
 19803:
   explanation: "La misura si riferisce al veicolo. La strettoia, se c’è, è un po’ più larga del numero scritto."
   keyPhrase: "di una strettoia"
 19804:
-  explanation: "Sia la motrice sia il rimorchio devono stare entro 2,30 metri di larghezza."
+  explanation: "Nel punto stretto devono passare sia la motrice sia il rimorchio: nessuno dei due può superare i 2,30 metri."
   keyPhrase: "ma non alla motrice"
 19805:
   explanation: "Il numero dice quanto può essere largo il veicolo, non quanto è larga la strada."
@@ -877,7 +877,7 @@
   keyPhrase: "è consentito"
 19838:
   explanation: "Nel disco non c’è un camion: il limite di 7 tonnellate vale per tutti, anche per chi trasporta persone."
-  keyPhrase: "ai soli veicoli"
+  keyPhrase: "soli veicoli per trasporto merci"
 19839:
   explanation: "La «t» significa tonnellate: il limite è sul peso, non sui metri di lunghezza."
   keyPhrase: "lunghezza"
@@ -895,7 +895,7 @@
 19844:
   explanation: "Troppo peso concentrato in un solo punto può danneggiare un ponte. Per questo si limita il carico di ogni asse."
 19845:
-  explanation: "Andare piano non basta: con più di 2,5 tonnellate su un asse il veicolo non può passare."
+  explanation: "Un asse troppo carico rovina la strada anche a bassa velocità. Il bordo rosso non chiede di rallentare: vieta di passare."
   keyPhrase: "a passo d'uomo"
 19846:
   explanation: "Il limite riguarda il singolo asse, non tutto l’autocarro. Con 2 tonnellate per asse si passa, anche se il totale è 4."
@@ -904,7 +904,7 @@
   explanation: "Le ruote doppie sono solo nel disegno: il limite vale per ogni veicolo, anche con ruote singole."
   keyPhrase: "solo"
 19848:
-  explanation: "Il limite per asse non ha orari: anche in città devi rispettarlo giorno e notte."
+  explanation: "Un asse troppo carico danneggia strade e ponti anche di notte. L’orario dalle 8 alle 20 riguarda solo il divieto di sosta in città."
   keyPhrase: "8.00 alle ore 20.00"
 19849:
   explanation: "Non conta la massa a pieno carico scritta sui documenti. Conta il peso reale sull’asse più carico."
@@ -923,7 +923,7 @@
   explanation: "Il via libera chiude divieti e obblighi. La fine di un cantiere si indica con il segnale dei lavori e il pannello di fine."
   keyPhrase: "un cantiere di lavoro"
 19856:
-  explanation: "Le prescrizioni finiscono per tutti i veicoli, non solo per autobus e taxi."
+  explanation: "Nel disco non c’è nessun disegno che indichi una categoria: le prescrizioni finiscono per tutti, non solo per autobus e taxi."
   keyPhrase: "soltanto"
 19857:
   explanation: "Fa parte dei segnali di prescrizione: non dà un’informazione sui luoghi, ma chiude i divieti precedenti."
@@ -1057,7 +1057,7 @@
   explanation: "Con una sola barra è vietata la sosta, e la fermata resta permessa. Il divieto di fermata ha una X rossa."
   keyPhrase: "di fermata"
 19906:
-  explanation: "Il divieto di sosta riguarda ogni veicolo: qui non puoi lasciare nemmeno la moto o il ciclomotore."
+  explanation: "Anche un mezzo a due ruote parcheggiato occupa la strada. Senza un pannello con la parola «eccetto», il divieto di sosta vale per ogni veicolo."
   keyPhrase: "non vale"
 19907:
   explanation: "La rimozione non è automatica. Scatta, per esempio, se c’è il pannello con il carro attrezzi o se crei un grave intralcio."
@@ -1132,7 +1132,7 @@
   explanation: "Far salire o scendere qualcuno è una fermata, non una sosta: con questo segnale puoi farlo."
   keyPhrase: "sospensione temporanea"
 19935:
-  explanation: "Sulle strade extraurbane, se non ci sono pannelli, non puoi sostare né di giorno né di notte."
+  explanation: "Fuori città un veicolo in sosta è pericoloso soprattutto al buio, perciò il divieto vale sempre. L’orario dalle 8 alle 20 riguarda solo le strade urbane."
   keyPhrase: "soltanto nelle ore diurne"
 19936:
   explanation: "Il divieto copre solo il lato dove sta il cartello. Per l’altro lato serve un secondo segnale."
@@ -1195,7 +1195,7 @@
   explanation: "Non annuncia un divieto più avanti: vieta fermata e sosta già dal punto in cui si trova."
   keyPhrase: "un preavviso"
 19957:
-  explanation: "Senza pannelli vale sette giorni su sette, comprese le domeniche e le feste."
+  explanation: "Per limitarlo ai giorni feriali servirebbe il pannello con i due martelli. Da solo, il disco vale anche la domenica e nelle feste."
   keyPhrase: "solo nei giorni feriali"
 19958:
   explanation: "Anche i pochi secondi per far scendere un passeggero sono vietati. Prosegui fino a dove il divieto finisce."
@@ -1216,7 +1216,7 @@
   explanation: "La freccia ti porta a un parcheggio che puoi usare. Nel cartello non c’è nessun simbolo di divieto."
   keyPhrase: "vietato"
 19980:
-  explanation: "In quella direzione la sosta è permessa: tra 300 metri c’è un’area fatta apposta."
+  explanation: "La P bianca su fondo blu indica dove puoi sostare: tra 300 metri c’è un parcheggio. Un divieto avrebbe il bordo e la barra rossi."
   keyPhrase: "sono vietati"
 19981:
   explanation: "Un parcheggio riservato avrebbe un pannello con i veicoli ammessi. Qui il pannello dà solo la distanza."
@@ -1262,8 +1262,8 @@
   explanation: "A essere riservato è un posto per parcheggiare, non una corsia per viaggiare."
   keyPhrase: "una corsia"
 19998:
-  explanation: "È il contrario: i veicoli delle persone con disabilità sono gli unici che possono sostare proprio lì."
-  keyPhrase: "è un divieto di sosta"
+  explanation: "La sedia a rotelle è accanto alla P, quindi mostra chi può parcheggiare proprio lì. Il disco di divieto vale per tutti gli altri."
+  keyPhrase: "veicoli al servizio di invalidi"
 19999:
   explanation: "La zona resta aperta al traffico. Il segnale riserva soltanto uno spazio di sosta."
   keyPhrase: "vietata al traffico"
@@ -1350,5 +1350,5 @@
   explanation: "Il divieto di sosta ha il fondo blu e una barra. Questo è un divieto di transito per i due mezzi disegnati."
   keyPhrase: "di sosta"
 20032:
-  explanation: "La strada non è riservata ad autotreni e autoarticolati: è aperta a tutti tranne che a loro."
+  explanation: "Il bordo rosso tiene fuori i veicoli disegnati, non riserva loro la strada. Qui passano tutti tranne autotreni e autoarticolati."
   keyPhrase: "riservata"

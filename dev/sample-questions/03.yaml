@@ -203,7 +203,7 @@
     answer: false
     figure: no-agricultural-vehicles
     explanation: "Il divieto vale per tutte le macchine agricole, con i cingoli o con le gomme."
-    keyPhrase: "ma non quelli"
+    keyPhrase: "non quelli con le gomme"
   - text: "Una ruspa diretta a un cantiere stradale può superare questo cartello"
     answer: true
     figure: no-agricultural-vehicles
@@ -257,7 +257,7 @@
     answer: false
     figure: height-limit
     explanation: "La velocità non cambia l’altezza: oltre 3,50 metri il veicolo non può passare."
-    keyPhrase: "se va piano"
+    keyPhrase: "può superare"
 4131:
   - text: "Un pullman di 12 metri può superare questo cartello, perché non è un camion"
     answer: false
