@@ -2,7 +2,7 @@
   explanation: "Guarda la punta: è in basso. I triangoli di pericolo l’hanno in alto; quello capovolto ti ordina di far passare gli altri."
 20467:
   explanation: "Il triangolo capovolto sostituisce la regola della destra: la precedenza è di tutta l’altra strada, in entrambe le direzioni."
-  keyPhrase: "che da sinistra"
+  keyPhrase: "da destra che da sinistra"
 20468:
   explanation: "Il segnale parla a chi lo vede: la tua strada è la meno importante delle due, quindi tocca a te aspettare."
 20469:
@@ -21,7 +21,7 @@
   explanation: "Il rombo giallo dice che la precedenza è tua, cioè l’opposto. Prima di questo triangolo trovi semmai il preavviso di dare precedenza."
   keyPhrase: "DIRITTO DI PRECEDENZA"
 20475:
-  explanation: "Si mette sulla strada secondaria: chi lo incontra deve lasciar passare gli altri."
+  explanation: "Il triangolo capovolto parla a chi deve aspettare, quindi sta sulla strada secondaria. Quella con diritto di precedenza ha il rombo giallo."
   keyPhrase: "godono del diritto"
 20476:
   explanation: "Sta proprio all’ingresso dell’incrocio: al massimo a 10 metri in città e a 25 fuori. I 150 metri valgono per i segnali di pericolo."
@@ -39,7 +39,7 @@
   explanation: "Il triangolo con la punta in basso è un segnale di precedenza. Il pericolo generico ha la punta in alto e un punto esclamativo."
   keyPhrase: "generico di pericolo"
 20481:
-  explanation: "Devi lasciar passare tutti i veicoli che arrivano da sinistra, oltre a quelli da destra, non solo tram e mezzi di soccorso."
+  explanation: "Il triangolo capovolto dà la precedenza a tutta l’altra strada. Da sinistra passa quindi prima di te qualsiasi veicolo, non solo tram e soccorsi."
   keyPhrase: "solo ai tram"
 20482:
   explanation: "«Prescrizione» significa ordine. Questo triangolo non si limita ad avvisare: ti impone di far passare gli altri."
@@ -91,10 +91,10 @@
   explanation: "Alla dogana c’è un segnale rotondo con la scritta «dogana». Lo STOP ti fa fermare per dare la precedenza."
   keyPhrase: "varco doganale"
 20502:
-  explanation: "Allo STOP devi fermarti ogni volta, anche se l’incrocio è deserto."
+  explanation: "Lo STOP sta dove si vede male o il rischio è alto: solo da fermo capisci se arriva qualcuno. Perciò ti fermi ogni volta."
   keyPhrase: "soltanto"
 20503:
-  explanation: "Dopo esserti fermato lasci passare anche chi arriva da sinistra, non solo da destra."
+  explanation: "La regola della destra vale tra strade di pari importanza. Con lo STOP sei sulla secondaria: passa prima anche chi arriva da sinistra."
   keyPhrase: "solo"
 20504:
   explanation: "Lo STOP sta proprio all’ingresso dell’incrocio. Più indietro può esserci il suo preavviso."
@@ -140,7 +140,7 @@
   explanation: "Al prossimo incrocio l’obbligo è dare la precedenza. Con la strada libera basta rallentare."
   keyPhrase: "obbligatorio fermarsi"
 20520:
-  explanation: "All’incrocio annunciato passano prima di te i veicoli di entrambi i lati, anche quelli da sinistra."
+  explanation: "La precedenza solo a destra è annunciata dalla X nera. Con il triangolo capovolto fai passare anche chi arriva da sinistra."
   keyPhrase: "solo a destra"
 20521:
   explanation: "A 320 metri c’è un incrocio dove devi dare la precedenza. Il semaforo si annuncia con tre dischi colorati."
@@ -206,7 +206,7 @@
   explanation: "Di solito sta a 150 metri dall’incrocio, la stessa distanza dei segnali di pericolo."
   keyPhrase: "non più di 50 metri"
 20545:
-  explanation: "In autostrada non esistono incroci, quindi questo segnale non si usa a nessuna distanza."
+  explanation: "In autostrada le altre strade passano sopra o sotto, senza incroci a raso. Questo segnale, quindi, non si usa a nessuna distanza."
   keyPhrase: "in autostrada"
 20546:
   explanation: "La X somiglia alla croce di Sant’Andrea, ma non riguarda la ferrovia: annuncia un incrocio con precedenza a destra."
@@ -361,7 +361,7 @@
   explanation: "A non avere la precedenza è l’altra strada, disegnata sottile. La tua è la fascia larga con la punta."
 20605:
   explanation: "La linea sottile sporge da tutti e due i lati: sono entrambi secondari, quindi qui la regola della destra non vale."
-  keyPhrase: "sia da destra"
+  keyPhrase: "da destra che da sinistra"
 20606:
   explanation: "Gli ordini dell’agente prevalgono su ogni cartello: se ti ferma, aspetti anche sulla strada principale."
 20607:
@@ -375,13 +375,13 @@
   explanation: "La strada sottile taglia la tua ad angolo retto: è un incrocio. Nella confluenza entra obliqua, da un lato solo."
   keyPhrase: "confluenza"
 20611:
-  explanation: "Il segnale dice solo che hai la precedenza. Non vieta nessuna svolta."
+  explanation: "Il triangolo dice solo chi passa per primo all’incrocio. Per impedirti una svolta servirebbe un altro segnale, come un disco blu di direzione obbligatoria."
   keyPhrase: "vieta la svolta"
 20612:
-  explanation: "Hai la precedenza su tutti e due i lati: deve aspettare anche chi arriva da destra."
-  keyPhrase: "si deve dare la precedenza"
+  explanation: "La linea sottile, cioè la strada secondaria, sporge da tutti e due i lati. Deve quindi aspettare anche chi arriva da destra."
+  keyPhrase: "quelli provenienti da destra"
 20613:
-  explanation: "Le autostrade non hanno incroci. Lì puoi trovare il segnale di confluenza, non questo."
+  explanation: "Le autostrade non hanno incroci a raso come quello disegnato. Lì puoi trovare il segnale di confluenza, con il ramo obliquo."
   keyPhrase: "sulle autostrade"
 20614:
   explanation: "Di solito sta 150 metri prima dell’incrocio. Entro 25 metri si mettono lo STOP e il «dare precedenza»."
@@ -460,7 +460,7 @@
 20642:
   explanation: "«Confluenza» è il punto in cui due strade diventano una, come due fiumi. Nel disegno il ramo sottile arriva da destra."
 20643:
-  explanation: "L’autostrada non ha incroci, ma ha gli ingressi con corsia di accelerazione: sono proprio le confluenze del disegno."
+  explanation: "L’autostrada non ha incroci a raso, ma ha gli ingressi con corsia di accelerazione: sono proprio le confluenze del disegno."
   keyPhrase: "sulle autostrade"
 20644:
   explanation: "Chi entra dalla rampa è spesso più lento di te e potrebbe non vederti nello specchietto."
@@ -541,7 +541,7 @@
   explanation: "Può stare su qualsiasi strada con precedenza, anche in città e anche con poco traffico."
   keyPhrase: "esclusivamente"
 20674:
-  explanation: "La precedenza è tua rispetto a entrambi i lati, sinistra compresa."
+  explanation: "Il rombo giallo rende principale la tua strada rispetto a tutte quelle laterali. Passi quindi prima anche di chi arriva da sinistra."
   keyPhrase: "soli"
 20675:
   explanation: "Anche le strisce delle corsie degli autobus sono gialle, ma questo rombo indica una strada con diritto di precedenza."
@@ -607,7 +607,7 @@
   explanation: "La freccia rossa non vieta di tornare indietro: rappresenta i veicoli che arrivano di fronte e devono darti la precedenza."
   keyPhrase: "divieto d'inversione"
 20699:
-  explanation: "Il segnale non parla di svolte. Stabilisce che nel tratto stretto passi tu per primo."
+  explanation: "Le due frecce sono diritte: rappresentano i sensi di marcia, non delle svolte. Quella bianca dice che nel tratto stretto passi prima tu."
   keyPhrase: "divieto di svolta"
 20700:
   explanation: "Il semaforo in funzione decide i turni nella strettoia: quando dà il verde a te, tiene fermo chi arriva di fronte."
