@@ -23,7 +23,7 @@
   explanation: "La freccia non mostra una salita o una discesa. Il segnale sta prima di un incrocio dove si gira a sinistra."
   keyPhrase: "strada in pendenza"
 20043:
-  explanation: "L’ordine è di svoltare a sinistra al prossimo incrocio, non di passare a un’altra corsia."
+  explanation: "La freccia piegata disegna una svolta: al prossimo incrocio dovrai entrare nella strada a sinistra. Nel disco non compare nessuna corsia."
   keyPhrase: "cambiare corsia"
 20044:
   explanation: "La curva pericolosa si segnala con un triangolo. Questo disco blu annuncia una svolta obbligatoria a sinistra."
@@ -254,7 +254,7 @@
   explanation: "Non ha il bordo rosso dei divieti: è un segnale di obbligo, che annuncia la svolta a destra."
   keyPhrase: "di divieto"
 20131:
-  explanation: "Anche se è un preavviso, resta un segnale di obbligo: la svolta a destra non è facoltativa."
+  explanation: "Le indicazioni danno solo informazioni e non sono rotonde. Un disco blu dà un ordine, anche quando avvisa in anticipo: dovrai girare a destra."
   keyPhrase: "di indicazione"
 20132:
   explanation: "Quello che annuncia è un obbligo di svolta, non un pericolo. I pericoli hanno segnali triangolari."
@@ -411,7 +411,7 @@
   explanation: "Per passare a destra di un cantiere trovi una sola freccia, inclinata in basso. Queste sono le direzioni permesse a un incrocio."
   keyPhrase: "di un cantiere stradale"
 20191:
-  explanation: "È un segnale di obbligo: diritto e destra non sono suggerimenti, ma le sole scelte che hai."
+  explanation: "Guarda la forma: un disco blu è un obbligo. Diritto e destra non sono informazioni, ma le sole scelte che hai."
   keyPhrase: "di indicazione"
 20192:
   explanation: "Un segnale di pericolo sarebbe triangolare. Questo disco blu obbliga ad andare diritto o a destra."
@@ -429,7 +429,7 @@
   explanation: "Nessuna delle due frecce conta più dell’altra: rispetti il segnale sia andando diritto sia girando a destra."
   keyPhrase: "scegliere"
 20198:
-  explanation: "La destra è solo una delle due possibilità: se vuoi, prosegui diritto."
+  explanation: "Oltre alla punta verso destra ce n’è una verso l’alto. Ogni punta è una strada permessa, quindi puoi anche proseguire diritto."
   keyPhrase: "unicamente"
 20199:
   explanation: "Non sei costretto ad andare diritto: la seconda freccia ti permette di svoltare a destra."
@@ -456,7 +456,7 @@
 20207:
   explanation: "Il disco blu dà un ordine, qui di andare diritto o a sinistra. «Prescrizione» è il nome tecnico di ogni ordine dato da un segnale."
 20208:
-  explanation: "Una svolta può essere pericolosa o impossibile anche in un incrocio di campagna. I dischi blu sono uguali su tutte le strade."
+  explanation: "Una svolta può essere pericolosa o impossibile anche in un incrocio di campagna. Perciò questo disco si usa in città e fuori."
 20209:
   explanation: "Andare diritto non è l’unica scelta: la freccia laterale permette anche la svolta a sinistra."
   keyPhrase: "solo"
@@ -489,7 +489,7 @@
   explanation: "L’obbligo di andare solo diritto ha una freccia sola. Qui puoi anche svoltare a sinistra."
   keyPhrase: "solo"
 20220:
-  explanation: "La svolta a sinistra è permessa, non imposta: puoi anche attraversare l’incrocio andando diritto."
+  explanation: "Se dovessi per forza girare, la punta sarebbe una sola. Qui c’è anche quella verso l’alto, che ti lascia andare diritto."
   keyPhrase: "unicamente"
 20221:
   explanation: "Il disegno non è la mappa di un bivio pericoloso. Sono le due direzioni che puoi prendere."
@@ -517,7 +517,7 @@
   explanation: "La freccia scende per mostrare il lato dove passare, non una pendenza. La discesa pericolosa ha un triangolo."
   keyPhrase: "una discesa pericolosa"
 20231:
-  explanation: "Non devi svoltare: passi a sinistra dell’ostacolo e continui sulla stessa strada."
+  explanation: "Una svolta si ordina con la freccia orizzontale. Questa è inclinata in basso: passi a sinistra di un ostacolo e resti sulla stessa strada."
   keyPhrase: "svoltare"
 20232:
   explanation: "Il preavviso di svolta ha la freccia piegata. Questa, obliqua, sta su un ostacolo da superare a sinistra."
@@ -526,7 +526,7 @@
   explanation: "La freccia punta in basso a sinistra e non ordina nessuna svolta: indica il lato libero dell’ostacolo."
   keyPhrase: "svoltare a destra"
 20234:
-  explanation: "Passare a sinistra dell’ostacolo è un ordine: il segnale è di obbligo, non di indicazione."
+  explanation: "Il cartello è rotondo e blu, quindi è un obbligo: ordina di passare a sinistra dell’ostacolo. Un’indicazione darebbe solo un’informazione."
   keyPhrase: "di indicazione"
 20235:
   explanation: "La freccia obliqua verso il basso indica dove «passare» accanto a un ostacolo. La «direzione» obbligatoria, invece, ha la freccia orizzontale."
@@ -569,7 +569,7 @@
   explanation: "La strada deformata ha un triangolo con le gobbe. Qui la freccia mostra il lato su cui passare."
   keyPhrase: "una strada deformata"
 20251:
-  explanation: "Resti sulla tua strada, senza svoltare: devi solo tenerti a destra dell’ostacolo."
+  explanation: "Per farti svoltare la freccia sarebbe orizzontale. Inclinata in basso, ti fa solo passare a destra di un ostacolo."
   keyPhrase: "svoltare"
 20252:
   explanation: "Non annuncia una svolta più avanti. Sta proprio sull’ostacolo e ti fa passare alla sua destra."
@@ -651,7 +651,7 @@
   explanation: "L’isola centrale si supera a destra. Un passaggio obbligatorio a sinistra direbbe il contrario delle frecce."
   keyPhrase: "A SINISTRA"
 20282:
-  explanation: "Non si limita a informarti che c’è una rotatoria: è un segnale di obbligo e impone il verso in cui girare."
+  explanation: "Un’indicazione si limita a informare. Questo cartello è rotondo e blu, quindi è un obbligo: impone il verso in cui girare."
   keyPhrase: "di indicazione"
 20283:
   explanation: "Lo sbocco è il punto in cui la tua strada entra nella piazza. Il disco sta lì perché nessuno cominci il giro contromano."
@@ -677,7 +677,7 @@
   explanation: "Devi girare nel verso delle frecce, ma poi prendi l’uscita che vuoi: non sei costretto a tornare indietro."
   keyPhrase: "tornare indietro"
 20292:
-  explanation: "Anche con il ciclomotore devi seguire le frecce e girare intorno al centro."
+  explanation: "Senza pannelli un disco blu vale per ogni veicolo. Un ciclomotore che girasse al contrario andrebbe contro tutti gli altri."
   keyPhrase: "non vale"
 20293:
   explanation: "Il 30 sul disco blu è un minimo, quindi a 40 km/h lo rispetti. Sarebbe un massimo se avesse il bordo rosso."
@@ -734,7 +734,7 @@
   explanation: "È il contrario: i veicoli che non arrivano a 30 km/h sono proprio quelli esclusi."
   keyPhrase: "inferiore"
 20312:
-  explanation: "A essere vietata è la velocità sotto i 30 km/h. Più veloce puoi andare, entro il limite della strada."
+  explanation: "Per vietare di andare più forte servirebbe il bordo rosso. Il disco blu fissa un minimo: puoi superare i 30 km/h, entro il limite della strada."
   keyPhrase: "superiore"
 20313:
   explanation: "Anche 25 km/h sono troppo pochi: il minimo richiesto è 30."
@@ -746,7 +746,7 @@
   explanation: "Un limite di massa avrebbe il bordo rosso e la «t». Questo numero è una velocità minima."
   keyPhrase: "massa complessiva"
 20316:
-  explanation: "Sotto il numero scritto non puoi scendere: è proprio questo il senso del limite minimo."
+  explanation: "Andare più piano sarebbe permesso con un limite massimo, che ha il bordo rosso. Il disco blu fissa invece un minimo: almeno 30 km/h."
   keyPhrase: "inferiore"
 20317:
   explanation: "La velocità consigliata è in un quadrato blu. Nel disco, i 30 km/h sono un minimo obbligatorio."
@@ -797,7 +797,7 @@
 20334:
   explanation: "Le catene del disegno servono a fare presa su neve e ghiaccio, quindi il disco si mette dove c’è questo rischio."
 20335:
-  explanation: "Chi ha le catene può passare. Resta fuori chi non ha né catene né pneumatici invernali."
+  explanation: "Il disco blu mostra ciò che è obbligatorio, non ciò che è vietato. Resta fuori chi non ha né catene né pneumatici invernali."
   keyPhrase: "vieta"
 20336:
   explanation: "Il segnale non annuncia un chilometro più avanti: l’obbligo comincia proprio dove si trova il cartello."
@@ -867,10 +867,10 @@
   explanation: "C’è solo la bicicletta: per un percorso aperto anche a chi cammina vedresti pure il pedone."
   keyPhrase: "per pedoni"
 20363:
-  explanation: "I ciclomotori devono restare sulla carreggiata: la pista è solo per le biciclette."
+  explanation: "Il disco blu apre la pista solo a chi è disegnato, cioè alle biciclette. Il ciclomotore è un veicolo a motore e resta sulla carreggiata."
   keyPhrase: "e ai ciclomotori"
 20364:
-  explanation: "I pedoni non possono camminare su questa pista, che è riservata ai ciclisti."
+  explanation: "Il disco blu ammette soltanto chi è disegnato. Qui manca il pedone, quindi la pista è solo per i ciclisti."
   keyPhrase: "di pedoni"
 20365:
   explanation: "Il fondo blu indica un’area riservata alle biciclette. È vietata a tutti gli altri."
@@ -1073,7 +1073,7 @@
 20444:
   explanation: "La «stazione» del cartello è il casello. Quando entri in autostrada ti fermi lì per ritirare il biglietto."
 20445:
-  explanation: "Il pedaggio è il prezzo dell’autostrada. Per prendere il biglietto o pagare il veicolo deve essere fermo: per questo c’è scritto «alt»."
+  explanation: "La «stazione» è il casello, e il pedaggio è il prezzo dell’autostrada. C’è scritto «alt» perché lì devi ritirare il biglietto o pagare."
 20446:
   explanation: "Qui «stazione» non c’entra con i treni: è il nome tecnico del casello. La parola «alt» ordina di fermarsi."
   keyPhrase: "stazione autostradale"
