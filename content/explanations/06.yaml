@@ -208,7 +208,7 @@
   explanation: "Il messaggio è per chi guida, non per chi cammina: accanto a quel marciapiede non si parcheggia."
   keyPhrase: "avvertono i pedoni"
 20787:
-  explanation: "Il giallo e nero vieta solo la sosta. Una breve fermata è permessa."
+  explanation: "Il bordo giallo e nero vale come un divieto di sosta, non di fermata: puoi accostare un momento, per esempio per far scendere qualcuno."
   keyPhrase: "anche la fermata"
 20788:
   explanation: "Il giallo segna gli spazi destinati a una categoria, e la scritta BUS dice quale: qui salgono e scendono i passeggeri dei mezzi di linea."
@@ -227,7 +227,7 @@
   explanation: "Lo spazio è per la fermata dei mezzi di linea. I taxi sostano in aree proprie, con la scritta TAXI."
   keyPhrase: "anche dei taxi"
 20794:
-  explanation: "Con l’auto puoi passare sulla zona gialla. Quello che non puoi fare è parcheggiarci."
+  explanation: "Verso la strada la zona è chiusa da un tratteggio, che si può attraversare. Con l’auto puoi passarci sopra, ma non parcheggiare."
   keyPhrase: "non consente"
 20795:
   explanation: "Le strisce gialle valgono solo dove sono dipinte: il loro divieto di sosta comincia con lo zig zag."
@@ -290,7 +290,7 @@
   explanation: "Nessuna freccia obbliga a girare: dalla corsia di sinistra puoi anche andare diritto."
   keyPhrase: "solo"
 20818:
-  explanation: "La corsia di destra è aperta a tutti i veicoli che vanno diritto o girano a destra, non solo a quelli lenti."
+  explanation: "Una corsia riservata avrebbe un segnale apposito, che qui manca. Quella di destra serve a chiunque vada diritto o giri a destra."
   keyPhrase: "riservata ai veicoli lenti"
 20819:
   explanation: "Sull’asfalto non ci sono frecce, quindi dalla corsia di destra puoi sia girare a destra sia proseguire."
@@ -306,7 +306,7 @@
 20823:
   explanation: "Nel primo tratto le linee sono interrotte per lasciarti raggiungere la freccia che ti serve. Dove diventano continue la scelta è fatta."
 20824:
-  explanation: "Le tre corsie vanno tutte verso l’incrocio: la strada è a senso unico."
+  explanation: "In tutte e tre le corsie le frecce partono nello stesso verso, e nessuna corsia torna indietro: la strada è a senso unico."
   keyPhrase: "a doppio senso"
 20825:
   explanation: "Ogni corsia permette solo la svolta disegnata dalla sua freccia, e da nessuna si va diritto."
@@ -375,7 +375,7 @@
   explanation: "Le stazioni di servizio si annunciano con i cartelli. Le scritte a terra servono solo a guidare e regolare il traffico."
   keyPhrase: "stazione di servizio"
 20850:
-  explanation: "La pubblicità sull’asfalto non è ammessa, neppure quella di un distributore."
+  explanation: "Sull’asfalto si scrive solo ciò che guida o regola il traffico. Una pubblicità distrarrebbe i conducenti e si confonderebbe con i segnali."
   keyPhrase: "pubblicitaria"
 20851:
   explanation: "Le frasi dei tifosi non sono segnaletica e possono confondere chi guida: sulla strada non sono ammesse."
@@ -514,7 +514,7 @@
   explanation: "Le strisce danno la precedenza a chiunque attraversi a piedi. Devono essere accessibili alle persone con disabilità, ma non sono riservate a loro."
   keyPhrase: "ai soli pedoni disabili"
 20904:
-  explanation: "È il contrario: le strisce sono il punto in cui i pedoni attraversano con la precedenza."
+  explanation: "Le fasce bianche non sono una barriera: formano l’attraversamento pedonale, fatto proprio per chi passa a piedi da un lato all’altro."
   keyPhrase: "non consente"
 20905:
   explanation: "Anche chi va nella stessa direzione deve restare in file ordinate. Il tratteggio mostra dove finisce lo spazio di ogni fila."
@@ -635,7 +635,7 @@
   explanation: "La croce annuncia i binari del treno, non quelli del tram, e non indica una distanza precisa."
   keyPhrase: "attraversamento tranviario"
 20951:
-  explanation: "Croce e lettere PL si dipingono anche prima dei passaggi a livello senza barriere."
+  explanation: "Un treno è un pericolo con o senza sbarre. Perciò croce e lettere PL si dipingono prima di ogni passaggio a livello."
   keyPhrase: "solo"
 20952:
   explanation: "Qui PL vuol dire «passaggio a livello», non «Polizia locale»."
@@ -671,7 +671,7 @@
 20965:
   explanation: "Prima della linea c’è la scritta STOP: qui devi fermarti anche se non arriva nessuno, e la striscia segna il limite."
 20966:
-  explanation: "La linea si usa negli incroci regolati da semaforo, STOP o vigile, non in quelli senza regolazione."
+  explanation: "La linea dice solo dove fermarti: l’ordine deve venire da un semaforo, dal segnale di STOP o da un vigile. In un incrocio non regolato mancano tutti."
   keyPhrase: "se non è regolato"
 20967:
   explanation: "Non ti fermi sempre: con il verde, o con il via libera del vigile, superi la linea senza arrestarti."

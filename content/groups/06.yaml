@@ -84,7 +84,7 @@
   law: [Reg 145, CdS 40]
 4229:
   title: "Striscia trasversale di arresto"
-  explanation: "La larga linea bianca che taglia la corsia è la striscia di arresto. Ti fermi prima di questa linea quando il semaforo dell’incrocio è rosso o quando c’è il segnale di STOP. In quel caso trovi anche la scritta STOP sull’asfalto."
+  explanation: "La larga linea bianca che taglia la corsia è la striscia di arresto. Ti fermi prima di questa linea quando il semaforo dell’incrocio è rosso o quando c’è il segnale di STOP. Con quel segnale trovi anche la scritta STOP sull’asfalto."
   law: [CdS 40, Reg 144, Reg 148]
 4230:
   title: "Doppio senso con striscia discontinua"
