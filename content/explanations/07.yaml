@@ -48,7 +48,7 @@
   explanation: "È il contrario: quando giri a sinistra tagli la strada a chi viene di fronte, e devi farlo passare."
   keyPhrase: "ha la precedenza"
 20989:
-  explanation: "Il verde ti permette di svoltare anche se sulla strada non sono disegnate le corsie."
+  explanation: "Il verde tondo apre tutte le direzioni non vietate da altri segnali. Le corsie servono solo a ordinare le file: puoi svoltare anche dove mancano."
   keyPhrase: "solo se"
 20990:
   explanation: "Il verde tondo non impone una direzione: puoi anche girare, se altri segnali non lo vietano."
@@ -186,10 +186,10 @@
   explanation: "Anche se gli altri hanno già il rosso, qualcuno può essere ancora nell’incrocio. Parti solo con il tuo verde."
   keyPhrase: "poco prima"
 21041:
-  explanation: "Quando scatta il rosso devi fermarti: nessuna prudenza ti autorizza a passare."
+  explanation: "Quando scatta il tuo rosso, il turno passa ad altri veicoli o pedoni, che non si aspettano il tuo arrivo. La prudenza non basta: fermati."
   keyPhrase: "la luce rossa"
 21042:
-  explanation: "Il rosso vale anche quando le altre strade sono vuote. Aspetta che diventi verde."
+  explanation: "Il rosso non è un «dare precedenza»: vale anche con le strade vuote, perché chi ha il verde può comparire all’improvviso."
   keyPhrase: "accesa la luce rossa"
 21043:
   explanation: "Le due luci lampeggianti si usano dove la strada non viene chiusa del tutto. Con le barriere intere la luce rossa è una sola, fissa."
@@ -265,7 +265,7 @@
   explanation: "L’omino verde dà via libera ai pedoni. I veicoli seguono il loro semaforo."
   keyPhrase: "solo dei veicoli"
 21070:
-  explanation: "È il contrario: chi svolta deve far passare i pedoni che attraversano con il verde."
+  explanation: "Pedoni e veicoli che svoltano possono avere il verde insieme. In quel caso passa prima chi è a piedi, che è il più indifeso."
   keyPhrase: "obbliga i pedoni"
 21071:
   explanation: "Le tre sagome, rossa, gialla e verde, dicono ai pedoni quando attraversare la strada. Non indicano piani o ascensori."
@@ -513,7 +513,7 @@
 21162:
   explanation: "Immagina le braccia come una sbarra: se sono di traverso davanti a te, la strada è chiusa. Il verde è il vigile visto di fianco."
 21163:
-  explanation: "L’alt del vigile vale anche per chi gira a destra: devi aspettare, con o senza pedoni."
+  explanation: "Il vigile di fronte a braccia aperte vale come il rosso. Girando a destra entreresti tra i veicoli che hanno via libera, quindi devi aspettare."
   keyPhrase: "si può passare"
 21164:
   explanation: "Le braccia aperte davanti a te ordinano di fermarti. Rallentare non basta."
@@ -522,7 +522,7 @@
   explanation: "Il vigile ti sta dando l’alt: fermati e aspetta il via libera, senza suonare."
   keyPhrase: "suonare il clacson"
 21166:
-  explanation: "Con il vigile di fronte sono chiuse tutte le direzioni, svolte comprese."
+  explanation: "Le braccia aperte non indicano dove girare: sono una sbarra, come un semaforo rosso. Chiudono tutte le direzioni, svolte comprese."
   keyPhrase: "si può svoltare"
 21167:
   explanation: "Visto di fronte, il vigile a braccia aperte vale come il rosso. Vale come il verde quando lo vedi di fianco."
@@ -581,21 +581,21 @@
 21187:
   explanation: "Con questo gesto il turno è di chi arriva dalla sinistra del vigile. La svolta è permessa, non obbligatoria: si può anche continuare."
 21188:
-  explanation: "Il vigile tiene fermi gli altri e apre l’incrocio a chi arriva dalla sua sinistra. Quei veicoli possono scegliere qualsiasi direzione."
+  explanation: "Per chi arriva dalla sinistra del vigile questo gesto vale come il verde: oltre a girare a sinistra, può andare diritto o a destra."
 21189:
-  explanation: "Chi viene dalla destra del vigile resta fermo, anche se vuole solo girare a destra."
+  explanation: "Chi arriva dalla destra del vigile trova di traverso il braccio teso in avanti, come una sbarra. L’alt vale anche per girare a destra."
   keyPhrase: "dalla sua destra"
 21190:
-  explanation: "Per chi è alle spalle del vigile c’è l’alt: non può andare diritto né svoltare."
+  explanation: "Chi è dietro il vigile trova di traverso il suo braccio sinistro. È come un semaforo rosso, che vieta anche le svolte."
   keyPhrase: "dalle sue spalle"
 21191:
-  explanation: "Può girare a sinistra chi arriva dalla sinistra del vigile. Chi arriva dalla sua destra aspetta."
+  explanation: "Il gesto apre l’incrocio a chi arriva dalla sinistra del vigile. Chi viene dalla sua destra ha la strada sbarrata dal braccio teso in avanti."
   keyPhrase: "dalla sua destra"
 21192:
   explanation: "Il braccio teso in avanti sbarra la strada a chi viene dalla destra del vigile: deve fermarsi."
   keyPhrase: "dalla sua destra"
 21193:
-  explanation: "È il contrario: proprio chi arriva dalla sinistra del vigile può passare, in ogni direzione."
+  explanation: "Il braccio sinistro punta proprio verso i veicoli che hanno via libera. Si ferma chi arriva dalla destra del vigile o dalle sue spalle."
   keyPhrase: "vieta"
 21194:
   explanation: "Un suono si sente da ogni lato, anche senza vedere il vigile. Per questo il fischio lungo è l’alt generale."
@@ -610,13 +610,13 @@
   explanation: "Il fischio lungo ordina di fermarsi, non di tornare indietro. Se sei nell’incrocio, lo liberi andando avanti."
   keyPhrase: "tornare indietro"
 21199:
-  explanation: "Il fischio lungo ferma i veicoli di tutte le direzioni, non solo quelli alla destra del vigile."
+  explanation: "Il fischio lungo deve svuotare tutto l’incrocio, per esempio per un’ambulanza. Perciò ferma i veicoli di ogni direzione."
   keyPhrase: "solo"
 21200:
   explanation: "Con il fischio lungo chi è fermo resta fermo. Si riparte con due fischi brevi."
   keyPhrase: "mettersi in marcia"
 21201:
-  explanation: "L’ordine di fermarsi vale per tutti, leggeri e pesanti, e anche per i pedoni."
+  explanation: "Anche un’auto o uno scooter possono intralciare un mezzo di soccorso. Per questo il fischio lungo ferma tutti, non solo i veicoli pesanti."
   keyPhrase: "ai soli veicoli pesanti"
 21202:
   explanation: "Le luci si accendono qualche secondo prima che la sbarra scenda: il treno sta già arrivando, quindi l’alt vale subito."
