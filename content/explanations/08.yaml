@@ -18,7 +18,7 @@
   explanation: "472 sono i chilometri che mancano per Milano, non il numero dell’autostrada."
   keyPhrase: "l'autostrada n. 472"
 21231:
-  explanation: "I 180 chilometri sono la distanza dalla città di Firenze, non da un’area di servizio."
+  explanation: "Sul cartello non c’è nessun simbolo di servizi, come la pompa del carburante: il 180 è la distanza dalla città di Firenze."
   keyPhrase: "l'area di servizio"
 21232:
   explanation: "I numeri accanto ai nomi sono distanze in chilometri. Quelli delle strade hanno una sigla, come A o SS."
@@ -44,7 +44,7 @@
   explanation: "La E non vuol dire «extraurbana»: indica un itinerario europeo."
   keyPhrase: "strade extraurbane"
 21241:
-  explanation: "55 è il numero dell’itinerario internazionale, non quello di un’uscita."
+  explanation: "Sul cartello non c’è la parola «uscita». La E sta per «europeo», e il 55 è il numero dell’itinerario."
   keyPhrase: "l'uscita autostradale"
 21242:
   explanation: "La E non sta per «estero» e 55 non è una distanza: insieme sono il nome di un itinerario europeo."
@@ -68,7 +68,7 @@
 21249:
   explanation: "Dopo la sigla SS, la cifra distingue questa statale dalle altre. Non è una distanza: resta uguale lungo tutto il percorso."
 21250:
-  explanation: "Il 2 è il numero della strada statale: non conta le piazzole."
+  explanation: "SS non significa «sosta», ma «strada statale». Il 2 dice quale statale percorri e non conta le piazzole."
   keyPhrase: "piazzole di sosta"
 21251:
   explanation: "SS vuol dire «strada statale». Il fondo scivoloso è annunciato da un triangolo di pericolo."
@@ -107,7 +107,7 @@
   explanation: "Il 19 non è un orario per la sosta: è il numero della strada comunale."
   keyPhrase: "dopo le ore 19.00"
 21264:
-  explanation: "Il numero identifica tutta la strada comunale, non un cavalcavia."
+  explanation: "Il numero segue la sigla SC, cioè «strada comunale»: identifica quindi tutta la strada, non un cavalcavia."
   keyPhrase: "del cavalcavia"
 21265:
   explanation: "Il simbolo nel quadrato bianco mostra il servizio che trovi lì vicino: qui sono disegnate una tenda e una roulotte."
@@ -118,7 +118,7 @@
 21268:
   explanation: "Non ci sono cerchi rossi né barre di divieto: la tenda e la roulotte mostrano un servizio offerto a chi viaggia."
 21269:
-  explanation: "È il contrario: il cartello segnala un’area dove roulotte e camper possono sostare."
+  explanation: "Un divieto di sosta sarebbe tondo, con bordo e barra rossi. Tenda e roulotte annunciano un campeggio, dove questi veicoli possono sostare."
   keyPhrase: "un divieto di sosta"
 21270:
   explanation: "Tenda e roulotte sono il simbolo del campeggio, non di un punto panoramico."
@@ -192,10 +192,10 @@
   explanation: "La freccia mostra il senso di marcia. Anche in un senso unico, di regola, sorpassi a sinistra."
   keyPhrase: "sorpassare a destra"
 21297:
-  explanation: "Il cartello A dice che l’altra strada è a senso unico verso sinistra, ma non ti obbliga a prenderla."
+  explanation: "Una svolta obbligatoria ha il cartello tondo. Questo rettangolo dice solo che l’altra strada è a senso unico verso sinistra: puoi anche non prenderla."
   keyPhrase: "è obbligatorio"
 21298:
-  explanation: "Puoi anche andare diritto. Non puoi invece girare nel verso opposto alla freccia."
+  explanation: "Il rettangolo mostra solo il verso della strada che incroci. A escludere le altre direzioni sarebbe una freccia nel cerchio blu."
   keyPhrase: "vietato proseguire diritto"
 21299:
   explanation: "Segnala una strada a senso unico, senza imporre di viaggiare su file affiancate."
@@ -280,7 +280,7 @@
   explanation: "Qui trovi un apparecchio per telefonare, non una presa per ricaricare il cellulare."
   keyPhrase: "ricaricare i telefoni cellulari"
 21330:
-  explanation: "Non è un divieto: ti informa che c’è un telefono pubblico vicino."
+  explanation: "Un divieto sarebbe tondo, con il bordo rosso. La cornetta nel rettangolo blu annuncia un servizio: un telefono pubblico."
   keyPhrase: "è vietato"
 21331:
   explanation: "Il cartello non dice se il cellulare prende: indica un telefono fisso a uso di tutti."
@@ -314,7 +314,7 @@
   explanation: "Indica dove puoi comprare il carburante, non la fabbrica che lo produce."
   keyPhrase: "una raffineria"
 21343:
-  explanation: "Non vieta il passaggio a nessuno: annuncia una stazione di rifornimento."
+  explanation: "I divieti di transito sono tondi, con il bordo rosso. La pompa nel rettangolo blu annuncia solo un distributore."
   keyPhrase: "vieta il transito"
 21344:
   explanation: "La freccia gira intorno a un cantiere, e il giallo si usa solo finché durano i lavori: poi si torna al percorso normale."
@@ -338,10 +338,10 @@
   explanation: "I 2 chilometri sono la lunghezza della deviazione. Non si parla di aree di servizio."
   keyPhrase: "un'area di servizio"
 21352:
-  explanation: "A essere lungo 2 chilometri è il percorso alternativo, non il cantiere."
+  explanation: "La misura completa il cartello che ha sopra, cioè un preavviso di deviazione. I 2 chilometri sono quindi del percorso alternativo, non del cantiere."
   keyPhrase: "un cantiere di lavoro"
 21353:
-  explanation: "Il pannello non dice quanto manca al cartello dei lavori, ma quanto dura la deviazione."
+  explanation: "Una distanza si scrive senza frecce. Qui la misura è tra due frecce, quindi dice quanto è lunga la deviazione."
   keyPhrase: "posto a 2 chilometri"
 21354:
   explanation: "Con le due frecce ai lati, il numero è una lunghezza e non una distanza: la deviazione misura 2 chilometri."
@@ -365,7 +365,7 @@
   explanation: "A destra vai verso il centro e la stazione. Per uscire dalla città prosegui diritto."
   keyPhrase: "uscire dal centro abitato"
 21363:
-  explanation: "Per il centro basta girare a destra al prossimo incrocio."
+  explanation: "Nessuna freccia torna indietro. La scritta «centro» è in punta al ramo di destra: basta girare al prossimo incrocio."
   keyPhrase: "tornare indietro"
 21364:
   explanation: "A destra sono indicati il centro e la stazione. La P del parcheggio non c’è."
@@ -396,7 +396,7 @@
   explanation: "Le frecce sono le strade di due incroci, non lo schema di un parcheggio."
   keyPhrase: "lasciare in sosta"
 21376:
-  explanation: "Per l’Austria vai avanti e giri a sinistra al secondo incrocio."
+  explanation: "Nello schema nessuna freccia torna indietro. Il riquadro dell’Austria è sul ramo sinistro più in alto: giri al secondo incrocio."
   keyPhrase: "tornare indietro"
 21377:
   explanation: "Sulla prima strada a sinistra c’è il simbolo del senso vietato: non puoi entrarci."
@@ -419,7 +419,7 @@
 21384:
   explanation: "In punta a ogni freccia leggi dove porta quell’uscita, per esempio Forlì o Bologna: così la scegli prima di entrare."
 21385:
-  explanation: "L’anello aperto mostra il giro da fare nella rotatoria, non un’interruzione."
+  explanation: "L’anello è una rotatoria vista dall’alto. Il pezzo che manca non è un’interruzione: fa capire che il giro comincia verso destra."
   keyPhrase: "una strada interrotta"
 21386:
   explanation: "Il cerchio è una rotatoria e il riquadro verde porta a tangenziale e autostrade, non a un giardino."
@@ -431,7 +431,7 @@
   explanation: "Il fondo bianco si usa in città. Fuori città lo stesso preavviso è blu."
   keyPhrase: "strade extraurbane"
 21389:
-  explanation: "Le direzioni indicate valgono sempre, di giorno e di notte."
+  explanation: "Nessun pannello limita il cartello a un orario: le uscite della rotatoria portano negli stessi luoghi di giorno e di notte."
   keyPhrase: "solo nelle ore notturne"
 21390:
   explanation: "Le frecce disegnano strade che si dividono più avanti. Il fondo è bianco, quindi sei in città, qualunque colore abbiano i riquadri."
@@ -502,7 +502,7 @@
   explanation: "Il cartello non parla di sorpasso: ti fa scegliere la corsia in base a dove devi andare."
   keyPhrase: "sorpassare a destra"
 21417:
-  explanation: "La strada per Bari è aperta: mettiti nella corsia di sinistra e poi svolta."
+  explanation: "La freccia di Bari piega perché indica una svolta, e il tratteggio separa le corsie. Nulla segnala un’interruzione."
   keyPhrase: "è interrotta"
 21418:
   explanation: "La freccia di destra dice che da quella corsia si va diritto per Pescara. Non descrive la forma della strada."
@@ -581,7 +581,7 @@
   explanation: "Il fondo verde dice che sei in autostrada. Sulle strade extraurbane i preavvisi sono blu."
   keyPhrase: "strade extraurbane"
 21447:
-  explanation: "Puoi andare a sinistra: è la direzione per l’aeroporto di Linate."
+  explanation: "Sul ramo di sinistra non c’è nessun disco di divieto: la freccia mostra la strada per l’aeroporto di Linate."
   keyPhrase: "vieta"
 21448:
   explanation: "A1 è il nome dell’autostrada, non la distanza da Bologna."
@@ -606,7 +606,7 @@
 21456:
   explanation: "Il punto in cui la linea si divide è l’incrocio. Milano è in cima alla freccia che non cambia direzione."
 21457:
-  explanation: "Un preavviso di incrocio può stare sia su strade a senso unico sia su strade a doppio senso."
+  explanation: "Le frecce disegnano le strade dell’incrocio, non il loro senso di marcia. Il cartello può stare anche su una strada a doppio senso."
   keyPhrase: "solo su strade"
 21458:
   explanation: "I cerchi uno dentro l’altro non sono un bersaglio: sono il simbolo del centro città."
@@ -747,7 +747,7 @@
   explanation: "Le catene bastano sulle ruote motrici, e al loro posto puoi usare gli pneumatici invernali."
   keyPhrase: "tutte le quattro ruote"
 21510:
-  explanation: "È il contrario: per proseguire servono le catene o gli pneumatici invernali."
+  explanation: "Il cerchio blu impone ciò che mostra, cioè una ruota con le catene. Puoi farne a meno solo con gli pneumatici invernali."
   keyPhrase: "togliere le catene"
 21511:
   explanation: "«Aperto» si riferisce alla strada del passo, non alle piste da sci."
@@ -772,7 +772,7 @@
   explanation: "Fino a Trafoi puoi passare anche senza catene, perché sono soltanto consigliate."
   keyPhrase: "vieta il transito"
 21519:
-  explanation: "Il cartello raccomanda catene o gomme invernali, ma non impone di averle con te."
+  explanation: "Per un obbligo servirebbe il cerchio blu. Le due ruote nere su bianco sono solo un consiglio: puoi passare anche senza catene."
   keyPhrase: "debbono avere a bordo"
 21520:
   explanation: "Il disegno è uguale a quello dell’autostrada, ma cambia il colore: verde per l’autostrada, blu per l’extraurbana principale."
@@ -823,7 +823,7 @@
   explanation: "Sulle extraurbane principali il limite è 110 km/h. I 130 valgono in autostrada."
   keyPhrase: "130 km /h"
 21539:
-  explanation: "Lo trovi vicino alla frontiera, quando entri in Italia, non in ogni città."
+  explanation: "In alto c’è scritto ITALIA: il cartello sta vicino alla frontiera e spiega i nostri limiti a chi arriva dall’estero."
   keyPhrase: "di ogni città"
 21540:
   explanation: "I cerchi con il bordo rosso sono limiti massimi. Quelli minimi hanno il fondo blu."
@@ -842,7 +842,7 @@
   explanation: "Qui la A vuol dire «autostrada», non «Austria»."
   keyPhrase: "al confine con l'Austria"
 21546:
-  explanation: "Il 25 è il numero dell’autostrada, non di un ponte che le passa sopra."
+  explanation: "La lettera A su fondo verde è la sigla delle autostrade: il 25 identifica tutto il percorso, non un ponte che lo attraversa."
   keyPhrase: "del cavalcavia"
 21547:
   explanation: "Non sono 25 metri da tenere da chi ti precede: A 25 è il nome dell’autostrada."
@@ -875,7 +875,7 @@
   explanation: "Non c’è nessuna freccia: a Taranto sei già arrivato."
   keyPhrase: "la direzione da seguire"
 21558:
-  explanation: "Il nome è quello della città in cui entri, non di un viadotto."
+  explanation: "Un viadotto ha il simbolo di un’arcata. Un nome da solo, nero su bianco, è quello del centro abitato in cui entri."
   keyPhrase: "un viadotto"
 21559:
   explanation: "La croce rossa su bianco è il simbolo delle cure urgenti, e la freccia punta all’entrata."
@@ -890,7 +890,7 @@
   explanation: "Questa croce rossa indica un pronto soccorso. Quella delle farmacie è verde."
   keyPhrase: "una farmacia"
 21564:
-  explanation: "La freccia porta all’ingresso del pronto soccorso, non a un cimitero."
+  explanation: "La croce rossa non è un simbolo religioso: indica le cure mediche urgenti. La freccia porta al pronto soccorso."
   keyPhrase: "il cimitero"
 21565:
   explanation: "La croce non disegna delle strade: segnala un posto per le cure urgenti."
@@ -1040,7 +1040,7 @@
   explanation: "Il cartello non parla di inversione: avvisa che la traversa a destra è senza uscita."
   keyPhrase: "vieta la manovra"
 21620:
-  explanation: "Puoi girare a destra, sapendo però che quella strada è chiusa in fondo."
+  explanation: "La barra rossa sta in fondo alla traversa, non al suo ingresso. Puoi entrarci, ma per uscire dovrai tornare indietro."
   keyPhrase: "vieta"
 21621:
   explanation: "Il ramo con la barra rossa è una strada senza sbocco, non una piazzola."
@@ -1065,7 +1065,7 @@
   explanation: "I 60 nel quadrato blu sono un consiglio, non un limite. Fuori città il massimo è di regola 90 km/h, o 110 sulle principali."
   keyPhrase: "a 70 km/h"
 21629:
-  explanation: "Il 60 è una velocità consigliata in km/h, non un peso in tonnellate."
+  explanation: "Un limite di massa è tondo, con il bordo rosso e la lettera «t». Il 60 nel quadrato blu è una velocità consigliata."
   keyPhrase: "60 tonnellate"
 21630:
   explanation: "Il limite minimo è blu ma tondo. Il cartello quadrato dà solo un consiglio."
@@ -1077,7 +1077,7 @@
   explanation: "Il numero suggerisce a quanti km/h andare, non quanti metri lasciare dal veicolo davanti."
   keyPhrase: "la distanza di sicurezza"
 21633:
-  explanation: "Puoi andare anche più piano: 60 km/h è la velocità che conviene non superare."
+  explanation: "Una velocità minima starebbe in un cerchio blu. Il quadrato consiglia soltanto di non superare i 60 km/h: puoi andare più piano."
   keyPhrase: "non è possibile"
 21634:
   explanation: "Il cartello non conta i chilometri della strada: consiglia una velocità."
@@ -1150,13 +1150,13 @@
 21659:
   explanation: "Su un ponte una raffica può spingerti fuori dalla corsia. Con le mani ferme sul volante correggi subito la direzione."
 21660:
-  explanation: "Ti informa che inizia un ponte, senza vietare il sorpasso."
+  explanation: "Il divieto di sorpasso è tondo, con due auto affiancate. Questo quadrato ti informa soltanto che comincia un ponte."
   keyPhrase: "divieto di sorpasso"
 21661:
   explanation: "L’arcata bianca è un ponte. La galleria è disegnata come un’apertura nera."
   keyPhrase: "una galleria"
 21662:
-  explanation: "Stai per passare sopra il ponte, non sotto."
+  explanation: "Il ponte è disegnato di lato e la tua strada è la parte piatta in alto: ci passi sopra, non sotto l’arco."
   keyPhrase: "sotto un ponte"
 21663:
   explanation: "Guarda la forma: nel quadrato blu la bici segna il punto in cui i ciclisti attraversano. Nel cerchio blu indica una pista ciclabile."
@@ -1182,7 +1182,7 @@
   explanation: "Il ciclista disegnato non indica una direzione: segnala un attraversamento ciclabile."
   keyPhrase: "svoltare a sinistra"
 21672:
-  explanation: "È il contrario: sono gli altri veicoli a dover far passare i ciclisti sulle strisce."
+  explanation: "Sulle strisce dell’attraversamento ciclabile chi pedala è protetto come un pedone: sono gli altri veicoli a dover aspettare."
   keyPhrase: "obbliga i ciclisti"
 21673:
   explanation: "Segui la freccia: gira tre volte a destra intorno all’isolato e alla fine punta a sinistra."
@@ -1202,7 +1202,7 @@
   explanation: "I rettangoli grigi sono isolati di case, non posti auto. La freccia mostra come raggiungere la strada a sinistra."
   keyPhrase: "un parcheggio"
 21680:
-  explanation: "Il percorso vale per tutti i veicoli, anche per bici e ciclomotori."
+  explanation: "Anche bici e ciclomotori sono veicoli, e nessun pannello li esclude: per andare a sinistra devono fare il giro disegnato."
   keyPhrase: "non vale"
 21681:
   explanation: "A destra puoi girare. È vietata solo la svolta diretta a sinistra."
@@ -1235,7 +1235,7 @@
   explanation: "Si passa sopra o sotto la strada, con un cavalcavia o un sottopassaggio, non allo stesso livello."
   keyPhrase: "un incrocio a raso"
 21692:
-  explanation: "Tornare indietro è una possibilità, non un obbligo: puoi continuare diritto."
+  explanation: "Un obbligo sarebbe in un cerchio blu. Il quadrato informa solo che c’è un passaggio per tornare indietro: puoi continuare diritto."
   keyPhrase: "obbliga"
 21693:
   explanation: "La linea continua è il bordo della strada. La sua rientranza è uno spazio dove fermarti senza intralciare chi passa."
@@ -1277,7 +1277,7 @@
   explanation: "Il cartello tiene a destra gli autocarri pesanti, ma non permette di sorpassare da quel lato."
   keyPhrase: "sorpassare a destra"
 21709:
-  explanation: "È il contrario: per loro la corsia di sinistra è vietata e devono stare a destra."
+  explanation: "Il camion sulla freccia di sinistra è in un cerchio rosso: quella corsia è vietata agli autocarri pesanti, non riservata a loro."
   keyPhrase: "corsia di sinistra"
 21710:
   explanation: "Il divieto vale solo oltre 3,5 tonnellate. Gli autocarri più leggeri possono usare anche la corsia di sinistra."
@@ -1396,7 +1396,7 @@
 21753:
   explanation: "I mezzi lunghi manovrano male nelle vie di città e bloccano il traffico: la freccia propone un percorso esterno."
 21754:
-  explanation: "La svolta a destra non è vietata: è proprio quella consigliata a questi mezzi."
+  explanation: "Nel cartello non c’è nessun cerchio rosso di divieto. La freccia nera mostra proprio la svolta consigliata a questi mezzi."
   keyPhrase: "vieta"
 21755:
   explanation: "La freccia suggerisce una strada da prendere, non il lato su cui sorpassare."
@@ -1427,7 +1427,7 @@
   explanation: "Indica il punto in cui i passeggeri salgono e scendono, non una corsia riservata."
   keyPhrase: "una corsia riservata"
 21765:
-  explanation: "È una fermata di linea, non un parcheggio per autobus o filobus."
+  explanation: "Un’area di sosta avrebbe la lettera P. L’autobus da solo segna una fermata di linea, dove i passeggeri salgono e scendono."
   keyPhrase: "un'area di sosta"
 21766:
   explanation: "La strada è aperta anche agli altri veicoli: il cartello segna solo una fermata."
@@ -1539,7 +1539,7 @@
   explanation: "Non va sui veicoli e non limita i loro viaggi: indica che stai entrando in Italia."
   keyPhrase: "dietro al veicolo"
 21808:
-  explanation: "Il cartello ti informa del confine, ma puoi proseguire senza fermarti."
+  explanation: "Tra i Paesi dell’Unione Europea non c’è dogana. Il quadrato con le stelle informa soltanto: l’ordine di fermarsi avrebbe un cartello tondo."
   keyPhrase: "obbliga ad arrestarsi"
 21809:
   explanation: "Tra Paesi dell’Unione Europea non ci si ferma alla dogana: il cartello indica solo il confine."
@@ -1563,7 +1563,7 @@
   explanation: "Non dice nulla sul proprietario di un veicolo: è un cartello che annuncia il confine."
   keyPhrase: "dietro al veicolo"
 21817:
-  explanation: "È solo un’informazione: avvisa della frontiera senza obbligarti a fermarti."
+  explanation: "Le stelle annunciano un confine interno all’Unione Europea, dove non c’è dogana: potrai passare senza fermarti."
   keyPhrase: "l'obbligo di arresto"
 21818:
   explanation: "L’obbligo di fermarsi è dato dal cartello tondo DOGANA, che tra Paesi dell’Unione Europea non si usa."
@@ -1585,5 +1585,5 @@
   explanation: "La freccia è in un cerchio blu, quindi la direzione è obbligatoria."
   keyPhrase: "consigliata"
 21825:
-  explanation: "È un obbligo, non un consiglio, e riguarda soltanto autotreni e autoarticolati."
+  explanation: "La freccia nel cerchio blu è un obbligo, non un consiglio. Le sagome lo limitano ad autotreni e autoarticolati."
   keyPhrase: "consiglia a tutti i veicoli"

@@ -22,7 +22,7 @@
   - text: "Le due S di questa sigla vogliono dire «strada secondaria»"
     answer: false
     figure: state-road-number
-    explanation: "SS vuol dire «strada statale»."
+    explanation: "Le lettere di una sigla sono le iniziali del tipo di strada: SS per la statale, SP per la provinciale, SC per la comunale."
     keyPhrase: "strada secondaria"
   - text: "Il 2 di questo cartello resta uguale lungo tutta la strada"
     answer: true
@@ -442,7 +442,7 @@
   - text: "Questo cartello annuncia un passaggio basso, sotto un arco"
     answer: false
     figure: bridge
-    explanation: "Indica l’inizio di un ponte: ci passi sopra."
+    explanation: "L’arco sostiene la strada su cui viaggi: il cartello indica l’inizio di un ponte, e tu ci passi sopra."
     keyPhrase: "sotto un arco"
   - text: "Nel tratto che comincia con questo cartello il vento può spostare il veicolo"
     answer: true
@@ -532,7 +532,7 @@
   - text: "Più avanti l’autostrada si allarga e le corsie diventano tre"
     answer: false
     figure: lane-count-decrease
-    explanation: "Succede il contrario: le corsie passano da tre a due."
+    explanation: "Leggi il cartello dal basso: partono tre frecce, ma solo due arrivano in cima. Le corsie diminuiscono."
     keyPhrase: "si allarga"
   - text: "Chi viaggia nella corsia più a destra dovrà spostarsi in quella accanto"
     answer: true
