@@ -70,7 +70,7 @@
   explanation: "Il triangolo annuncia solo il cantiere. Se devi aspettare chi arriva di fronte, trovi il disco con le due frecce."
   keyPhrase: "l'obbligo di dare la precedenza"
 21853:
-  explanation: "Puoi proseguire anche mentre gli operai lavorano: devi rallentare, non tornare indietro."
+  explanation: "Un triangolo avvisa di un pericolo e non chiude la strada: mentre gli operai lavorano rallenti e prosegui, senza tornare indietro."
   keyPhrase: "obbliga a invertire"
 21854:
   explanation: "Devi fare molta attenzione agli operai, ma il segnale è un avviso di pericolo e non assegna loro la precedenza."
@@ -145,7 +145,7 @@
   explanation: "La freccia punta in basso a destra: l’ostacolo va superato da quel lato."
   keyPhrase: "sulla sinistra"
 21881:
-  explanation: "Non devi imboccare un’altra strada. Passi a destra del mezzo di lavoro e poi prosegui."
+  explanation: "Una svolta si ordina con la freccia orizzontale. Questa è inclinata in basso: passi a destra del mezzo di lavoro e prosegui."
   keyPhrase: "svoltare subito"
 21882:
   explanation: "La destra è proprio il lato libero, quello dove la freccia ti fa passare."
@@ -243,7 +243,7 @@
   explanation: "Il segnale dice agli autocarri di viaggiare sulla corsia di destra. Non li autorizza a sorpassare da quel lato."
   keyPhrase: "sorpassare a destra"
 21920:
-  explanation: "Le moto possono usare tutte e due le corsie. Quella di sinistra è vietata agli autocarri oltre 3,5 tonnellate."
+  explanation: "Anche se la moto non è disegnata, può usare tutte e due le corsie: il cartello serve solo a tenere a destra gli autocarri pesanti."
   keyPhrase: "vieta ai motocicli"
 21921:
   explanation: "Lo capisci dal colore: giallo su tutti e due i paletti. Nel doppio senso vedresti rosso a destra e bianco a sinistra."
@@ -282,7 +282,7 @@
 21934:
   explanation: "I paletti si ripetono lungo i due bordi: messi in fila, disegnano le curve prima che tu ci arrivi."
 21935:
-  explanation: "Servono anche di giorno, specialmente con nebbia o pioggia forte."
+  explanation: "Il bordo della strada può sparire anche di giorno, per la nebbia o la pioggia forte. I paletti ti aiutano a seguirlo."
   keyPhrase: "solo nelle ore notturne"
 21936:
   explanation: "Sono molto più vicini tra loro: al massimo 50 metri in rettilineo, e ancora meno in curva."
@@ -348,7 +348,7 @@
   explanation: "Il suo uso dipende dalla neve, non dalla mancanza del guardrail: si mette dove la neve può nascondere i bordi."
   keyPhrase: "sprovviste di barriere laterali"
 21959:
-  explanation: "Il palo non vieta la sosta. Indica soltanto dove passa la strada sotto la neve."
+  explanation: "Il giallo e nero vieta la sosta quando è dipinto sul bordo del marciapiede. Su questo palo serve solo a farlo vedere nella neve."
   keyPhrase: "un divieto di sosta"
 21960:
   explanation: "Dove non vedi come prosegue la strada, le punte bianche te lo mostrano dal lato esterno della curva."
@@ -378,7 +378,7 @@
   explanation: "Vicino a un passaggio a livello trovi pannelli verticali con barre rosse. Questo segnala una curva o un tornante."
   keyPhrase: "un passaggio a livello"
 21970:
-  explanation: "Si usa su ogni tipo di strada che abbia una curva stretta, non solo sulle extraurbane principali."
+  explanation: "Il pannello dipende dalla curva, non dal tipo di strada: le curve strette si trovano spesso proprio sulle strade secondarie e di montagna."
   keyPhrase: "solo su strade extraurbane principali"
 21971:
   explanation: "La tua strada finisce contro un’altra. Le punte vanno verso i due lati, le sole parti in cui puoi continuare."
@@ -426,7 +426,7 @@
   explanation: "Le barriere guaste si sostituiscono con cavalletti bianchi e rossi. Questo pannello serve a evidenziare una curva."
   keyPhrase: "nei passaggi a livello"
 21989:
-  explanation: "Si usa sia nelle curve a senso unico sia in quelle a doppio senso."
+  explanation: "I pannelli servono a mostrare da lontano il percorso di una curva. Questo aiuto è utile anche sulle strade a doppio senso."
   keyPhrase: "solo se"
 21990:
   explanation: "I tre dischi colorati annunciano un semaforo. Il fondo giallo, invece che bianco, dice che è lì per dei lavori."
@@ -444,7 +444,7 @@
   explanation: "Più avanti c’è un semaforo provvisorio. Lo STOP è annunciato da un triangolo capovolto con un pannello."
   keyPhrase: "un segnale di STOP"
 21996:
-  explanation: "Il segnale riguarda un semaforo per lavori stradali, non l’imbarco su un traghetto."
+  explanation: "All’imbarco dei traghetti si usano luci rosse lampeggianti. I tre colori su fondo giallo annunciano invece il semaforo di un cantiere."
   keyPhrase: "pontile d'imbarco"
 21997:
   explanation: "Per la ferrovia senza barriere c’è il triangolo con la locomotiva. Questo avvisa del semaforo di un cantiere."
@@ -472,5 +472,5 @@
   explanation: "Il giallo serve a far notare un ostacolo. Non indica una corsia per autobus o taxi."
   keyPhrase: "una corsia riservata"
 22006:
-  explanation: "Si trova dentro la carreggiata, proprio dove c’è l’ostacolo da evitare."
+  explanation: "Il disco blu dice da che lato aggirare l’ostacolo: il delineatore è quindi sul percorso dei veicoli, dentro la carreggiata."
   keyPhrase: "fuori della carreggiata"

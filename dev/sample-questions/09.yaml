@@ -32,7 +32,7 @@
   - text: "Di notte questa barriera è segnalata da una luce verde"
     answer: false
     figure: road-works-barrier
-    explanation: "Di notte e con poca visibilità la barriera ha una luce rossa fissa."
+    explanation: "Il verde farebbe pensare a un via libera. La barriera chiude il passaggio, perciò di notte ha una luce rossa fissa."
     keyPhrase: "una luce verde"
   - text: "Dietro questa barriera possono esserci scavi e operai al lavoro"
     answer: true
@@ -42,7 +42,7 @@
   - text: "Questo oggetto è adatto a delimitare un cantiere che dura un mese"
     answer: false
     figure: traffic-cone
-    explanation: "Il cono si usa per lavori di due giorni al massimo."
+    explanation: "Il cono è solo appoggiato e può spostarsi: si usa fino a due giorni. Per lavori più lunghi servono delineatori fissati a terra."
     keyPhrase: "dura un mese"
   - text: "Puoi trovare più oggetti come questo intorno a due auto che si sono scontrate"
     answer: true
