@@ -252,7 +252,7 @@
   explanation: "La strada resta aperta. A finire è solo ciò che dice il segnale sopra il pannello."
   keyPhrase: "chiusa al traffico"
 22103:
-  explanation: "La barra nera sulle due auto grigie indica che il divieto di sorpasso è finito, non che continua."
+  explanation: "Le auto sono grigie e una barra nera taglia il disco: il divieto di sorpasso finisce. Se continuasse, vedresti ancora il bordo rosso."
   keyPhrase: "la continuazione"
 22104:
   explanation: "L’unica direzione permessa si indica con un disco blu. Questa freccia nera significa soltanto «fine»."
@@ -295,7 +295,7 @@
   explanation: "Il pannello non regola la precedenza. Ti chiede di rallentare perché ci sono veicoli incidentati."
   keyPhrase: "dare la precedenza a destra"
 22120:
-  explanation: "Si usa su qualsiasi strada dove c’è stato un incidente, anche in città."
+  explanation: "Un incidente può bloccare qualsiasi strada, e chi arriva va sempre avvisato. Il pannello si usa quindi anche fuori dall’autostrada."
   keyPhrase: "solo se"
 22121:
   explanation: "Il fondo rosso non è un divieto di sosta: attira l’attenzione su un incidente più avanti."
@@ -345,7 +345,7 @@
   explanation: "Il mezzo con la lama e il fiocco non costruisce nulla: sta togliendo la neve dalla strada."
   keyPhrase: "un parco giochi"
 22140:
-  explanation: "Gli sgombraneve non sono vietati: il pannello avvisa che stanno lavorando proprio lì."
+  explanation: "Un divieto di transito è un disco con il bordo rosso. Questo pannello avvisa invece che gli sgombraneve stanno lavorando proprio lì."
   keyPhrase: "il divieto di transito"
 22141:
   explanation: "L’obbligo di catene è un disco blu con una ruota. Questo pannello segnala solo gli sgombraneve in azione."
@@ -408,7 +408,7 @@
   explanation: "Le auto sono tutte di spalle perché formano una colonna davanti a te. Il pannello non indica un senso unico."
   keyPhrase: "a senso unico"
 22163:
-  explanation: "Il pannello non dà ordini sul sorpasso: avvisa che potresti trovare veicoli incolonnati."
+  explanation: "Le auto affiancate non si stanno sorpassando: sono in coda su due file. Il pannello è un avviso e non dà ordini."
   keyPhrase: "l'obbligo di sorpassare"
 22164:
   explanation: "Avvicinarti aumenterebbe il rischio di tamponare. Con una coda in arrivo rallenta e lascia spazio."
@@ -438,13 +438,13 @@
   explanation: "Il pannello non vieta nulla e non è legato ai ponti. Si mette dove le macchine operatrici stanno lavorando."
   keyPhrase: "per vietare il transito"
 22174:
-  explanation: "La strada resta aperta a tutti: devi solo fare attenzione ai mezzi al lavoro."
+  explanation: "Il mezzo disegnato mostra il pericolo che puoi incontrare, non chi può passare. La strada resta aperta a tutti."
   keyPhrase: "una strada riservata"
 22175:
   explanation: "I mezzi con i cingoli non sono vietati. Il pannello dice anzi che potresti incontrarli."
   keyPhrase: "divieto di transito"
 22176:
-  explanation: "Le macchine operatrici segnalate sono in movimento, non ferme in un parcheggio."
+  explanation: "Un parcheggio avrebbe la lettera P. Il mezzo con la pala alzata avvisa che ci sono macchine al lavoro sulla strada."
   keyPhrase: "un'area di parcheggio"
 22177:
   explanation: "L’auto che sbanda indica una strada scivolosa, cioè sdrucciolevole. I cristalli nel pannello ne spiegano la causa."
@@ -522,7 +522,7 @@
   explanation: "L’urto disegnato è il rischio da evitare, non un incidente già avvenuto. La strada è aperta."
   keyPhrase: "chiuso"
 22207:
-  explanation: "Il pannello avvisa che ci sono autocarri lenti, ma non vieta di sorpassarli."
+  explanation: "Per vietare il sorpasso serve un disco con il bordo rosso. Questo pannello avvisa soltanto che in salita puoi trovare autocarri lenti."
   keyPhrase: "è vietato sorpassare"
 22208:
   explanation: "La linea inclinata è una strada in salita, non la rampa di un traghetto."
@@ -534,7 +534,7 @@
   explanation: "I trattini davanti all’auto indicano un urto, non i fari. Il pannello ti mette in guardia dai camion lenti."
   keyPhrase: "con le luci accese"
 22211:
-  explanation: "Non c’è nessun obbligo di suonare. Devi solo moderare la velocità per i mezzi pesanti in salita."
+  explanation: "I trattini davanti all’auto non sono il suono del clacson: rappresentano l’urto con un camion lento, da evitare rallentando."
   keyPhrase: "suonare il clacson"
 22212:
   explanation: "Il camion non sta trainando l’auto: è lento, e l’auto rischia di finirgli addosso."
