@@ -157,7 +157,7 @@
 19570:
   explanation: "Il disco vieta di superare veicoli a motore, e la bicicletta va a pedali. Devi comunque lasciarle molto spazio di lato."
 19571:
-  explanation: "Biciclette, carri e carretti sono lenti e si superano in poco tempo. Il divieto riguarda solo il sorpasso di veicoli a motore."
+  explanation: "Il disco non vieta ogni sorpasso. Puoi ancora superare biciclette e carri, che sono lenti, e anche moto e ciclomotori, che occupano poco spazio."
   keyPhrase: "sprovvisti di motore"
 19572:
   explanation: "Un veicolo a braccia è un carretto spinto o tirato da una persona. Non ha motore, quindi non rientra nel divieto."
@@ -1226,7 +1226,7 @@
 19983:
   explanation: "«Carrabile» significa che ci passano i veicoli: è l’ingresso di un garage o di un cortile accanto alla strada."
 19984:
-  explanation: "Lo sbocco è il punto in cui i veicoli escono da una proprietà sulla strada. La scritta sotto il disco spiega perché va lasciato libero."
+  explanation: "Da solo il disco sarebbe un normale divieto di sosta. Scritta e numero di autorizzazione dicono che lì escono veicoli da un garage o da un cortile: è lo «sbocco»."
 19985:
   explanation: "Il disco ha una sola barra, quindi vieta solo la sosta. Durante una fermata resti al volante e puoi liberare subito l’ingresso."
   keyPhrase: "non sia di intralcio"

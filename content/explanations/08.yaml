@@ -234,12 +234,12 @@
   explanation: "Sei in autostrada, a 4 chilometri da un’uscita. All’inizio di un centro abitato trovi il suo nome in nero su fondo bianco."
   keyPhrase: "l'inizio di un centro abitato"
 21313:
-  explanation: "Il cartello arancione con la scritta TAXI segna il posteggio dove queste auto aspettano i clienti."
+  explanation: "I taxi aspettano i clienti in punti fissi, che il cartello arancione fa trovare da lontano. Anche da fermi sono «in servizio», perché pronti a partire per una corsa."
 21314:
   explanation: "Il posteggio deve restare libero per i taxi che aspettano i clienti: gli altri veicoli non possono usarlo, neppure quando è vuoto."
   keyPhrase: "ad uso esclusivo"
 21315:
-  explanation: "Anche senza la lettera P, il cartello segna dei posti di sosta. La scritta dice a chi sono destinati."
+  explanation: "Il parcheggio aperto a tutti ha la P su fondo blu. Qui leggi solo TAXI: se altri occupassero quei posti, i tassisti non saprebbero dove aspettare i clienti."
 21316:
   explanation: "Il cartello è arancione, ma sull’asfalto i posti riservati si disegnano in giallo. La scritta a terra dice chi può usarli."
   keyPhrase: "strisce gialle"
@@ -1339,7 +1339,7 @@
 21731:
   explanation: "La seconda freccia nasce accanto alla prima e prosegue parallela: è una corsia che si aggiunge, non una svolta."
 21732:
-  explanation: "Il cartello può stare in anticipo rispetto alla nuova corsia: i metri scritti sotto dicono quanto manca."
+  explanation: "Le frecce mostrano che nasce una corsia, ma non dove. Sapere quanti metri mancano ti aiuta, per esempio, a rimandare il sorpasso di un veicolo lento."
 21733:
   explanation: "Il fondo blu indica una strada fuori città. In autostrada lo stesso disegno è su verde."
 21734:

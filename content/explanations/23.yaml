@@ -40,7 +40,7 @@
   explanation: "Le sanzioni del Codice della strada si aggiungono alla pena e al risarcimento: una cosa non cancella l’altra."
   keyPhrase: "non è assoggettato"
 24984:
-  explanation: "Rovinare una cosa altrui è un reato solo se lo fai apposta. Se succede per errore, devi soltanto pagare il danno."
+  explanation: "Ammaccare l’auto di un altro per errore non è un reato. Restano il danno da pagare e l’eventuale multa, ma sono responsabilità civile e amministrativa, non penale."
   keyPhrase: "alle sole cose"
 24985:
   explanation: "«Penale» riguarda solo i reati, cioè i fatti per cui la legge prevede una pena. Negli altri casi restano al massimo multa e risarcimento."
