@@ -321,7 +321,7 @@
 18438:
   explanation: "Non occorrono due direzioni per avere una strada: molte vie di città si percorrono in un solo verso."
 18439:
-  explanation: "È il caso più comune: i veicoli viaggiano in due direzioni opposte, ognuno sulla propria destra."
+  explanation: "Non serve una strada per ogni direzione, né uno spartitraffico: se ognuno tiene la propria destra, chi va e chi viene passano senza scontrarsi."
 18440:
   explanation: "La strada è un’area a uso pubblico, non riservata ai motori: può usarla anche chi cammina, va a cavallo o guida un gregge."
   keyPhrase: "degli animali"
@@ -423,7 +423,7 @@
   explanation: "Il marciapiede è lo spazio dei pedoni: appartiene alla strada, ma è esterno alla carreggiata."
   keyPhrase: "i marciapiedi"
 18478:
-  explanation: "È l’uso più comune: nella corsia di marcia, di regola quella più a destra, viaggi quando non sorpassi e non svolti."
+  explanation: "Non pensare solo alle corsie speciali, come quella di emergenza. Anche la fascia di asfalto in cui viaggi ogni giorno è una corsia."
 18479:
   explanation: "Le strisce mostrano a ogni fila il suo spazio: tratteggiate dove puoi cambiare corsia, continue dove non puoi."
 18480:
@@ -650,7 +650,7 @@
 18566:
   explanation: "«Quadri» significa quattro. Nei quiz sulle categorie la parola indica minicar e quad, che hanno un motore."
 18567:
-  explanation: "«Assimilati» significa trattati allo stesso modo. Anche con quattro ruote arrivano solo a 45 km/h, quindi hanno gli stessi divieti."
+  explanation: "«Assimilati» significa trattati allo stesso modo. Sembrano piccole auto, ma arrivano solo a 45 km/h come i ciclomotori: per questo, per esempio, non entrano in autostrada."
   keyPhrase: "assimilati ai ciclomotori"
 18568:
   explanation: "Anche i «non leggeri» sono mezzi piccoli, che proteggono meno di un’auto: perciò hanno un limite di potenza. Con più di 15 kW il veicolo cambia categoria."
@@ -760,7 +760,7 @@
   explanation: "Cinque anni sono troppi: un camper fino a 3,5 tonnellate fa la prima revisione dopo quattro anni, poi ogni due."
   keyPhrase: "ogni cinque anni"
 18609:
-  explanation: "Un camion pesante è lento e va notato da lontano. Le strisce oblique gialle e rosse riflettono la luce dei fari di chi segue."
+  explanation: "Un camion pesante è lento e rischia di essere tamponato. Le strisce gialle e rosse riflettono i fari e lo distinguono dai rimorchi, che hanno un pannello bordato di rosso."
 18610:
   explanation: "Il pannello giallo con il bordo rosso avvisa chi segue che davanti c’è un rimorchio pesante: il sorpasso sarà più lungo."
 18611:
@@ -833,7 +833,7 @@
 18638:
   explanation: "«Non meno di quattro» significa quattro o più, come in auto e camion. I quadricicli, piccoli e poco potenti, stanno con ciclomotori e motoveicoli."
 18639:
-  explanation: "«Autoveicolo» non significa solo automobile: è la famiglia dei mezzi a motore con almeno quattro ruote, compresi quelli per molti passeggeri."
+  explanation: "Non confondere «autoveicolo» con «autovettura», che è solo l’automobile. Gli autoveicoli sono una famiglia più ampia: comprende anche camion, camper e mezzi per molti passeggeri."
 18640:
   explanation: "L’autocarro, cioè il camion, ha un motore e almeno quattro ruote. Non confondere «autoveicolo» con «autovettura», che è solo l’automobile."
 18641:
@@ -861,7 +861,7 @@
   explanation: "«Autovettura» è il nome ufficiale dell’automobile. Comprende anche i modelli grandi, con otto passeggeri più chi guida; oltre, si parla di autobus."
   keyPhrase: "massimo nove persone"
 18649:
-  explanation: "Gli autoveicoli sono la famiglia dei mezzi a motore con almeno quattro ruote: l’automobile è uno di questi, insieme ad autobus e camion."
+  explanation: "Le due parole non indicano categorie separate: «autoveicoli» è il nome della famiglia, che riunisce le automobili, gli autobus, i camion e i camper."
 18650:
   explanation: "Da dieci posti in su il veicolo cambia categoria: diventa un autobus e richiede un’altra patente."
 18651:
@@ -869,7 +869,7 @@
 18652:
   explanation: "La categoria dipende dall’uso e dal numero dei posti. Il tipo di motore non conta."
 18653:
-  explanation: "Con l’uso freni, sterzo e gomme si consumano. Per questo l’auto va controllata dopo quattro anni e poi ogni due."
+  explanation: "Con l’uso freni, sterzo e gomme si consumano. Per questo l’auto va controllata: di regola la prima volta dopo quattro anni, poi ogni due."
 18654:
   explanation: "La trazione può essere anteriore, posteriore o integrale. Un’autovettura si riconosce perché porta persone e ha al massimo nove posti."
   keyPhrase: "trazione posteriore"
@@ -897,7 +897,7 @@
 18662:
   explanation: "«Rimorchiare» significa tirare: questi veicoli si muovono solo agganciati a una motrice, come la roulotte dietro l’auto."
 18663:
-  explanation: "Si conta il peso del rimorchio più il suo carico massimo. Entro questa soglia puoi trainarlo con l’auto e la normale patente B, senza altre prove."
+  explanation: "«Leggero» è una categoria ufficiale, anche se 750 kg sembrano tanti: la cifra comprende sia il rimorchio vuoto sia tutto il carico che può portare."
   keyPhrase: "750 kg"
 18664:
   explanation: "L’autosnodato è l’autobus lungo che si piega al centro. Le sue due parti formano un solo veicolo, con un motore proprio."
@@ -1158,7 +1158,7 @@
 18765:
   explanation: "Con l’età girare la testa è più faticoso e l’attenzione cala. Non dare per scontato di essere stato visto."
 18766:
-  explanation: "Con gli anni riflessi e movimenti rallentano: un anziano non riesce a scansarsi, quindi tocca a te evitare l’urto."
+  explanation: "Con gli anni riflessi e movimenti di solito rallentano: un anziano può non riuscire a scansarsi, quindi tocca a te evitare l’urto."
 18767:
   explanation: "Il pedone non sa se ti fermerai: per lo spavento può arretrare di scatto o cadere. La distanza lo rassicura."
 18768:

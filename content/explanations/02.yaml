@@ -724,10 +724,10 @@
   explanation: "La strada resta aperta a tutti i veicoli: il segnale ti dice solo che puoi incontrare un tram."
   keyPhrase: "solo i veicoli"
 19131:
-  explanation: "Il tram viaggia spesso al centro della strada e non può spostarsi: a sinistra finiresti contromano."
+  explanation: "Il tram è un’eccezione al sorpasso a sinistra: è legato ai binari, spesso al centro della strada, e non può accostare per farti passare."
   keyPhrase: "a destra"
 19132:
-  explanation: "I binari posati nell’asfalto fanno parte della carreggiata. Devi solo liberarli in tempo quando arriva il tram."
+  explanation: "Il triangolo avvisa, non vieta. I binari posati nell’asfalto fanno parte della carreggiata: se nessun segnale li riserva al tram, possono usarli anche gli altri veicoli."
   keyPhrase: "si può circolare sui binari"
 19133:
   explanation: "Il salvagente è la piattaforma che protegge i passeggeri. Senza, scenderebbero proprio nella corsia in cui stai passando."
@@ -1001,7 +1001,7 @@
 19238:
   explanation: "Il triangolo con il bordo che rientra avvisa di un rischio, la strettoia. Non decide chi passa per primo."
 19239:
-  explanation: "I segnali gialli sono provvisori: il lato sinistro della strada è occupato solo finché durano i lavori."
+  explanation: "Nei triangoli il fondo giallo indica un pericolo provvisorio: il lato sinistro è occupato solo finché durano i lavori. Per una strettoia permanente il fondo è bianco."
 19240:
   explanation: "Questo triangolo appartiene ai segnali di pericolo: serve ad avvisarti che la strada si stringe a sinistra."
   keyPhrase: "prescrizione"

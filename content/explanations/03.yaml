@@ -85,7 +85,7 @@
   explanation: "È il senso vietato, che chiude una sola direzione. Il divieto di transito è bianco con il bordo rosso e le chiude tutte e due."
   keyPhrase: "DIVIETO DI TRANSITO"
 19545:
-  explanation: "Una moto è stretta e si supera con poco spazio. Per questo moto e ciclomotori sono le eccezioni al divieto di sorpasso."
+  explanation: "Questo disco non vieta ogni sorpasso: tra i veicoli a motore fanno eccezione moto e ciclomotori, che sono stretti e si superano con poco spazio."
   keyPhrase: "un motociclo"
 19546:
   explanation: "Il segnale si mette dove sorpassare è pericoloso, e tratti stretti o con poca visibilità esistono sia in città sia fuori."
@@ -121,14 +121,14 @@
   explanation: "Il divieto ha due eccezioni tra i veicoli a motore: ciclomotori e motocicli. Sono stretti, quindi superarli richiede meno spazio."
   keyPhrase: "un ciclomotore"
 19558:
-  explanation: "Le due auto affiancate vietano una manovra, il sorpasso. La strada resta aperta a tutti, anche ai mezzi più lunghi."
+  explanation: "Le due auto affiancate vietano una manovra, il sorpasso, e non l’ingresso nella strada. Per tenere fuori i mezzi lunghi servirebbe un altro segnale."
   keyPhrase: "il transito"
 19559:
   explanation: "Qui il peso non conta. La soglia delle 3,5 tonnellate appartiene a un altro segnale, quello con il camion rosso."
 19560:
   explanation: "Per superare un’auto, un autobus o un trattore serve molto spazio. Moto e ciclomotori sono stretti, perciò si possono ancora sorpassare."
 19561:
-  explanation: "Il divieto riguarda solo il sorpasso dei veicoli a motore. Un carro tirato da cavalli non ha motore."
+  explanation: "Un carro tirato da cavalli è molto lento e non ha motore. Questo divieto lascia superare i veicoli senza motore, oltre a moto e ciclomotori."
   keyPhrase: "a trazione animale"
 19562:
   explanation: "Il disco vieta di superare ogni autoveicolo, e l’autocarro lo è. Tra i veicoli a motore puoi sorpassare solo moto e ciclomotori."
@@ -155,14 +155,14 @@
   explanation: "Anche se è potente, una moto occupa solo una piccola parte della corsia. Per questo è tra le eccezioni al divieto."
   keyPhrase: "dei motocicli"
 19570:
-  explanation: "Il disco vieta di superare veicoli a motore, e la bicicletta va a pedali. Devi comunque lasciarle molto spazio di lato."
+  explanation: "Il divieto non riguarda il sorpasso dei veicoli senza motore, e la bicicletta va a pedali. Devi comunque lasciarle molto spazio di lato."
 19571:
   explanation: "Il disco non vieta ogni sorpasso. Puoi ancora superare biciclette e carri, che sono lenti, e anche moto e ciclomotori, che occupano poco spazio."
   keyPhrase: "sprovvisti di motore"
 19572:
   explanation: "Un veicolo a braccia è un carretto spinto o tirato da una persona. Non ha motore, quindi non rientra nel divieto."
 19573:
-  explanation: "Una carrozza è larga quasi come un’auto, ma qui conta il motore: i veicoli che non lo hanno si possono superare."
+  explanation: "Una carrozza è larga quasi come un’auto, ma è molto più lenta e non ha motore. Questo disco non vieta di superare i veicoli senza motore."
 19574:
   explanation: "Un’auto elettrica è un autoveicolo come gli altri: qui devi restarle dietro."
   keyPhrase: "è consentito"
@@ -220,7 +220,7 @@
 19594:
   explanation: "Anche in autostrada ci sono tratti dove 130 km/h sono troppi, come cantieri o curve. Lì un segnale abbassa il limite."
 19595:
-  explanation: "I divieti partono dal cartello, quindi devi rallentare prima di raggiungerlo. Sono i segnali di pericolo che di solito stanno 150 metri prima."
+  explanation: "Senza un pannello con la distanza, il limite parte dal cartello: devi rallentare prima di raggiungerlo. Sono i segnali di pericolo che di solito stanno 150 metri prima."
   keyPhrase: "immediatamente dopo"
 19596:
   explanation: "È vietato solo superare il numero scritto. A 80 km/h esatti sei ancora in regola, e lo sei anche andando più piano."
@@ -518,7 +518,7 @@
   explanation: "Il disco ferma gli autoveicoli, oltre a tricicli e quadricicli a motore. La moto ha due ruote e non è tra questi."
   keyPhrase: "ai motocicli"
 19706:
-  explanation: "Avere un motore non basta per essere esclusi: l’auto del disegno rappresenta gli autoveicoli, e un ciclomotore non lo è."
+  explanation: "Il disco non ferma tutti i veicoli a motore, ma gli autoveicoli, i motoveicoli a tre ruote e i quadricicli. Un mezzo a due ruote non è tra questi."
 19707:
   explanation: "Una minicar ha quattro ruote e ingombra quasi come un’auto: per questo segnale è trattata come un autoveicolo."
   keyPhrase: "quadricicli a motore"
@@ -578,7 +578,7 @@
 19727:
   explanation: "Il camion rappresenta i mezzi per le merci. Quando sul disegno non c’è un numero, la soglia è quella normale di 3,5 tonnellate."
 19728:
-  explanation: "Il disco con il camion non riguarda i veicoli destinati alle persone. Un autobus porta passeggeri, quindi il suo peso non conta."
+  explanation: "Questo divieto non riguarda i veicoli destinati alle persone, anche se pesano quanto un camion. Per fermare gli autobus esiste un disco apposito, con il loro disegno."
   keyPhrase: "autobus"
 19729:
   explanation: "Il camper può pesare come un camion, ma serve a trasportare e alloggiare persone. Per questo non rientra nel divieto."
@@ -601,7 +601,7 @@
   explanation: "Un autotreno per le merci sopra le 3,5 tonnellate è proprio uno dei veicoli che il segnale ferma."
   keyPhrase: "è consentito"
 19736:
-  explanation: "L’autocaravan è il camper, un veicolo destinato alle persone. Il disco con il camion non lo riguarda, qualunque sia il suo peso."
+  explanation: "L’autocaravan è il camper, un veicolo destinato alle persone. Il camion del disegno rappresenta invece i mezzi per le merci: perciò qui il peso del camper non conta."
   keyPhrase: "autocaravan"
 19737:
   explanation: "Il numero è scritto sopra un camion, quindi non vale per chi trasporta persone. A fermare anche gli autobus è il disco con le sole tonnellate."
@@ -1042,7 +1042,7 @@
   explanation: "Una sola barra vieta soltanto la sosta, quindi puoi accostare un momento. Per vietare anche la fermata servono due barre a X."
   keyPhrase: "la fermata"
 19901:
-  explanation: "Un divieto vale dal cartello in avanti. Lo spazio che incontri prima di arrivarci non è toccato da questo segnale."
+  explanation: "Senza pannelli questo divieto parte dal cartello e vale in avanti. Per riguardare anche lo spazio prima, dovrebbe avere sotto una freccia doppia o rivolta in basso."
   keyPhrase: "nel tratto precedente"
 19902:
   explanation: "In città l’orario dalle 8 alle 20 vale solo se manca un pannello. Con la scritta «0-24» il divieto copre anche la notte."
@@ -1072,7 +1072,7 @@
   explanation: "Il biglietto del parchimetro vale nei parcheggi a pagamento. Dove c’è il divieto, pagare non ti permette di sostare."
   keyPhrase: "consente"
 19911:
-  explanation: "Conta le barre rosse: con una non puoi parcheggiare, ma puoi far scendere qualcuno. Solo con due barre a X è vietato anche questo."
+  explanation: "Conta le barre rosse: con una non puoi parcheggiare, ma puoi accostare per far scendere qualcuno. Il disco che vieta anche questo ne ha due, a X."
 19912:
   explanation: "«Contraddistingue» significa «fa riconoscere». Il disco blu con una barra rossa è il divieto di sosta; dove puoi parcheggiare trovi invece la P."
 19913:
@@ -1119,7 +1119,7 @@
 19929:
   explanation: "Lasciare il veicolo fermo a lungo e allontanarsi è proprio la sosta, cioè quello che il disco con una barra vieta."
 19930:
-  explanation: "Per questo disco l’orario di giorno è sottinteso in città, anche se non è scritto. Per cambiarlo serve un pannello."
+  explanation: "L’orario non è scritto perché è sottinteso: in città il disco senza pannelli copre le ore di maggior traffico. È fuori città che vale anche di notte."
   keyPhrase: "nei centri abitati"
 19931:
   explanation: "La parola «eccetto» toglie dal divieto il veicolo disegnato. Senza quella parola, il divieto varrebbe proprio per gli autobus."

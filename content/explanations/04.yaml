@@ -630,7 +630,7 @@
   explanation: "È un segnale di obbligo, blu con le frecce bianche: mostra dove passare, non che cosa è vietato."
   keyPhrase: "di divieto"
 20274:
-  explanation: "Le tre frecce in cerchio disegnano il percorso: invece di attraversare l’incrocio, girerai intorno al suo centro."
+  explanation: "Non è solo il triangolo ad annunciare la rotatoria: anche questo disco sta prima dell’ingresso. Le tre frecce in cerchio mostrano che girerai intorno al centro dell’incrocio."
 20275:
   explanation: "Se tutti girano nello stesso verso, nessuno si incontra di fronte. Per questo le frecce sul disco blu sono un ordine."
 20276:
@@ -720,7 +720,7 @@
   explanation: "Il numero è bianco su un disco blu, il colore degli obblighi. Il limite massimo è nero su bianco, con il bordo rosso."
   keyPhrase: "minimo"
 20307:
-  explanation: "«Non inferiore» significa 30 km/h o più: è proprio il senso del numero su un disco blu."
+  explanation: "«Non inferiore» significa 30 km/h o più. Il disco blu fissa un minimo, perché chi va troppo piano intralcia gli altri; un massimo avrebbe il bordo rosso."
   keyPhrase: "non inferiore"
 20308:
   explanation: "Il disco blu aggiunge solo un minimo. Sopra i 30 km/h scegli tu la velocità, fino al massimo che vale su quella strada."

@@ -15,7 +15,7 @@
 20472:
   explanation: "Solo arrivando piano hai il tempo di guardare dai due lati. «All’occorrenza» significa se serve, cioè se arriva qualcuno."
 20473:
-  explanation: "Il triangolo chiede solo di non ostacolare gli altri. A imporre di fermarsi anche con la strada vuota è lo STOP."
+  explanation: "Il triangolo capovolto ti chiede di rallentare e lasciar passare chi arriva. A imporre di fermarsi anche con la strada vuota è lo STOP."
   keyPhrase: "non occorre fermarsi"
 20474:
   explanation: "Il rombo giallo dice che la precedenza è tua, cioè l’opposto. Prima di questo triangolo trovi semmai il preavviso di dare precedenza."
@@ -303,7 +303,7 @@
 20582:
   explanation: "Il rombo barrato cambia chi passa per primo agli incroci: per questo è della stessa famiglia dello STOP."
 20583:
-  explanation: "Il rombo giallo indica la strada con precedenza, e una barra obliqua su un segnale significa «fine»."
+  explanation: "Il rombo giallo indica una strada dove passi tu per primo. Qui è cancellato da una barra nera, la stessa che trovi nei segnali di fine divieto."
 20584:
   explanation: "La tua strada spesso perde la precedenza perché ne incontra una più importante: a quell’incrocio può esserci lo STOP."
 20585:
@@ -334,7 +334,7 @@
 20594:
   explanation: "È lo stesso rombo che apriva la strada con precedenza, ma qui la barra nera lo annulla."
 20595:
-  explanation: "La tua strada non è più la principale. Se nessun altro segnale interviene, si applica la regola di tutti gli incroci."
+  explanation: "La barra nera cancella il rombo giallo: la tua strada non è più la principale. Torna quindi la regola di base degli incroci senza segnali."
 20596:
   explanation: "Anche un viale di città può avere il rombo giallo, quindi anche lì serve segnalare dove quel diritto finisce."
   keyPhrase: "anche sulle strade urbane"

@@ -194,7 +194,7 @@
   explanation: "I colori stanno sul fianco del gradino, rivolti verso la strada, perché il messaggio è per chi guida e cerca parcheggio."
   keyPhrase: "parte verticale"
 20782:
-  explanation: "Il giallo e nero è un divieto di sosta e vale dove è dipinto: riguarda i veicoli accanto a quel marciapiede."
+  explanation: "Per vietare il parcheggio non serve sempre un cartello: basta il bordo giallo e nero. Non è un avviso per il gradino, ma un ordine per chi guida."
 20783:
   explanation: "Il bordo giallo e nero vieta solo di lasciare il veicolo in sosta. Accostare un momento per far scendere qualcuno resta possibile."
   keyPhrase: "la fermata"
@@ -485,7 +485,7 @@
   explanation: "Le linee continue sono un confine, non un divieto di sorpasso: puoi superare, se tutto il veicolo resta nella tua metà."
   keyPhrase: "senza superare le linee"
 20893:
-  explanation: "Le due linee stanno al centro della carreggiata: alla loro destra viaggi tu, dall’altra parte chi ti viene incontro."
+  explanation: "Tra le corsie della stessa direzione di solito trovi un tratteggio. La doppia linea continua al centro è un confine più netto, perché oltre rischieresti uno scontro frontale."
 20894:
   explanation: "La striscia continua vale come un muro: anche solo due ruote oltre la linea sono già nello spazio di chi arriva di fronte."
   keyPhrase: "può essere superata"

@@ -305,7 +305,7 @@
 21084:
   explanation: "Le frecce servono a dare turni diversi a chi va diritto e a chi svolta. Tu guardi solo quella della tua direzione."
 21085:
-  explanation: "Il verde tondo apre tutte le strade, la freccia no: le altre direzioni possono avere il rosso perché lì sta passando qualcun altro."
+  explanation: "A differenza del verde tondo, la freccia non vale per tutto l’incrocio: le altre direzioni possono avere il rosso perché lì sta passando qualcun altro."
   keyPhrase: "sola"
 21086:
   explanation: "Senza luci accese non c’è un ordine di alt, ma nessuno ti garantisce il turno. Attraversi piano, controllando le altre strade."
@@ -338,7 +338,7 @@
   explanation: "Questi sono semafori di corsia. Quelli delle corsie reversibili hanno una X rossa e frecce rivolte in basso."
   keyPhrase: "reversibili"
 21097:
-  explanation: "I mezzi di linea sono autobus, filobus e tram. Hanno barre bianche al posto dei colori per non confondere gli altri conducenti."
+  explanation: "Autobus, filobus e tram possono avere un turno tutto per loro. Questo semaforo usa barre bianche al posto del rosso e del verde, per non confondere gli altri conducenti."
 21098:
   explanation: "Le posizioni sono quelle del semaforo normale: in alto c’è l’alt. La barra è orizzontale, come una sbarra abbassata."
   keyPhrase: "in alto"
@@ -581,7 +581,7 @@
 21187:
   explanation: "Con questo gesto il turno è di chi arriva dalla sinistra del vigile. La svolta è permessa, non obbligatoria: si può anche continuare."
 21188:
-  explanation: "Per chi arriva dalla sinistra del vigile questo gesto vale come il verde: oltre a girare a sinistra, può andare diritto o a destra."
+  explanation: "Il gesto favorisce la svolta a sinistra, ma non la impone. Gli altri veicoli sono fermi, quindi chi ha via libera può scegliere la direzione senza tagliare loro la strada."
 21189:
   explanation: "Chi arriva dalla destra del vigile trova di traverso il braccio teso in avanti, come una sbarra. L’alt vale anche per girare a destra."
   keyPhrase: "dalla sua destra"

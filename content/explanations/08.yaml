@@ -647,7 +647,7 @@
   explanation: "Annuncia uno svincolo. All’ingresso di un centro abitato trovi solo il suo nome su fondo bianco."
   keyPhrase: "l'inizio di un centro abitato"
 21472:
-  explanation: "Una barra rossa obliqua vuol dire «fine». Qui cancella il nome del paese che stai lasciando."
+  explanation: "All’ingresso di un paese trovi il suo nome su fondo bianco. Qui lo stesso nome è cancellato da una barra rossa, perché ne stai uscendo."
 21473:
   explanation: "Le località su blu sono in ordine di distanza: S. Cesareo, a 7 chilometri, è la prima che incontri."
 21474:
@@ -1002,7 +1002,7 @@
 21605:
   explanation: "Sta all’imbocco per avvisarti prima che tu entri: la fascia bianca è la strada, la barra rossa il punto in cui finisce."
 21606:
-  explanation: "La strada è senza uscita per tutti i veicoli, grandi o piccoli: pure una moto dovrà tornare indietro."
+  explanation: "Il cartello non è un divieto per alcune categorie: descrive com’è fatta la strada. In fondo nessun veicolo può proseguire, al massimo passa chi è a piedi."
   keyPhrase: "anche per i motocicli"
 21607:
   explanation: "La fascia bianca è la tua strada e la barra rossa la chiude in fondo. Non è il disegno di un incrocio."
@@ -1032,7 +1032,7 @@
 21616:
   explanation: "La fascia verticale è la tua strada e non ha barre: a essere chiusa in fondo è solo la traversa."
 21617:
-  explanation: "La traversa non ha sbocco per nessun veicolo. Una moto è più stretta di un’auto, ma dovrà tornare indietro lo stesso."
+  explanation: "Nello schema non è disegnata nessuna categoria: la barra rossa mostra che la traversa è chiusa in fondo. Un eventuale passaggio pedonale non si può usare in moto."
   keyPhrase: "anche per i motocicli"
 21618:
   explanation: "È un quadrato blu che descrive le strade davanti a te. Nonostante la barra rossa, non vieta e non impone nulla."
@@ -1060,7 +1060,7 @@
 21626:
   explanation: "Il consiglio può valere solo per una parte della strada: una misura tra due frecce, sotto il cartello, dice per quanto."
 21627:
-  explanation: "La barra rossa obliqua cancella il numero: da quel punto la velocità non è più consigliata."
+  explanation: "La barra nera chiude i divieti, come il limite massimo. La velocità consigliata è invece un’indicazione: per cancellarla si usa la barra rossa, che qui non vieta nulla."
 21628:
   explanation: "I 60 nel quadrato blu sono un consiglio, non un limite. Fuori città il massimo è di regola 90 km/h, o 110 sulle principali."
   keyPhrase: "a 70 km/h"
@@ -1083,7 +1083,7 @@
   explanation: "Il cartello non conta i chilometri della strada: consiglia una velocità."
   keyPhrase: "i chilometri già fatti"
 21635:
-  explanation: "L’auto nel quadrato blu rappresenta i veicoli a motore. Qui valgono le regole dell’autostrada, e biciclette o carri sarebbero in pericolo."
+  explanation: "L’auto nel quadrato blu annuncia una strada con le regole dell’autostrada: biciclette e carri sarebbero in pericolo. Restano fuori anche alcuni mezzi a motore lenti, come i ciclomotori."
   keyPhrase: "soli veicoli a motore"
 21636:
   explanation: "Anche senza bordo rosso, il cartello riserva la strada ai veicoli a motore: la bicicletta non ne fa parte."
@@ -1096,7 +1096,7 @@
   explanation: "L’auto disegnata non indica solo le autovetture: rappresenta i veicoli a motore ammessi in autostrada, compresi autobus e autocarri."
   keyPhrase: "agli autobus"
 21640:
-  explanation: "La barra rossa obliqua cancella il simbolo: da lì la strada non è più riservata ai veicoli a motore."
+  explanation: "Sul quadrato blu la barra rossa non vieta il passaggio alle auto: cancella il simbolo, come alla fine dell’autostrada. Da lì la strada non è più riservata."
 21641:
   explanation: "La strada è riservata ai veicoli a motore, non ai soli taxi: passano anche auto private, autobus e autocarri."
   keyPhrase: "solo ai taxi"
@@ -1391,7 +1391,7 @@
 21751:
   explanation: "La freccia curva a destra e le sagome dicono a chi si rivolge. Per imporre la svolta servirebbe un cerchio blu."
 21752:
-  explanation: "Gli obblighi hanno una freccia bianca in un cerchio blu. Qui la freccia è nera su bianco: dà solo un consiglio."
+  explanation: "Per imporre una direzione si usa una freccia bianca in un cerchio blu. Qui la freccia è nera su bianco: dà solo un consiglio."
   keyPhrase: "non è"
 21753:
   explanation: "I mezzi lunghi manovrano male nelle vie di città e bloccano il traffico: la freccia propone un percorso esterno."

@@ -26,7 +26,7 @@
   explanation: "Come dice la scritta, a essere numerato è un tornante, non un cavalcavia."
   keyPhrase: "del cavalcavia"
 21836:
-  explanation: "La freccia nera senza cerchio blu è un consiglio. Sui segnali, il camion rappresenta gli autocarri oltre 3,5 tonnellate."
+  explanation: "La freccia nera è un consiglio: un obbligo avrebbe il cerchio blu. Il peso non è scritto perché qui la sagoma del camion indica già gli autocarri oltre 3,5 tonnellate."
   keyPhrase: "consigliata"
 21837:
   explanation: "Il cartello ha due parti: la freccia propone dove girare, il camion disegnato sotto dice a chi è rivolta."

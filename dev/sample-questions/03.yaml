@@ -42,7 +42,7 @@
   - text: "Se davanti hai un ciclista, questo cartello non ti impedisce di superarlo"
     answer: true
     figure: no-overtaking
-    explanation: "Il divieto riguarda il sorpasso dei veicoli a motore, e la bicicletta non lo è."
+    explanation: "La bicicletta non ha motore, e questo disco lascia superare i veicoli senza motore, oltre a moto e ciclomotori."
   - text: "Dopo questo cartello puoi superare un trattore che va a 20 km/h"
     answer: false
     figure: no-overtaking
