@@ -108,13 +108,13 @@
 22047:
   explanation: "I martelli sono il simbolo del lavoro: il segnale sopra si applica dal lunedì al sabato, feste escluse, e solo dalle 8 alle 20."
 22048:
-  explanation: "Il disco vuoto con il bordo rosso chiude la strada ai veicoli. I martelli dicono quando: dal lunedì al sabato, nelle ore scritte."
+  explanation: "Il disco vuoto con il bordo rosso chiude la strada ai veicoli. I martelli, simbolo del lavoro, dicono quando: dal lunedì al sabato, feste escluse."
 22049:
-  explanation: "I martelli dicono in quali giorni, i numeri in quali ore devi rispettare l’obbligo o il divieto, cioè la «prescrizione»."
+  explanation: "I martelli incrociati sono il simbolo del lavoro; per i giorni festivi ci sarebbe una croce. «Prescrizione» vuol dire obbligo o divieto."
 22050:
   explanation: "Il disco blu con una barra rossa vieta di parcheggiare. I due martelli escludono dal divieto le domeniche e le feste."
 22051:
-  explanation: "Il pannello funziona con i dischi blu come con i divieti: i martelli scelgono i giorni, dal lunedì al sabato, e i numeri le ore."
+  explanation: "Il pannello non serve solo per i divieti: limita anche i dischi blu. I martelli significano dal lunedì al sabato, feste escluse."
   keyPhrase: "un segnale di obbligo"
 22052:
   explanation: "Il camion nel cerchio rosso ferma i veicoli per le merci oltre 3,5 tonnellate. I martelli limitano il divieto ai giorni di lavoro."
@@ -311,7 +311,7 @@
 22125:
   explanation: "Il punto esclamativo annuncia un pericolo, e le locomotive spiegano quale: la strada passa su rotaie usate per spostare i vagoni."
 22126:
-  explanation: "Uno scalo merci è il luogo in cui si caricano i treni. I binari che lo collegano alle fabbriche possono tagliare la strada."
+  explanation: "Le due locomotive rappresentano treni che spostano vagoni. Succede vicino agli scali merci, dove si caricano i treni e le rotaie possono tagliare la strada."
 22127:
   explanation: "Il triangolo avvisa di binari che attraversano la strada: devi poterti fermare se arriva un vagone in manovra."
 22128:
@@ -592,7 +592,7 @@
   explanation: "Un tornante è una curva a U. La scritta è al singolare, ma il pannello A si usa anche prima di una serie."
   keyPhrase: "una o più"
 22232:
-  explanation: "Su tutti e due i pannelli si parla di tornanti: curve così chiuse che la strada sembra tornare indietro."
+  explanation: "Un tornante è una curva a U, quindi molto chiusa. Il pannello B ne annuncia tre; il pannello A avvisa senza dire quanti sono."
 22233:
   explanation: "Il pannello B annuncia tre tornanti. Sono curve strettissime, in cui vedi poco e un mezzo lungo può invadere la tua corsia."
 22234:
@@ -663,7 +663,7 @@
   explanation: "Lo spazio bianco tra le linee non è un’interruzione: aiuta a distinguere le strade secondarie dalla principale."
   keyPhrase: "momentaneamente interrotte"
 22261:
-  explanation: "Il disco rosso con la barra bianca vieta a tutti di entrare. «Eccetto» toglie dal divieto il solo veicolo disegnato."
+  explanation: "Il disco rosso con la barra bianca vieta ai veicoli di entrare. «Eccetto» significa «tranne»: toglie dal divieto il solo veicolo disegnato."
   keyPhrase: "solo agli autobus"
 22263:
   explanation: "«Eccetto» esclude il veicolo disegnato da ciò che dice il segnale. La P dà un permesso, quindi gli autobus restano senza."

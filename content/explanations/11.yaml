@@ -320,7 +320,7 @@
   explanation: "Chi gestisce l’autostrada può alzare i normali 130 dove ci sono tre corsie, corsia di emergenza e controllo della velocità media."
   keyPhrase: "apposito segnale"
 22398:
-  explanation: "Questo limite è fissato dalla legge per le strade più protette: vale da quando entri in autostrada, senza bisogno di un cartello con il numero."
+  explanation: "I limiti generali sono 50, 90, 110 e 130: il più alto spetta alla strada più protetta. Per arrivare a 150 serve un apposito segnale."
 22399:
   explanation: "Basta il cartello con il nome del paese: da lì vale il limite urbano, pensato per strade con pedoni e incroci."
 22400:
@@ -353,7 +353,7 @@
   explanation: "Una roulotte può oscillare e allunga la frenata: qualunque sia il suo peso, l’auto prende il limite degli autotreni."
   keyPhrase: "traina caravan"
 22411:
-  explanation: "Furgoni e camper leggeri sono trattati come le auto. Il limite si abbassa solo oltre le 3,5 tonnellate."
+  explanation: "I limiti ridotti per il peso cominciano sopra le 3,5 tonnellate. Furgoni e camper più leggeri seguono quindi lo stesso limite delle auto."
 22412:
   explanation: "Un autotreno è un veicolo con rimorchio, più difficile da fermare: ha un limite proprio, che sale a 80 solo in autostrada."
 22413:
@@ -410,7 +410,7 @@
 22431:
   explanation: "I dischi devono essere letti da chi segue: avvisano che quel mezzo, per esempio un camion, ha limiti più bassi."
 22432:
-  explanation: "Numero nero e bordo rosso indicano un massimo, come nel segnale di limite. Se un veicolo ha due dischi, il numero maggiore vale in autostrada."
+  explanation: "Numero nero e bordo rosso indicano un massimo, come sui cartelli. Il disco però viaggia con il mezzo: mostra il suo limite, non quello della strada."
 22433:
   explanation: "Gli autobus oltre le 8 tonnellate hanno limiti propri, 80 km/h fuori città e 100 in autostrada, e devono mostrarli sul retro."
   keyPhrase: "alcuni autobus"
@@ -490,7 +490,7 @@
   explanation: "Prima di un incrocio ogni corsia porta in una direzione diversa: chi gira a destra può avanzare mentre gli altri aspettano."
   keyPhrase: "corsie di canalizzazione"
 22464:
-  explanation: "Con il traffico diviso per direzioni ognuno resta nella propria corsia, e non deve adeguarsi alla fila accanto."
+  explanation: "«Canalizzato» significa diviso in corsie secondo la direzione. Ogni fila avanza per conto suo: se quella di destra scorre meglio, non è un sorpasso vietato."
 22465:
   explanation: "Anche con quattro corsie il limite è 130 km/h. Un segnale può alzarlo al massimo a 150."
   keyPhrase: "170 km/h"

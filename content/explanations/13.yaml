@@ -190,7 +190,7 @@
 22735:
   explanation: "È vietato passare in mezzo a un corteo. Aspettando accostato lasci spazio alle persone e agli eventuali mezzi di soccorso."
 22736:
-  explanation: "In città si suona solo per un pericolo immediato. Un corteo è soltanto un’attesa, e il rumore non lo fa passare prima."
+  explanation: "In città, di regola, si suona solo per un pericolo immediato. Un corteo è soltanto un’attesa, e il rumore non lo fa passare prima."
 22737:
   explanation: "Non sei obbligato ad aspettare: cambiando percorso non disturbi il corteo e non allunghi la coda."
 22738:
@@ -224,7 +224,7 @@
 22749:
   explanation: "Un’auto guasta al semaforo blocca tutti: dare una mano a spostarla è senso civico e libera prima l’incrocio."
 22750:
-  explanation: "In città il clacson è ammesso solo per un pericolo immediato, e perdere qualche secondo di verde non lo è."
+  explanation: "Il «segnalatore acustico» è il clacson. In città, di regola, è ammesso solo per un pericolo immediato: perdere qualche secondo di verde non lo è."
   keyPhrase: "è vietato"
 22751:
   explanation: "Quel veicolo può ripartire mentre lo affianchi, oppure essere fermo per un pedone che tu non vedi."
@@ -525,7 +525,7 @@
 22866:
   explanation: "Il verde dura poco: con due file affiancate passano più veicoli e la coda resta più corta."
 22867:
-  explanation: "Quando la corsia di destra non basta per tutti, si usano anche le altre del proprio senso: in figura sono due."
+  explanation: "Di solito devi stare nella corsia più libera a destra. Con molto traffico, però, una fila sola raddoppierebbe la coda, mentre la corsia accanto resterebbe vuota."
 22868:
   explanation: "L’agente fa il lavoro di un semaforo: ferma e fa partire i veicoli a gruppi, che possono quindi occupare tutte le corsie del loro senso."
 22869:

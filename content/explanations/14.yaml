@@ -885,7 +885,7 @@
 23389:
   explanation: "L’autotreno S lascia passare il tram, che è su rotaie. Girando a sinistra taglia anche la strada al veicolo A, che ha di fronte."
 23390:
-  explanation: "Comincia il tram. Gli altri due stanno uno di fronte all’altro: chi va diritto, il veicolo A, precede chi gira a sinistra."
+  explanation: "Senza segnali comincia il tram, perché è su rotaie. Gli altri due sono uno di fronte all’altro: il veicolo A va diritto e precede l’autotreno, che gira a sinistra."
 23391:
   explanation: "Il veicolo A ha la destra libera, ma deve lasciar passare il tram, anche se questo arriva da sinistra."
   keyPhrase: "per primo"

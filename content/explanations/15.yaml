@@ -1,7 +1,7 @@
 23457:
   explanation: "Durante il sorpasso puoi trovarti nella corsia opposta: un veicolo nascosto da una curva o dalla nebbia comparirebbe troppo tardi."
 23458:
-  explanation: "Chi sorpassa non ha la precedenza su nessuno: se gli altri devono frenare o scansarsi, non era il momento giusto."
+  explanation: "«Intralcio» significa costringere gli altri a frenare o a scansarsi, e può causare un incidente. Il sorpasso è una tua scelta: tocca a te aspettare il momento giusto."
 23459:
   explanation: "Se chi è davanti esce mentre lo stai affiancando, ti chiude la strada. «Analoga manovra» significa che vuole sorpassare anche lui."
 23460:
@@ -96,7 +96,7 @@
 23495:
   explanation: "Saresti nella corsia opposta proprio dove la cima copre la vista: un veicolo in arrivo comparirebbe a pochi metri."
 23496:
-  explanation: "Per sorpassare servono centinaia di metri liberi: se non riesci a vederli, non sai se sta arrivando qualcuno."
+  explanation: "Per sorpassare possono servire centinaia di metri liberi: se non riesci a vederli, non sai se sta arrivando qualcuno."
 23497:
   explanation: "Il divieto in curva serve a evitare gli scontri frontali. Con lo spartitraffico nessuno può venirti incontro."
   keyPhrase: "due carreggiate separate"
@@ -154,7 +154,7 @@
   explanation: "Superata la cima torni a vedere la strada e chi arriva. È la salita a nasconderti il senso opposto."
   keyPhrase: "tratto discendente"
 23520:
-  explanation: "Strada libera e buona visibilità non bastano: dove c’è un cartello di divieto o una linea continua, devi restare dietro."
+  explanation: "Vedere la strada libera non basta: un cartello di divieto può proteggerti da un incrocio o da una curva che ancora non vedi."
 23521:
   explanation: "La stessa occasione per sorpassare la vedono anche gli altri: se uscite insieme, vi trovate nello stesso spazio."
 23522:

@@ -267,7 +267,7 @@
   explanation: "Se fuori non c’è posto puoi sostare sul bordo destro della carreggiata, a meno che sia una strada con diritto di precedenza."
   keyPhrase: "non deve effettuare la sosta"
 23719:
-  explanation: "Nel senso unico raggiungi il lato sinistro senza andare contromano: l’unica condizione è non bloccare il passaggio."
+  explanation: "Nel doppio senso, per parcheggiare a sinistra andresti contromano. Nel senso unico questo pericolo non c’è, ma devi lasciare almeno tre metri a chi passa."
   keyPhrase: "margine sinistro"
 23720:
   explanation: "Tre metri sono circa la larghezza di una corsia: bastano a far passare anche un camion o un mezzo di soccorso."

@@ -171,7 +171,7 @@
 23871:
   explanation: "Chi gestisce l’autostrada decide dove si può vendere: banchi improvvisati attirerebbero veicoli e persone in punti pericolosi."
 23872:
-  explanation: "Il campeggio è di regola vietato in tutta l’autostrada. L’unica eccezione sono gli spazi attrezzati apposta, al riparo dal traffico."
+  explanation: "Tende e tavoli messi ovunque toglierebbero posti e porterebbero persone vicino al traffico veloce. Negli spazi attrezzati apposta questi problemi non ci sono, quindi il divieto non vale."
   keyPhrase: "solo nelle aree"
 23873:
   explanation: "Quei posti servono per le pause di chi viaggia, non come deposito: dopo un giorno il veicolo può essere rimosso."
@@ -188,7 +188,7 @@
   explanation: "Nelle aree di servizio e di parcheggio puoi restare fino a 24 ore. Tre ore è il limite della sosta di emergenza."
   keyPhrase: "tre ore"
 23878:
-  explanation: "Di giorno i fari non servono a vedere, ma a farti notare da lontano, anche negli specchi di chi sta per cambiare corsia."
+  explanation: "Di giorno i fari servono a farti notare da lontano. Il quiz chiede gli anabbaglianti; con buona visibilità il Codice ammette al loro posto anche le luci diurne."
   keyPhrase: "anche di giorno"
 23879:
   explanation: "Su queste strade le luci sono obbligatorie anche con il sole: servono a farti vedere dagli altri."
@@ -341,7 +341,7 @@
   explanation: "Nessuna parte del carico può strisciare sulla strada, anche se il resto è appoggiato su ruote."
   keyPhrase: "consentito"
 23939:
-  explanation: "Vista da dietro, una sporgenza si nota appena: il quadrato a strisce bianche e rosse mostra dove finisce davvero il carico."
+  explanation: "Da dietro una sporgenza si nota appena, e il pannello mostra dove finisce. Di solito ne basta uno; se il carico è largo quanto il veicolo, ne servono due."
 23940:
   explanation: "La legge non fissa una misura minima: anche pochi centimetri inattesi possono colpire chi si avvicina al retro del veicolo."
   keyPhrase: "anche se di poco"
@@ -592,7 +592,7 @@
 24038:
   explanation: "Il freno a inerzia è diffuso perché non va collegato ai freni dell’auto: si aziona da solo quando il rimorchio spinge sul gancio."
 24039:
-  explanation: "Il rimorchio è un veicolo a sé, immatricolato a parte, e può essere trainato da auto diverse."
+  explanation: "Il rimorchio è un veicolo a sé, immatricolato a parte. È il carrello appendice a portare una targa che ripete quella dell’auto."
 24040:
   explanation: "Troppo peso sul gancio abbassa la coda dell’auto e alleggerisce lo sterzo. Gli oggetti pesanti vanno vicino all’asse del rimorchio."
   keyPhrase: "gancio di traino"

@@ -4,7 +4,7 @@
 24142:
   explanation: "Un faro puntato troppo in basso illumina solo pochi metri. Puntato troppo in alto, manda la luce negli occhi di chi arriva."
 24143:
-  explanation: "Gli anabbaglianti non accecano solo perché puntano verso il basso. Se il fascio è troppo alto, arriva agli occhi degli altri."
+  explanation: "Il nome inganna: gli anabbaglianti non accecano finché puntano verso l’asfalto. Se sono regolati troppo in alto, la stessa luce arriva negli occhi degli altri."
 24144:
   explanation: "Il faro dirige la luce in basso solo con la lampada giusta, nella posizione giusta. Altrimenti una parte della luce va verso l’alto."
   keyPhrase: "montate in maniera errata"
@@ -23,7 +23,7 @@
   explanation: "Il colore non si sceglie: le luci di posizione sono bianche davanti e rosse dietro, con lampade omologate."
   keyPhrase: "di qualsiasi colore"
 24150:
-  explanation: "I lampioni illuminano la strada, ma non fanno notare abbastanza un’auto in arrivo. Per questo al buio i fari servono anche in città."
+  explanation: "Subito dopo il tramonto e poco prima che sorga il sole, il cielo è chiaro. Nelle ore in mezzo è buio, e i lampioni non bastano a farti notare."
   keyPhrase: "nei centri abitati"
 24151:
   explanation: "Con il maltempo un veicolo a luci spente si confonde con lo sfondo, anche di giorno, e gli altri lo vedono troppo tardi."
@@ -58,7 +58,7 @@
   explanation: "Sulle strade veloci i fari ti fanno notare da lontano anche con il sole. Di giorno possono sostituirli le luci diurne, ma non puoi viaggiare a luci spente."
   keyPhrase: "sia di giorno"
 24163:
-  explanation: "Gli anabbaglianti non accecano solo perché puntano verso il basso. Se il fascio è troppo alto, arriva agli occhi degli altri."
+  explanation: "Il nome inganna: gli anabbaglianti non accecano finché puntano verso l’asfalto. Se sono regolati troppo in alto, la stessa luce arriva negli occhi degli altri."
 24164:
   explanation: "Sotto i lampioni tu vedi la strada, ma pedoni e conducenti riconoscono un’auto in arrivo soprattutto dai suoi fari."
   keyPhrase: "l'illuminazione pubblica è sufficiente"
@@ -184,7 +184,7 @@
 24210:
   explanation: "Le due punte, una a sinistra e una a destra, rappresentano i lati verso cui puoi segnalare una svolta: sono le comuni «frecce»."
 24211:
-  explanation: "Una freccia inserita non è un guasto né un pericolo. Sul cruscotto i normali dispositivi in funzione sono indicati in verde."
+  explanation: "Le due punte opposte rappresentano le frecce per svoltare. La loro spia non segnala un pericolo, quindi non è rossa come quella delle quattro frecce di emergenza."
 24212:
   explanation: "Dal posto di guida non vedi le frecce esterne. La spia lampeggia insieme a loro e ti ricorda di toglierle dopo la manovra."
 24213:
@@ -451,7 +451,7 @@
 24312:
   explanation: "La figura con la fascia sul petto avvisa che qualcuno è slacciato. È un rischio grave, quindi ha il colore del pericolo."
 24313:
-  explanation: "La fascia obliqua del disegno è la cintura. L’obbligo vale per tutti a bordo, perciò i sensori controllano anche i posti dei passeggeri."
+  explanation: "La fascia obliqua del disegno è la cintura. L’obbligo non riguarda solo chi guida, perciò in molte auto i sensori controllano anche gli altri posti."
   keyPhrase: "o un passeggero"
 24314:
   explanation: "Mentre guardi la strada potresti non notare la spia. Il suono ti avvisa comunque e ti spinge ad allacciarti."

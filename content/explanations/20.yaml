@@ -43,7 +43,7 @@
   explanation: "I quadricicli leggeri sono le minicar: non superano i 45 km/h, come i ciclomotori, e per questo richiedono la stessa patente."
   keyPhrase: "leggeri"
 24476:
-  explanation: "La AM è la patente dei veicoli a motore più lenti, fino a 45 km/h. Il ciclomotore, cioè il comune motorino, è uno di questi."
+  explanation: "Il ciclomotore è il comune motorino, che non supera i 45 km/h: per questo basta la patente più bassa. Per i motocicli, invece, serve almeno la A1."
 24477:
   explanation: "Un ciclomotore si riconosce dal motore piccolo e dal limite di 45 km/h. La terza ruota non cambia la categoria né la patente."
   keyPhrase: "a tre ruote"
@@ -77,7 +77,7 @@
 24491:
   explanation: "L’età minima cresce con la potenza: 14 anni per i ciclomotori, 16 per le moto leggere della A1, 18 per quelle della A2."
 24493:
-  explanation: "Ogni patente comprende la AM: chi ha superato l’esame per una moto 125 può guidare anche i veicoli più lenti."
+  explanation: "Ogni patente comprende la AM: chi ha superato l’esame per una moto 125 sa guidare anche un ciclomotore, che è più lento e meno potente."
 24494:
   explanation: "La A1 può essere la tua prima patente: bastano 16 anni e gli esami, senza passare dalla AM."
   keyPhrase: "solo da chi"
@@ -133,7 +133,7 @@
   explanation: "La A2 comprende la A1, quindi vale anche per i tricicli fino a 15 kW."
   keyPhrase: "non consente"
 24513:
-  explanation: "La A è il gradino più alto per le moto: i limiti di cilindrata e potenza riguardano solo A1 e A2."
+  explanation: "La A è il gradino più alto per le moto: non ha i limiti di potenza di A1 e A2. La carrozzetta, cioè il sidecar, non cambia la categoria."
   keyPhrase: "tutti"
 24514:
   explanation: "«Tutti» comprende anche i tricicli oltre 15 kW, che hanno un’età minima propria. Chi prende la A a 20 anni deve aspettare un anno."
@@ -147,7 +147,7 @@
 24518:
   explanation: "Chi ha superato l’esame per le moto più potenti può guidare anche quelle meno potenti: ogni gradino comprende quelli più bassi."
 24519:
-  explanation: "Fino a 15 kW un triciclo rientra nella A1. Per quelli più potenti la legge fissa un’età minima a parte, anche se hai già la A."
+  explanation: "La A si può avere già a 20 anni, ma a quell’età vale per le moto e i tricicli fino a 15 kW. Quelli più potenti hanno un’età minima propria."
   keyPhrase: "almeno 21 anni"
 24520:
   explanation: "Con la A guidi subito moto di qualsiasi potenza. Il limite di 35 kW appartiene alla A2."
@@ -171,7 +171,7 @@
   explanation: "I 24 anni servono solo per l’accesso diretto. Se hai la A2 da due anni, ne bastano 20."
   keyPhrase: "in ogni caso"
 24527:
-  explanation: "Non confonderla con la B, che richiede 18 anni: la B1 vale solo per i quadricicli e ha la stessa età minima della A1."
+  explanation: "Non confonderla con la B, che richiede 18 anni: la B1 serve per i quadricicli, non per le auto, e ha la stessa età minima della A1."
 24530:
   explanation: "La B1 sta tra la AM e la B: copre i quadricicli più veloci delle minicar, ma solo entro certi limiti di massa e potenza."
   keyPhrase: "alcuni tipi"
@@ -194,7 +194,7 @@
   explanation: "Per passare dalla B1 alla B devi superare l’esame pratico su un’auto. Un esame di sola teoria non basta."
   keyPhrase: "solo un esame teorico"
 24537:
-  explanation: "La B ha due limiti, peso e posti. Oltre 3,5 tonnellate servono le patenti dei camion; oltre nove posti in tutto, quelle degli autobus."
+  explanation: "La B ha due limiti, peso e posti. Oltre 3,5 tonnellate servono di regola le patenti dei camion; oltre nove posti in tutto, quelle degli autobus."
 24538:
   explanation: "Un rimorchio così piccolo cambia poco la guida, quindi non richiede altri esami. Codice 96 e BE riguardano solo i rimorchi più pesanti."
 24539:
@@ -398,7 +398,7 @@
   explanation: "Usare l’auto che ti ha prestato un’altra persona è permesso, senza dichiarazioni scritte. Non rischi la patente."
   keyPhrase: "intestato ad altra persona"
 24617:
-  explanation: "«Accessoria» significa che si aggiunge alla sanzione principale, di solito la multa. Succede solo per le infrazioni più pericolose."
+  explanation: "«Accessoria» non vuol dire poco importante: significa che si aggiunge alla sanzione principale, di solito la multa. Succede per le infrazioni gravi."
   keyPhrase: "sanzione accessoria"
 24618:
   explanation: "I limiti dei primi tre anni compensano la poca esperienza. Per chi li viola, alla multa si aggiunge una sospensione da due a otto mesi."
@@ -450,10 +450,10 @@
 24639:
   explanation: "La dotazione di partenza è uguale per tutti, neopatentati compresi. I 30 punti sono il massimo, che si raggiunge dopo anni di guida corretta."
 24640:
-  explanation: "I punti puniscono i comportamenti più pericolosi, elencati in una tabella del Codice. Per le altre infrazioni c’è solo la multa."
+  explanation: "Non ogni multa toglie punti: succede per i comportamenti elencati in una tabella del Codice. Passare con il rosso ne toglie, un disco orario scaduto no."
   keyPhrase: "particolari infrazioni"
 24641:
-  explanation: "Chi arriva a zero ha commesso molte infrazioni. La patente non viene cancellata, ma bisogna dimostrare con nuovi esami di saper ancora guidare."
+  explanation: "Chi arriva a zero ha commesso infrazioni gravi o ripetute. La patente non viene cancellata subito, ma bisogna dimostrare con nuovi esami di saper ancora guidare."
 24643:
   explanation: "Nei primi anni di guida il rischio di incidenti è più alto, e la legge è più severa: un’infrazione da 5 punti te ne costa 10."
   keyPhrase: "il doppio"
@@ -487,7 +487,7 @@
   explanation: "A zero punti scatta la revisione: rifai gli esami. La revoca arriva solo se non li superi."
   keyPhrase: "viene revocata"
 24655:
-  explanation: "Fino a 10 km/h in più c’è solo la multa. Oltre, la frenata si allunga molto e la legge toglie almeno 3 punti."
+  explanation: "Fino a 10 km/h oltre il limite prendi la multa, ma conservi i punti. Con un eccesso maggiore la frenata si allunga molto, e ne perdi almeno 3."
 24656:
   explanation: "Un sorpasso sbagliato, per esempio in curva, può finire in uno scontro frontale. I punti colpiscono proprio le infrazioni così pericolose."
 24657:
@@ -542,7 +542,7 @@
 24677:
   explanation: "«Confermata» significa rinnovata. La patente scade proprio perché vista, udito e riflessi cambiano con gli anni e vanno ricontrollati."
 24678:
-  explanation: "L’«accertamento sanitario» è la visita medica. Al rinnovo si controlla solo la salute, quindi non devi ripetere gli esami."
+  explanation: "«Confermata» significa rinnovata, e l’«accertamento sanitario» è la visita medica. Con gli anni può cambiare la salute: si controlla quella, di regola senza nuove prove di guida."
 24679:
   explanation: "I compiti sono divisi: il medico certifica che stai bene, il Ministero emette il documento con la nuova scadenza. Il Prefetto non interviene."
   keyPhrase: "dal Ministero"
@@ -555,7 +555,7 @@
 24683:
   explanation: "Per la B non esiste un’età massima. Dopo gli 80 anni, però, la salute può cambiare in fretta e la durata è la più breve."
 24684:
-  explanation: "La BE aggiunge alla B solo il rimorchio e ne segue le scadenze. Le durate più brevi riguardano le patenti di camion e autobus."
+  explanation: "La BE aggiunge alla B un rimorchio più pesante e ne segue le scadenze. Non confonderla con le patenti di camion e autobus, che durano meno."
   keyPhrase: "BE"
 24685:
   explanation: "Le patenti per moto hanno le stesse scadenze della B: la durata dipende dall’età del titolare, non dalla potenza del veicolo."

@@ -83,7 +83,7 @@
   explanation: "Il battistrada conta molto: sono i suoi solchi a portare via l’acqua. Più è consumato, più rischi."
   keyPhrase: "non dipende"
 24729:
-  explanation: "Le gomme normali non fanno presa sulla neve. Le catene vanno dove arriva la spinta del motore; le gomme invernali ovunque, perché l’auto non sbandi."
+  explanation: "Le gomme normali non fanno presa sulla neve. Le catene vanno dove arriva la spinta del motore. Con due sole gomme invernali, invece, le altre due scivolano e l’auto sbanda."
 24730:
   explanation: "Sulla neve le gomme hanno pochissima aderenza: alla velocità normale non riusciresti a fermarti né a seguire una curva."
 24731:

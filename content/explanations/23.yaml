@@ -43,7 +43,7 @@
   explanation: "Ammaccare l’auto di un altro per errore non è un reato. Restano il danno da pagare e l’eventuale multa, ma sono responsabilità civile e amministrativa, non penale."
   keyPhrase: "alle sole cose"
 24985:
-  explanation: "«Penale» riguarda solo i reati, cioè i fatti per cui la legge prevede una pena. Negli altri casi restano al massimo multa e risarcimento."
+  explanation: "«Penale» riguarda solo i reati, come le lesioni gravi. Senza reato possono restare altre conseguenze, come multa, perdita di punti e risarcimento, ma sono amministrative o civili."
 24986:
   explanation: "La «forza maggiore» è un evento che non puoi prevedere né evitare, come una frana improvvisa. Senza una tua colpa non c’è reato."
   keyPhrase: "forza maggiore"
@@ -203,7 +203,7 @@
   explanation: "Il massimale è un limite di copertura, non denaro che hai versato: non c’è nulla da restituire."
   keyPhrase: "vengono restituiti"
 25046:
-  explanation: "Il «premio» è il prezzo della polizza e segue il tuo rischio: senza incidenti la classe migliora (bonus), con incidenti peggiora (malus)."
+  explanation: "Il «premio» è il prezzo della polizza e segue il tuo rischio: se non causi incidenti la classe migliora (bonus), se ne causi peggiora (malus)."
 25047:
   explanation: "Il bonus-malus dipende dagli incidenti che causi, non dal numero di ruote: si usa anche nelle polizze delle moto."
   keyPhrase: "non si applica"

@@ -141,7 +141,7 @@
 25122:
   explanation: "Con meno chili da spostare il motore fa meno fatica: brucia meno carburante e produce meno gas."
 25123:
-  explanation: "Un motore elettrico non ha gas di scarico. Metano e GPL bruciano lasciando meno polveri di benzina e gasolio."
+  explanation: "Un motore elettrico non ha gas di scarico. Metano e GPL ne producono, ma con meno polveri rispetto a benzina e gasolio."
 25124:
   explanation: "Anche al minimo il motore brucia carburante. In una lunga attesa ne usa più di quanto ne serve per riavviarlo."
 25125:

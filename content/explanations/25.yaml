@@ -107,7 +107,7 @@
 25209:
   explanation: "In curva un carico libero scivola verso l’esterno e sposta il peso proprio dal lato verso cui il veicolo tende a cadere."
 25210:
-  explanation: "Le ruote sono la base del veicolo. Su una base stretta basta una spinta minore per cadere, come quando stai a piedi uniti."
+  explanation: "Qui «carreggiata» non è la strada, ma la base del veicolo. Su una base stretta basta una spinta minore per cadere, come quando stai a piedi uniti."
   keyPhrase: "carreggiata stretta"
 25211:
   explanation: "Più la curva è stretta, più bruscamente cambi direzione: alla stessa velocità, la forza centrifuga è maggiore."
