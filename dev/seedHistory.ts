@@ -1,13 +1,14 @@
 import { drawExamQuestions } from '../domain/drawExamQuestions';
 import { scoreExam } from '../domain/exam';
 import { MINUTE_MS, STANDARD_EXAM_MINUTES } from '../domain/examTime';
+import { DAY_MS } from '../domain/localDay';
 import type { QuestionIndex } from '../domain/questionIndex';
 import { applyAnswer, type QuestionStat } from '../domain/questionStat';
 import { shuffleItems } from '../domain/random';
-import { DAY_MS } from '../domain/readiness/assessRules';
 import { createSession, type Session } from '../domain/session';
 import { insertSession } from '../services/database/sessionRepository';
 import { upsertQuestionStats } from '../services/database/statRepository';
+import { rebuildLearnerState } from '../services/gradingService';
 import type { ServiceContext } from '../services/serviceContext';
 
 export interface HistoryProfile {
@@ -110,5 +111,6 @@ export async function seedHistory(context: ServiceContext, profile: HistoryProfi
       }
     }
     await upsertQuestionStats(executor, [...statsById.values()]);
+    await rebuildLearnerState(executor);
   });
 }

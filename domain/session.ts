@@ -1,4 +1,4 @@
-export type StudyMode = 'topic' | 'review' | 'targeted' | 'saved' | 'figure';
+export type StudyMode = 'topic' | 'review' | 'targeted' | 'retest' | 'saved' | 'figure';
 export type SessionMode = 'exam' | StudyMode;
 export type SessionOrder = 'random' | 'unseen';
 export type SessionState = 'active' | 'submitted' | 'abandoned';
@@ -45,6 +45,9 @@ export interface AnswerInput {
   position: number;
   givenAnswer: boolean;
 }
+
+/** The session does not exist, or is a study session that accepts no more answers. A retry cannot succeed. */
+export class SessionUnavailableError extends Error {}
 
 export function createSession(
   fields: Pick<Session, 'id' | 'mode' | 'startedAt'> & Partial<Session>,

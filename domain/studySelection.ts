@@ -1,3 +1,4 @@
+import { groupBy } from './collections';
 import { shuffleItems, type RandomSource } from './random';
 import type { SessionOrder } from './session';
 
@@ -7,9 +8,11 @@ export type SessionSize = (typeof FIXED_SESSION_SIZES)[number] | 'all';
 
 export const DEFAULT_SESSION_SIZE: SessionSize = 20;
 export const TARGETED_SESSION_SIZE = 20;
+export const MAX_RETEST_SESSION_SIZE = 20;
 
 export interface StudyCandidate {
   questionId: string;
+  statementId: string;
   isSeen: boolean;
 }
 
@@ -22,6 +25,13 @@ export function countSessionQuestions(size: SessionSize, availableCount: number)
   return size === 'all' ? availableCount : Math.min(size, availableCount);
 }
 
+function removeDuplicateStatements(candidates: StudyCandidate[]): StudyCandidate[] {
+  return [...groupBy(candidates, ({ statementId }) => statementId).values()].flatMap((copies) =>
+    copies.slice(0, 1),
+  );
+}
+
+/** Size 'all' selects every candidate. A fixed size selects at most one copy of a statement. */
 export function selectStudyQuestions(
   candidates: StudyCandidate[],
   { size, order }: { size: SessionSize; order: SessionOrder },
@@ -32,5 +42,6 @@ export function selectStudyQuestions(
     order === 'unseen'
       ? [...shuffled.filter(({ isSeen }) => !isSeen), ...shuffled.filter(({ isSeen }) => isSeen)]
       : shuffled;
-  return ordered.slice(0, countSessionQuestions(size, ordered.length)).map(({ questionId }) => questionId);
+  const selected = size === 'all' ? ordered : removeDuplicateStatements(ordered).slice(0, size);
+  return selected.map(({ questionId }) => questionId);
 }

@@ -1,7 +1,7 @@
 import { sumBy } from './collections';
 
 export const TARGET_ACCURACY_PERCENT = 90;
-const WEAK_TOPIC_MIN_ANSWER_COUNT = 10;
+export const TOPIC_LEVEL_MIN_ANSWER_COUNT = 10;
 
 export interface ProgressCounts {
   questionCount: number;
@@ -18,9 +18,9 @@ export interface TopicProgress extends ProgressCounts {
   thumbnailAssetName: string;
 }
 
-type AnswerCounts = Pick<ProgressCounts, 'answerCount' | 'wrongCount'>;
+export type AnswerCounts = Pick<ProgressCounts, 'answerCount' | 'wrongCount'>;
 
-/** 'undetermined' is below the target with too few answers to be called weak. */
+/** 'undetermined' has too few answers to be weak or strong, whatever its accuracy. */
 export type TopicLevel = 'unanswered' | 'undetermined' | 'weak' | 'strong';
 
 /** Returns the accuracy rounded down, so that a weak topic never reads 90%; null without answers. */
@@ -31,13 +31,13 @@ export function getAccuracyPercent({ answerCount, wrongCount }: AnswerCounts): n
 export function getTopicLevel(counts: AnswerCounts): TopicLevel {
   const accuracyPercent = getAccuracyPercent(counts);
   if (accuracyPercent === null) return 'unanswered';
-  if (accuracyPercent >= TARGET_ACCURACY_PERCENT) return 'strong';
-  return counts.answerCount >= WEAK_TOPIC_MIN_ANSWER_COUNT ? 'weak' : 'undetermined';
+  if (counts.answerCount < TOPIC_LEVEL_MIN_ANSWER_COUNT) return 'undetermined';
+  return accuracyPercent >= TARGET_ACCURACY_PERCENT ? 'strong' : 'weak';
 }
 
 /** Returns the topics from weakest to strongest, with the unanswered ones last. */
-export function rankTopics(topics: TopicProgress[]): TopicProgress[] {
-  const getErrorRate = (topic: TopicProgress): number =>
+export function rankTopics<Topic extends AnswerCounts & { number: number }>(topics: Topic[]): Topic[] {
+  const getErrorRate = (topic: Topic): number =>
     topic.answerCount === 0 ? -1 : topic.wrongCount / topic.answerCount;
   return [...topics].sort(
     (a, b) => getErrorRate(b) - getErrorRate(a) || b.wrongCount - a.wrongCount || a.number - b.number,

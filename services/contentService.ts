@@ -64,12 +64,10 @@ export function loadImageCredits({ database }: ServiceContext): Promise<ImageCre
 export async function searchContent({ database }: ServiceContext, query: string): Promise<SearchResults> {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return { terms, questionIds: [], figures: [], glossaryEntries: [] };
-  const [questionIds, figures, glossaryEntries] = await database.read((executor) =>
-    Promise.all([
-      searchQuestionIds(executor, terms),
-      searchFigures(executor, terms),
-      searchGlossary(executor, terms),
-    ]),
-  );
-  return { terms, questionIds, figures, glossaryEntries };
+  return database.read(async (executor) => ({
+    terms,
+    questionIds: await searchQuestionIds(executor, terms),
+    figures: await searchFigures(executor, terms),
+    glossaryEntries: await searchGlossary(executor, terms),
+  }));
 }

@@ -1,8 +1,7 @@
 import { drawExamQuestions } from '../domain/drawExamQuestions';
 import { createExam, scoreExam } from '../domain/exam';
 import { getElapsedMs, isExpired } from '../domain/examTime';
-import { applyAnswer } from '../domain/questionStat';
-import { replaceItem, type AnswerInput, type SessionItem, type SessionWithItems } from '../domain/session';
+import { replaceItem, type AnswerInput, type SessionWithItems } from '../domain/session';
 import type { Executor } from './database/createDatabase';
 import { selectLastExamQuestionIds } from './database/historyRepository';
 import { selectCorrectAnswers } from './database/questionRepository';
@@ -14,26 +13,10 @@ import {
   updateItemGrades,
   updateSession,
 } from './database/sessionRepository';
-import { selectQuestionStats, upsertQuestionStats } from './database/statRepository';
+import { recordGrading } from './gradingService';
 import type { ServiceContext } from './serviceContext';
 
 type ExamTransition = (executor: Executor, exam: SessionWithItems, now: number) => Promise<SessionWithItems>;
-
-async function updateStats(
-  executor: Executor,
-  gradedItems: SessionItem[],
-  answeredAt: number,
-): Promise<void> {
-  const questionIds = gradedItems.map((item) => item.questionId);
-  const storedStats = await selectQuestionStats(executor, questionIds);
-  const statsById = new Map(storedStats.map((stat) => [stat.questionId, stat]));
-  const updatedStats = gradedItems.flatMap(({ questionId, givenAnswer, isCorrect }) =>
-    givenAnswer === null || isCorrect === null
-      ? []
-      : applyAnswer(statsById.get(questionId), { questionId, givenAnswer, isCorrect, answeredAt }),
-  );
-  await upsertQuestionStats(executor, updatedStats);
-}
 
 async function gradeExam(executor: Executor, exam: SessionWithItems, now: number): Promise<SessionWithItems> {
   const questionIds = exam.items.map((item) => item.questionId);
@@ -44,7 +27,7 @@ async function gradeExam(executor: Executor, exam: SessionWithItems, now: number
     endedAt: exam.startedAt + getElapsedMs(exam, now),
   } as const;
   await updateItemGrades(executor, exam.id, gradedItems);
-  await updateStats(executor, gradedItems, changes.endedAt);
+  await recordGrading(executor, { items: gradedItems, mode: 'exam', answeredAt: changes.endedAt });
   await updateSession(executor, exam.id, changes);
   return { ...exam, ...changes, items: gradedItems };
 }
@@ -72,29 +55,15 @@ export async function recoverActiveExam(executor: Executor, now: number): Promis
   return exam && isExpired(exam, now) ? gradeExam(executor, exam, now) : exam;
 }
 
-/** Draws the question ids of the next exam and stores nothing. They are valid until an exam starts. */
-export async function drawNextExam(context: ServiceContext): Promise<string[]> {
-  const index = await context.getQuestionIndex();
-  return drawExamQuestions(index, await context.database.read(selectLastExamQuestionIds), context.random);
-}
-
-/**
- * Starts an exam, or returns the one that is already running. `drawnQuestionIds` is a result of
- * `drawNextExam`; without it the questions are drawn now.
- */
-export async function startExam(
-  context: ServiceContext,
-  durationMinutes: number,
-  drawnQuestionIds?: string[],
-): Promise<SessionWithItems> {
+/** Starts an exam, or returns the one that is already running. */
+export async function startExam(context: ServiceContext, durationMinutes: number): Promise<SessionWithItems> {
   const index = await context.getQuestionIndex();
   return context.database.write(async (executor) => {
     const startedAt = context.getCurrentTime();
     const previousExam = await recoverActiveExam(executor, startedAt);
     if (previousExam?.state === 'active') return previousExam;
 
-    const questionIds =
-      drawnQuestionIds ?? drawExamQuestions(index, await selectLastExamQuestionIds(executor), context.random);
+    const questionIds = drawExamQuestions(index, await selectLastExamQuestionIds(executor), context.random);
     const exam = createExam({ id: context.generateId(), startedAt, durationMinutes }, questionIds);
     await insertSession(executor, exam, context.generateId);
     return exam;

@@ -7,7 +7,9 @@ import {
   selectLoadedContentVersion,
 } from './database/contentRepository';
 import type { Database } from './database/createDatabase';
+import { isLearnerStateCurrent } from './database/learnerStateRepository';
 import type { ContentSource } from './dependencies';
+import { rebuildLearnerState } from './gradingService';
 
 const IMPORT_BATCH_SIZE = 500;
 
@@ -17,7 +19,8 @@ export type ImportProgressListener = (importedQuestionCount: number) => void;
 
 /**
  * Replaces the content tables unless they already hold the bundled version. The loaded version is cleared
- * first and written last, so an interrupted import starts again at the next launch.
+ * first and written last, so an interrupted import starts again at the next launch. The learner state is
+ * derived again only if questions were added, withdrawn or regrouped.
  */
 export async function importContent(
   database: Database,
@@ -40,7 +43,10 @@ export async function importContent(
       importedCount += batch.length;
       onProgress?.(importedCount);
     }
-    await database.write((executor) => insertContentMeta(executor, content.meta));
+    await database.write(async (executor) => {
+      if (!(await isLearnerStateCurrent(executor))) await rebuildLearnerState(executor);
+      await insertContentMeta(executor, content.meta);
+    });
   } catch (cause) {
     throw new ContentImportError(`Import of contentVersion ${content.meta.contentVersion} failed.`, {
       cause,

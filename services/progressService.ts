@@ -1,11 +1,16 @@
 import { READINESS_EXAM_COUNT, type ExamRecord, type ExamTotals } from '../domain/exam';
+import { mapRuleProgress } from '../domain/learnerState';
 import type { QuestionStat } from '../domain/questionStat';
 import { estimatePassProbability, type PassEstimate } from '../domain/readiness/estimatePassProbability';
+import type { RuleProgressMap } from '../domain/ruleSummary';
 import type { SessionWithItems, StudySessionSummary } from '../domain/session';
 import type { TopicProgress } from '../domain/topicProgress';
+import { deleteProgress } from './database/deleteProgress';
 import { selectActiveStudySession, selectExamRecords, selectExamTotals } from './database/historyRepository';
+import { selectRuleRecords, selectTopicEvidence } from './database/learnerStateRepository';
 import { selectSession } from './database/sessionRepository';
-import { deleteProgress, selectQuestionStats, selectTopicProgress } from './database/statRepository';
+import { selectQuestionStats } from './database/statRepository';
+import { selectTopicProgress } from './database/topicProgressRepository';
 import type { ServiceContext } from './serviceContext';
 
 export const EXAM_HISTORY_PAGE_SIZE = 50;
@@ -21,13 +26,13 @@ export interface ProgressOverview {
 
 export function loadProgressOverview({ database }: ServiceContext): Promise<ProgressOverview> {
   return database.read(async (executor) => {
-    const [topics, activeStudySession, recentExams, examTotals] = await Promise.all([
-      selectTopicProgress(executor),
-      selectActiveStudySession(executor),
-      selectExamRecords(executor, READINESS_EXAM_COUNT),
-      selectExamTotals(executor),
-    ]);
-    return { topics, activeStudySession, recentVerdicts: recentExams.map((exam) => exam.passed), examTotals };
+    const recentExams = await selectExamRecords(executor, READINESS_EXAM_COUNT);
+    return {
+      topics: await selectTopicProgress(executor),
+      activeStudySession: await selectActiveStudySession(executor),
+      recentVerdicts: recentExams.map((exam) => exam.passed),
+      examTotals: await selectExamTotals(executor),
+    };
   });
 }
 
@@ -53,14 +58,20 @@ export async function loadQuestionStat(
 
 export async function loadPassEstimate(context: ServiceContext): Promise<PassEstimate> {
   const index = await context.getQuestionIndex();
-  return estimatePassProbability(
-    index,
-    await context.database.read(selectQuestionStats),
-    context.getCurrentTime(),
-  );
+  const state = await context.database.read(async (executor) => ({
+    rules: await selectRuleRecords(executor),
+    topics: await selectTopicEvidence(executor),
+  }));
+  return estimatePassProbability(index, state, context.getCurrentTime());
 }
 
-/** Deletes sessions, statistics and saved questions. Preferences and content stay. */
+/** Returns the progress of every rule, the unseen ones included. It does not depend on the clock. */
+export async function loadRuleProgress(context: ServiceContext): Promise<RuleProgressMap> {
+  const index = await context.getQuestionIndex();
+  return mapRuleProgress(index, await context.database.read(selectRuleRecords));
+}
+
+/** Deletes sessions, statistics, rule progress and saved questions. Preferences and content stay. */
 export function resetProgress({ database }: ServiceContext): Promise<void> {
   return database.writeWithoutForeignKeys(deleteProgress);
 }

@@ -1,9 +1,10 @@
-import { applyAnswer } from '../domain/questionStat';
 import { selectTargetedQuestions } from '../domain/readiness/selectTargetedQuestions';
+import { selectRetestQuestions } from '../domain/ruleSelection';
 import {
   createSession,
   isBlank,
   isMissed,
+  SessionUnavailableError,
   type AnswerInput,
   type Session,
   type SessionItem,
@@ -11,22 +12,32 @@ import {
   type SessionWithItems,
   type StudyMode,
 } from '../domain/session';
-import { selectStudyQuestions, TARGETED_SESSION_SIZE, type SessionSize } from '../domain/studySelection';
+import {
+  MAX_RETEST_SESSION_SIZE,
+  selectStudyQuestions,
+  TARGETED_SESSION_SIZE,
+  type SessionSize,
+} from '../domain/studySelection';
 import type { Executor } from './database/createDatabase';
+import { selectRuleRecords } from './database/learnerStateRepository';
 import {
   abandonActiveStudySession,
   insertSession,
   selectAnswerTarget,
   selectItems,
+  selectSessionFields,
   updateItemAnswer,
   updateSession,
 } from './database/sessionRepository';
-import { selectQuestionStats, upsertQuestionStats } from './database/statRepository';
 import { selectStudyCandidates, type QuestionFilter } from './database/studyCandidateRepository';
+import { recordGrading } from './gradingService';
 import type { ServiceContext } from './serviceContext';
 
+/** The modes whose questions follow from the rule records. */
+type RuleStudyMode = 'targeted' | 'retest';
+
 interface FilteredStudyRequest {
-  mode: Exclude<StudyMode, 'targeted'>;
+  mode: Exclude<StudyMode, RuleStudyMode>;
   filter: QuestionFilter;
   /** Defaults to 'all'. */
   size?: SessionSize;
@@ -34,7 +45,7 @@ interface FilteredStudyRequest {
   order?: SessionOrder;
 }
 
-export type StudyRequest = FilteredStudyRequest | { mode: 'targeted' };
+export type StudyRequest = FilteredStudyRequest | { mode: RuleStudyMode };
 
 async function replaceActiveSession(
   executor: Executor,
@@ -51,15 +62,16 @@ async function replaceActiveSession(
   return session;
 }
 
-async function startTargetedSession(context: ServiceContext): Promise<SessionWithItems> {
+async function startRuleSession(context: ServiceContext, mode: RuleStudyMode): Promise<SessionWithItems> {
   const index = await context.getQuestionIndex();
+  const selectQuestions = mode === 'retest' ? selectRetestQuestions : selectTargetedQuestions;
   return context.database.write(async (executor) => {
-    const questionIds = selectTargetedQuestions(index, await selectQuestionStats(executor), {
-      count: TARGETED_SESSION_SIZE,
+    const questionIds = selectQuestions(index, await selectRuleRecords(executor), {
+      count: mode === 'retest' ? MAX_RETEST_SESSION_SIZE : TARGETED_SESSION_SIZE,
       now: context.getCurrentTime(),
       random: context.random,
     });
-    return replaceActiveSession(executor, context, { mode: 'targeted' }, questionIds);
+    return replaceActiveSession(executor, context, { mode }, questionIds);
   });
 }
 
@@ -77,7 +89,9 @@ function startFilteredSession(
 
 /** Starts a study session and abandons the active one. */
 export function startStudySession(context: ServiceContext, request: StudyRequest): Promise<SessionWithItems> {
-  return request.mode === 'targeted' ? startTargetedSession(context) : startFilteredSession(context, request);
+  return 'filter' in request
+    ? startFilteredSession(context, request)
+    : startRuleSession(context, request.mode);
 }
 
 /**
@@ -89,21 +103,20 @@ export function recordStudyAnswer(
   { sessionId, position, givenAnswer }: AnswerInput,
 ): Promise<SessionItem> {
   return context.database.write(async (executor) => {
-    const { session, item, correctAnswer, stat, blankCount } = await selectAnswerTarget(
-      executor,
-      sessionId,
-      position,
-    );
-    if (session.mode === 'exam')
-      throw new Error(`Session ${sessionId} is an exam, expected a study session.`);
-    if (!isBlank(item)) return item;
-    if (session.state !== 'active')
-      throw new Error(`Session ${sessionId} is ${session.state}, expected active.`);
+    const { mode, state } = await selectSessionFields(executor, sessionId);
+    if (mode === 'exam') throw new Error(`Session ${sessionId} is an exam, expected a study session.`);
+    const target = await selectAnswerTarget(executor, sessionId, position);
+    if (target && !isBlank(target.item)) return target.item;
+    if (state !== 'active') {
+      throw new SessionUnavailableError(`Session ${sessionId} is ${state}, expected active.`);
+    }
+    if (!target) throw new RangeError(`Session ${sessionId} has no question at position ${position}.`);
 
+    const { item, correctAnswer, blankCount } = target;
     const answeredAt = context.getCurrentTime();
     const answeredItem = { ...item, givenAnswer, isCorrect: givenAnswer === correctAnswer };
     await updateItemAnswer(executor, sessionId, answeredItem, answeredAt);
-    await upsertQuestionStats(executor, [applyAnswer(stat, { ...answeredItem, answeredAt })]);
+    await recordGrading(executor, { items: [answeredItem], mode, answeredAt });
     if (blankCount === 1) {
       const errorCount = (await selectItems(executor, sessionId)).filter(isMissed).length;
       await updateSession(executor, sessionId, { state: 'submitted', endedAt: answeredAt, errorCount });

@@ -1,60 +1,67 @@
-import { drawUniform, POPULATION_RANGES, type LearnerModel } from './learnerModels';
-import { groupBy, sumBy } from '../../domain/collections';
+import { drawUniform, GUESSED_TOPIC_COUNT, POPULATION_RANGES, type LearnerModel } from './learnerModels';
+import { sumBy } from '../../domain/collections';
 import type { QuestionIndex } from '../../domain/questionIndex';
-import type { GradedAnswer } from '../../domain/questionStat';
-import type { RandomSource } from '../../domain/random';
+import { shuffleItems, type RandomSource } from '../../domain/random';
 import { computePassProbability } from '../../domain/readiness/computePassProbability';
+import type { SessionMode } from '../../domain/session';
 
 export interface Learner {
-  /** Answers a question and learns from the feedback. */
-  answerQuestion(questionId: string, day: number): Omit<GradedAnswer, 'answeredAt'>;
+  /** Returns whether the answer is correct, or null for a blank, and learns from the feedback. */
+  answerQuestion(questionId: string, mode: SessionMode, day: number): boolean | null;
   /** Computed from the learner's hidden state, which the estimate never reads. */
   getTruePassProbability(day: number): number;
 }
 
 export function createLearner(index: QuestionIndex, model: LearnerModel, random: RandomSource): Learner {
   const initiallyKnownShare = drawUniform(POPULATION_RANGES.initiallyKnownShare, random);
-  const slipProbability = drawUniform(POPULATION_RANGES.slipProbability, random);
-  const learningRate = drawUniform(POPULATION_RANGES.learningRate, random);
+  const learnerParameters = {
+    slipProbability: drawUniform(POPULATION_RANGES.slipProbability, random),
+    learningRate: drawUniform(POPULATION_RANGES.learningRate, random),
+    constantErrorProbability: drawUniform(POPULATION_RANGES.constantErrorProbability, random),
+  };
+  const blankProbability = model.leavesBlanks ? drawUniform(POPULATION_RANGES.blankProbability, random) : 0;
+  const guessedTopics = shuffleItems(index, random).slice(0, GUESSED_TOPIC_COUNT);
 
-  const topics = index.map(({ questions, questionsPerExam }) => {
+  const topics = index.map((topic) => {
     const knownShare = initiallyKnownShare + drawUniform(POPULATION_RANGES.topicOffset, random);
-    const statements = [...groupBy(questions, ({ groupId }) => groupId).values()].flatMap((group) => {
-      const memory = model.createRuleMemory(
-        {
-          statementCount: group.length,
-          isInitiallyKnown: random() < knownShare,
-          slipProbability,
-          learningRate,
-        },
-        random,
-      );
-      return group.map((question, statementIndex) => ({ question, statementIndex, memory }));
+    const statements = topic.rules.flatMap(({ questions }) => {
+      const parameters = {
+        ...learnerParameters,
+        statementCount: questions.length,
+        isInitiallyKnown: random() < knownShare,
+        isInGuessedTopic: guessedTopics.includes(topic),
+      };
+      const memory = model.createRuleMemory(parameters, random);
+      return questions.map(({ id }, statementIndex) => ({ id, statementIndex, memory }));
     });
-    return { questionsPerExam, statements };
+    return { questionsPerExam: topic.questionsPerExam, statements };
   });
   const statementsById = new Map(
-    topics.flatMap(({ statements }) => statements.map((statement) => [statement.question.id, statement])),
+    topics.flatMap(({ statements }) => statements.map((statement) => [statement.id, statement])),
   );
 
   return {
-    answerQuestion(questionId, day): Omit<GradedAnswer, 'answeredAt'> {
+    answerQuestion(questionId, mode, day): boolean | null {
       const statement = statementsById.get(questionId);
       if (!statement) throw new Error(`questionId ${questionId} is not in the index.`);
-      const { question, statementIndex, memory } = statement;
-      const isCorrect = random() >= memory.getErrorProbability(statementIndex, day);
+      const { statementIndex, memory } = statement;
+      const isBlank = mode === 'exam' && random() < blankProbability;
+      const isCorrect = !isBlank && random() >= memory.getErrorProbability(statementIndex, day);
       memory.applyFeedback(statementIndex, isCorrect, day);
-      return { questionId, isCorrect, givenAnswer: isCorrect === question.answer };
+      return isBlank ? null : isCorrect;
     },
     getTruePassProbability: (day) =>
       computePassProbability(
-        topics.map(({ questionsPerExam, statements }) => ({
-          questionsPerExam,
-          errorProbability:
+        topics.map(({ questionsPerExam, statements }) => {
+          const wrongProbability =
             sumBy(statements, ({ memory, statementIndex }) =>
               memory.getErrorProbability(statementIndex, day),
-            ) / statements.length,
-        })),
+            ) / statements.length;
+          return {
+            questionsPerExam,
+            errorProbability: blankProbability + (1 - blankProbability) * wrongProbability,
+          };
+        }),
       ),
   };
 }

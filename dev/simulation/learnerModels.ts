@@ -1,6 +1,5 @@
 /**
- * The simulated learners. They were fixed before the estimate and the selection were tuned:
- * add a model if one is missing, but never change one to improve a result.
+ * The simulated learners. Add a model if one is missing, but never change one to improve a result.
  */
 import type { RandomSource } from '../../domain/random';
 
@@ -17,10 +16,18 @@ export interface RuleParameters {
   slipProbability: number;
   /** The probability that the feedback on a wrong answer teaches the rule. */
   learningRate: number;
+  /** The error probability of the constant model. */
+  constantErrorProbability: number;
+  /** Whether the rule is in one of the GUESSED_TOPIC_COUNT topics that the uneven model guesses. */
+  isInGuessedTopic: boolean;
 }
 
 export interface LearnerModel {
   name: string;
+  /** Its error probabilities never change, so it studies for a fixed number of answers. */
+  isStatic?: true;
+  /** It leaves exam questions blank, with the learner's `blankProbability`. */
+  leavesBlanks?: true;
   createRuleMemory(parameters: RuleParameters, random: RandomSource): RuleMemory;
 }
 
@@ -32,7 +39,12 @@ export const POPULATION_RANGES = {
   topicOffset: [-0.2, 0.2],
   slipProbability: [0.01, 0.04],
   learningRate: [0.3, 0.7],
+  constantErrorProbability: [0.03, 0.17],
+  blankProbability: [0.02, 0.1],
 } as const satisfies Record<string, Range>;
+
+export const GUESSED_TOPIC_COUNT = 5;
+const UNEVEN_SLIP_PROBABILITY = 0.03;
 
 const GUESS_ERROR_PROBABILITY = 0.5;
 /** Feedback on a correct answer is read less carefully. */
@@ -122,6 +134,10 @@ function createGradualMemory(parameters: RuleParameters, random: RandomSource): 
   };
 }
 
+function createStaticMemory(errorProbability: number): RuleMemory {
+  return { getErrorProbability: () => errorProbability, applyFeedback: () => {} };
+}
+
 export const RULE_MODEL: LearnerModel = { name: 'rule', createRuleMemory: createRuleBasedMemory };
 
 export const LEARNER_MODELS: LearnerModel[] = [
@@ -129,4 +145,16 @@ export const LEARNER_MODELS: LearnerModel[] = [
   { name: 'statement', createRuleMemory: createStatementBasedMemory },
   { name: 'forgetting', createRuleMemory: createForgettingMemory },
   { name: 'gradual', createRuleMemory: createGradualMemory },
+  { name: 'blanks', leavesBlanks: true, createRuleMemory: createRuleBasedMemory },
+  {
+    name: 'constant',
+    isStatic: true,
+    createRuleMemory: ({ constantErrorProbability }) => createStaticMemory(constantErrorProbability),
+  },
+  {
+    name: 'uneven',
+    isStatic: true,
+    createRuleMemory: ({ isInGuessedTopic }) =>
+      createStaticMemory(isInGuessedTopic ? GUESS_ERROR_PROBABILITY : UNEVEN_SLIP_PROBABILITY),
+  },
 ];

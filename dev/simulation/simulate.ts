@@ -2,13 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { LEARNER_MODELS, RULE_MODEL, type LearnerModel } from './learnerModels';
 import { loadOfficialIndex } from './loadOfficialIndex';
-import { MAX_ANSWER_COUNT, simulateStudy, type StudyResult } from './simulateStudy';
-import {
-  createExamReviewSelector,
-  createRandomSelector,
-  createTargetedSelector,
-  type StudyStrategy,
-} from './studyStrategies';
+import { canReachTarget, MAX_ANSWER_COUNT, simulateStudy, type StudyResult } from './simulateStudy';
+import { addPeriodicExams, STUDY_STRATEGIES } from './studyStrategies';
 import {
   meetsCalibrationTargets,
   summarizeCalibration,
@@ -18,11 +13,11 @@ import { sumBy } from '../../domain/collections';
 import { runCommand } from '../../scripts/runCommand';
 
 type TableRow = Record<string, string | number | boolean>;
-type StrategyResults = Record<'targeted' | 'random' | 'examReview', StudyResult[]>;
+type StrategyResults = Map<string, StudyResult[]>;
 
-/** Seeds from 3001 are reserved for reporting: tune on those below 2001. */
+/** Seeds from 5001 are reserved for reporting: tune on those below 2001. */
 const OPTIONS = {
-  'first-seed': { type: 'string', default: '3001' },
+  'first-seed': { type: 'string', default: '5001' },
   'learner-count': { type: 'string', default: '12' },
   model: { type: 'string' },
 } as const;
@@ -53,20 +48,14 @@ function computeMeanAnswerCount(results: StudyResult[]): number {
 }
 
 function createEfficiencyRow(model: LearnerModel, results: StrategyResults): TableRow {
-  const targetedCount = computeMeanAnswerCount(results.targeted);
-  const randomCount = computeMeanAnswerCount(results.random);
-  const examReviewCount = computeMeanAnswerCount(results.examReview);
+  const getAnswerCount = (strategy: string): number => computeMeanAnswerCount(results.get(strategy) ?? []);
+  const ratio = getAnswerCount('random') / getAnswerCount('targeted');
   return {
     model: model.name,
-    targeted: targetedCount,
-    random: randomCount,
-    examReview: examReviewCount,
-    'random ratio': Number((randomCount / targetedCount).toFixed(2)),
-    'examReview ratio': Number((examReviewCount / targetedCount).toFixed(2)),
-    'unfinished runs': Object.values(results)
-      .flat()
-      .filter((result) => result.answerCountToTarget === null).length,
-    'target met': randomCount / targetedCount >= (model === RULE_MODEL ? RULE_MODEL_TARGET_RATIO : 1),
+    ...Object.fromEntries([...results.keys()].map((strategy) => [strategy, getAnswerCount(strategy)])),
+    'random / targeted': Number(ratio.toFixed(2)),
+    'unfinished runs': [...results.values()].flat().filter((run) => run.answerCountToTarget === null).length,
+    'target met': ratio >= (model === RULE_MODEL ? RULE_MODEL_TARGET_RATIO : 1),
   };
 }
 
@@ -75,7 +64,6 @@ function formatCalibration(summary: CalibrationSummary): TableRow {
   return {
     'absolute error': convertToPoints(summary.meanAbsoluteError),
     'signed error': convertToPoints(summary.meanSignedError),
-    'last five exams': convertToPoints(summary.baselineMeanAbsoluteError),
     'estimate >= 90%': summary.readyCount,
     'of which true < 75%': summary.falseReadyCount,
   };
@@ -85,38 +73,33 @@ async function runSimulation(): Promise<void> {
   const { seeds, models } = parseOptions();
   const index = await loadOfficialIndex();
   const efficiencyRows: TableRow[] = [];
-  const modelRows: TableRow[] = [];
-  const strategyRows: TableRow[] = [];
+  const calibrationRows: TableRow[] = [];
 
   for (const model of models) {
     console.log(`Simulating the ${model.name} model, seeds ${seeds[0]} to ${seeds.at(-1)}`);
-    const simulateLearners = (strategy: StudyStrategy): StudyResult[] =>
-      seeds.map((seed) => simulateStudy(index, model, strategy, seed));
-    const results: StrategyResults = {
-      targeted: simulateLearners(createTargetedSelector),
-      random: simulateLearners(createRandomSelector),
-      examReview: simulateLearners(createExamReviewSelector),
-    };
-    efficiencyRows.push(createEfficiencyRow(model, results));
-    for (const [strategy, strategyResults] of Object.entries(results)) {
-      strategyRows.push({
+    const results: StrategyResults = new Map();
+    for (const [strategy, createSelector] of Object.entries(STUDY_STRATEGIES)) {
+      // Only an exam can have blanks, so without one no estimate could observe them.
+      const modelStrategy = model.leavesBlanks ? addPeriodicExams(createSelector) : createSelector;
+      const runs = seeds.map((seed) => simulateStudy(index, model, modelStrategy, seed));
+      const summary = summarizeCalibration(runs);
+      const isCalibrated = meetsCalibrationTargets(summary);
+      results.set(strategy, runs);
+      calibrationRows.push({
         model: model.name,
         strategy,
-        ...formatCalibration(summarizeCalibration(strategyResults)),
+        ...formatCalibration(summary),
+        'targets met': isCalibrated,
       });
+      if (!isCalibrated) process.exitCode = 1;
     }
-    const summary = summarizeCalibration(Object.values(results).flat());
-    const isCalibrated = meetsCalibrationTargets(summary);
-    modelRows.push({ model: model.name, ...formatCalibration(summary), 'targets met': isCalibrated });
-    if (!isCalibrated) process.exitCode = 1;
+    if (canReachTarget(model)) efficiencyRows.push(createEfficiencyRow(model, results));
   }
 
   console.log('\nMean answers to a true pass probability of 90%');
   console.table(efficiencyRows);
-  console.log('\nCalibration by model, in percentage points (a missed target sets exit code 1)');
-  console.table(modelRows);
-  console.log('\nCalibration by model and strategy');
-  console.table(strategyRows);
+  console.log('\nCalibration by model and strategy, in percentage points (a missed target sets exit code 1)');
+  console.table(calibrationRows);
 }
 
 runCommand(runSimulation);

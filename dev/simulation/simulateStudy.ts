@@ -1,9 +1,10 @@
-import { READINESS_EXAM_COUNT } from '../../domain/exam';
+import { createLearnerState } from '../../domain/learnerState';
+import { DAY_MS } from '../../domain/localDay';
 import type { QuestionIndex } from '../../domain/questionIndex';
 import { applyAnswer, type QuestionStat } from '../../domain/questionStat';
-import { DAY_MS } from '../../domain/readiness/assessRules';
 import { estimatePassProbability } from '../../domain/readiness/estimatePassProbability';
 import { createSeededRandom } from '../createSeededRandom';
+import { createItemRecorder } from './createItemRecorder';
 import { createLearner } from './createLearner';
 import type { LearnerModel } from './learnerModels';
 import type { StudyStrategy } from './studyStrategies';
@@ -11,7 +12,6 @@ import type { StudyStrategy } from './studyStrategies';
 export interface CalibrationSample {
   trueProbability: number;
   estimatedProbability: number;
-  recentExamPassRate: number;
 }
 
 export interface StudyResult {
@@ -22,10 +22,18 @@ export interface StudyResult {
 
 const TARGET_PROBABILITY = 0.9;
 export const MAX_ANSWER_COUNT = 30_000;
+/** The length of a run whose model may never reach TARGET_PROBABILITY. */
+const FIXED_ANSWER_COUNT = 4000;
 const ANSWERS_PER_DAY = 60;
 const SAMPLE_INTERVAL_ANSWERS = 200;
 /** Study continues past the target, so that calibration also covers well-prepared learners. */
 const STUDY_EXTENSION_FACTOR = 1.25;
+/** A local midnight, so that the learner's days are those by which retests fall due. */
+const START_TIME = new Date(2027, 0, 1).getTime();
+
+export function canReachTarget(model: LearnerModel): boolean {
+  return !model.isStatic && !model.leavesBlanks;
+}
 
 /** Simulates one learner. Equal seeds give the same initial learner under every strategy. */
 export function simulateStudy(
@@ -37,40 +45,43 @@ export function simulateStudy(
   const random = createSeededRandom(seed);
   const learner = createLearner(index, model, random);
   const selectSession = createSelector(index, random);
+  const recordItem = createItemRecorder(index);
+  const state = createLearnerState();
   const stats = new Map<string, QuestionStat>();
-  const examVerdicts: boolean[] = [];
   const samples: CalibrationSample[] = [];
   let answerCount = 0;
   let answerCountToTarget: number | null = null;
-  let answerLimit = MAX_ANSWER_COUNT;
+  let answerLimit = canReachTarget(model) ? MAX_ANSWER_COUNT : FIXED_ANSWER_COUNT;
   let nextSampleAnswerCount = SAMPLE_INTERVAL_ANSWERS / 2;
-  const getNow = (): number => (answerCount * DAY_MS) / ANSWERS_PER_DAY;
+  const getNow = (): number => START_TIME + (answerCount * DAY_MS) / ANSWERS_PER_DAY;
   const getDay = (): number => Math.floor(answerCount / ANSWERS_PER_DAY);
 
   while (answerCount < answerLimit) {
-    for (const questionId of selectSession(stats, getNow())) {
-      const answer = { ...learner.answerQuestion(questionId, getDay()), answeredAt: getNow() };
-      stats.set(questionId, applyAnswer(stats.get(questionId), answer));
+    const { mode, questionIds } = selectSession({ state, stats }, getNow());
+    for (const questionId of questionIds) {
+      const isCorrect = learner.answerQuestion(questionId, mode, getDay());
+      const answeredAt = getNow();
+      recordItem(state, questionId, { mode, isCorrect, answeredAt });
       answerCount += 1;
+      if (isCorrect === null) continue;
+      // No strategy reads the given answer, so every statement is taken as true.
+      const answer = { questionId, givenAnswer: isCorrect, isCorrect, answeredAt };
+      stats.set(questionId, applyAnswer(stats.get(questionId), answer));
     }
 
-    const trueProbability = learner.getTruePassProbability(getDay());
-    if (answerCountToTarget === null && trueProbability >= TARGET_PROBABILITY) {
+    const isTargetPending = canReachTarget(model) && answerCountToTarget === null;
+    if (isTargetPending && learner.getTruePassProbability(getDay()) >= TARGET_PROBABILITY) {
       answerCountToTarget = answerCount;
       answerLimit = answerCount * STUDY_EXTENSION_FACTOR;
     }
-    // The baseline gets an exam verdict after every session, which neither teaches nor counts as answers.
-    examVerdicts.push(random() < trueProbability);
 
     if (answerCount < nextSampleAnswerCount) continue;
     nextSampleAnswerCount += SAMPLE_INTERVAL_ANSWERS;
-    const estimate = estimatePassProbability(index, [...stats.values()], getNow());
+    const estimate = estimatePassProbability(index, state, getNow());
     if (estimate.status === 'insufficient') continue;
-    const recentVerdicts = examVerdicts.slice(-READINESS_EXAM_COUNT);
     samples.push({
-      trueProbability,
+      trueProbability: learner.getTruePassProbability(getDay()),
       estimatedProbability: estimate.probability,
-      recentExamPassRate: recentVerdicts.filter(Boolean).length / recentVerdicts.length,
     });
   }
   return { answerCountToTarget, samples };

@@ -5,7 +5,6 @@ export interface CalibrationSummary {
   meanAbsoluteError: number;
   /** Positive where the estimate is optimistic. */
   meanSignedError: number;
-  baselineMeanAbsoluteError: number;
   readyCount: number;
   /** Samples estimated as ready whose true probability is below UNPREPARED_PROBABILITY. */
   falseReadyCount: number;
@@ -13,8 +12,8 @@ export interface CalibrationSummary {
 
 const READY_PROBABILITY = 0.9;
 const UNPREPARED_PROBABILITY = 0.75;
-const MAX_MEAN_ABSOLUTE_ERROR = 0.1;
-const MAX_FALSE_READY_SHARE = 0.05;
+const MAX_MEAN_ABSOLUTE_ERROR = 0.08;
+const MAX_FALSE_READY_SHARE = 0.02;
 
 export function summarizeCalibration(results: StudyResult[]): CalibrationSummary {
   const samples = results.flatMap((result) => result.samples);
@@ -26,9 +25,6 @@ export function summarizeCalibration(results: StudyResult[]): CalibrationSummary
       Math.abs(sample.estimatedProbability - sample.trueProbability),
     ),
     meanSignedError: computeMean((sample) => sample.estimatedProbability - sample.trueProbability),
-    baselineMeanAbsoluteError: computeMean((sample) =>
-      Math.abs(sample.recentExamPassRate - sample.trueProbability),
-    ),
     readyCount: readySamples.length,
     falseReadyCount: readySamples.filter((sample) => sample.trueProbability < UNPREPARED_PROBABILITY).length,
   };
@@ -37,7 +33,6 @@ export function summarizeCalibration(results: StudyResult[]): CalibrationSummary
 export function meetsCalibrationTargets(summary: CalibrationSummary): boolean {
   return (
     summary.meanAbsoluteError <= MAX_MEAN_ABSOLUTE_ERROR &&
-    summary.meanAbsoluteError < summary.baselineMeanAbsoluteError &&
     summary.falseReadyCount <= MAX_FALSE_READY_SHARE * summary.readyCount
   );
 }

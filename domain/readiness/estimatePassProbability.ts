@@ -1,69 +1,58 @@
 import { sumBy } from '../collections';
-import type { QuestionIndex } from '../questionIndex';
-import type { QuestionStat } from '../questionStat';
-import { assessRules } from './assessRules';
-import { computePassProbability } from './computePassProbability';
-import { computeRecencyFactor } from './computeRecencyFactor';
-import { fitLearnerProfile } from './fitLearnerProfile';
-import { getErrorProbability } from './knowledgeTracing';
-import { collectHistories, type TopicHistory } from './ruleHistory';
+import { computeTopicCounts, getRuleRecord, type LearnerState } from '../learnerState';
+import type { IndexedTopic, QuestionIndex } from '../questionIndex';
+import { listRiskTopics, type RiskTopic } from '../riskTopics';
+import { computePassProbability, type TopicRisk } from './computePassProbability';
+import { estimateTopicErrors, type TopicErrorEstimate } from './estimateTopicErrors';
 
-export type PassEstimate =
+export type PassEstimate = { riskTopics: RiskTopic[] } & (
   | { status: 'insufficient'; missingAnswerCount: number; requiredAnswerCount: number }
-  | { status: 'available'; probability: number; costliestTopicIds: string[] };
+  | { status: 'available'; probability: number; expectedErrorCount: number }
+);
 
-/** Distinct statements: two mock exams or four targeted quizzes. With fewer, one error weighs too much. */
-const REQUIRED_ANSWER_COUNT = 50;
-/** Enforces breadth: the required answers span at least eight topics. */
-const MAX_COUNTED_ANSWERS_PER_TOPIC = 7;
-const COSTLIEST_TOPIC_COUNT = 3;
+/** Distinct statements, which two mock exams provide. Nothing is known about a topic without them. */
+export const REQUIRED_ANSWERS_PER_TOPIC = 2;
 
-function countEvidence(answerCountsByTopic: number[]): number {
-  const answerCount = sumBy(answerCountsByTopic, (count) => Math.min(count, MAX_COUNTED_ANSWERS_PER_TOPIC));
-  return Math.min(answerCount, REQUIRED_ANSWER_COUNT);
+function countRequiredAnswers({ questions }: IndexedTopic): number {
+  return Math.min(questions.length, REQUIRED_ANSWERS_PER_TOPIC);
 }
 
-function countAnsweredQuestions({ rules }: TopicHistory): number {
-  return sumBy(rules, ({ stats }) => stats.length);
+function countMissingAnswers(topic: IndexedTopic, { rules }: LearnerState): number {
+  const count = sumBy(
+    topic.rules,
+    ({ groupId }) => getRuleRecord(rules, groupId).evidence.statementIds.length,
+  );
+  return Math.max(countRequiredAnswers(topic) - count, 0);
 }
 
-/** Estimates the probability of passing a blueprint exam at `now`. docs/estimate.md explains the method. */
+function computeExpectedErrorCount(risks: TopicRisk[]): number {
+  return sumBy(risks, (risk) => risk.questionsPerExam * risk.errorProbability);
+}
+
+/** Estimates the outcome of a blueprint exam at `now`. docs/estimate.md explains the method. */
 export function estimatePassProbability(
   index: QuestionIndex,
-  stats: QuestionStat[],
+  state: LearnerState,
   now: number,
 ): PassEstimate {
-  const histories = collectHistories(index, stats);
-  const requiredAnswerCount = countEvidence(index.map(({ questions }) => questions.length));
-  const missingAnswerCount = requiredAnswerCount - countEvidence(histories.map(countAnsweredQuestions));
-  if (missingAnswerCount > 0) return { status: 'insufficient', missingAnswerCount, requiredAnswerCount };
+  const riskTopics = listRiskTopics(index.map((topic) => computeTopicCounts(topic, state.rules)));
+  const missingAnswerCount = sumBy(index, (topic) => countMissingAnswers(topic, state));
+  if (missingAnswerCount > 0) {
+    const requiredAnswerCount = sumBy(index, countRequiredAnswers);
+    return { status: 'insufficient', missingAnswerCount, requiredAnswerCount, riskTopics };
+  }
 
-  const profile = fitLearnerProfile(histories.flatMap(({ rules }) => rules));
-  const topics = histories.map((history) => ({
-    ...history.topic,
-    rules: assessRules(history, profile, now),
-  }));
-  const recencyFactor = computeRecencyFactor(
-    topics.flatMap(({ rules }) => rules),
-    profile,
-  );
-  const risks = topics.map(({ id, questionsPerExam, rules }) => {
-    const guessProbability = sumBy(rules, (rule) => rule.guessProbability);
-    const errorProbability = Math.min(recencyFactor * getErrorProbability(guessProbability, profile), 1);
-    return {
-      id,
-      questionsPerExam,
-      errorProbability,
-      expectedErrorCount: questionsPerExam * errorProbability,
-    };
-  });
-
+  const topics = index.map((topic) => ({ ...topic, errors: estimateTopicErrors(topic, index, state, now) }));
+  /** Returns the least loss that the estimates give, but no less than that of the floor. */
+  function combineLosses(computeLoss: (risks: TopicRisk[]) => number): number {
+    const getLoss = (key: keyof TopicErrorEstimate): number =>
+      computeLoss(topics.map((topic) => ({ ...topic, errorProbability: topic.errors[key] })));
+    return Math.max(Math.min(getLoss('byRule'), getLoss('withRecall'), getLoss('ceiling')), getLoss('floor'));
+  }
   return {
     status: 'available',
-    probability: computePassProbability(risks),
-    costliestTopicIds: risks
-      .sort((a, b) => b.expectedErrorCount - a.expectedErrorCount)
-      .slice(0, COSTLIEST_TOPIC_COUNT)
-      .map(({ id }) => id),
+    probability: 1 - combineLosses((risks) => 1 - computePassProbability(risks)),
+    expectedErrorCount: combineLosses(computeExpectedErrorCount),
+    riskTopics,
   };
 }

@@ -1,69 +1,47 @@
-import { getStatementId, type IndexedQuestion, type QuestionIndex } from '../questionIndex';
-import type { QuestionStat } from '../questionStat';
-import { shuffleItems, type RandomSource } from '../random';
-import { assessRules } from './assessRules';
-import { fitLearnerProfile } from './fitLearnerProfile';
-import { collectHistories, type RuleHistory, type TopicHistory } from './ruleHistory';
+import { computeTopicCounts, getRuleRecord, type RuleRecords } from '../learnerState';
+import type { QuestionIndex } from '../questionIndex';
+import { shuffleItems } from '../random';
+import { isRetestDue } from '../ruleProgress';
+import { selectRuleQuestions, type SelectionOptions } from '../ruleSelection';
+import { getTopicLevel, rankTopics } from '../topicProgress';
 
-export interface TargetedSelectionOptions {
-  count: number;
-  now: number;
-  random: RandomSource;
-}
+const MISSED_RULE_QUOTA = 7;
+const WEAKEST_TOPIC_QUOTA = 4;
+/** Each consecutive correct answer multiplies a rule's priority by this. */
+const STREAK_PRIORITY_FACTOR = 0.65;
 
-/** A review cannot prove a rule known, so without a discount an exhausted rule would return forever. */
-const REPETITION_DISCOUNT = 0.3;
-
-/** Returns 1 for a rule without repetitions, times REPETITION_DISCOUNT for each repetition of all its statements. */
-function getRepetitionFactor({ questions, repetitionCount }: RuleHistory): number {
-  return REPETITION_DISCOUNT ** (repetitionCount / questions.length);
-}
-
-/** Returns the rules in descending order of the guesses that they are expected to cause in an exam. */
-function rankRules(histories: TopicHistory[], now: number, random: RandomSource): RuleHistory[] {
-  const profile = fitLearnerProfile(histories.flatMap(({ rules }) => rules));
-  const candidates = histories.flatMap((topicHistory) =>
-    assessRules(topicHistory, profile, now).map(({ history, guessProbability }) => ({
-      history,
-      priority: topicHistory.topic.questionsPerExam * guessProbability * getRepetitionFactor(history),
-      tieBreaker: random(),
-    })),
-  );
-  return candidates
-    .sort((a, b) => b.priority - a.priority || a.tieBreaker - b.tieBreaker)
-    .map(({ history }) => history);
-}
-
-/**
- * Returns a rule's unseen questions in random order, then the others from the least recently answered.
- * The order is independent of whether a statement is true, so it reveals no answer.
- */
-function orderQuestions({ questions, stats }: RuleHistory, random: RandomSource): IndexedQuestion[] {
-  const answerTimesById = new Map(stats.map((stat) => [stat.questionId, stat.lastAnsweredAt]));
-  const getAnswerTime = ({ id }: IndexedQuestion): number =>
-    answerTimesById.get(id) ?? Number.MIN_SAFE_INTEGER;
-  return shuffleItems(questions, random).sort((a, b) => getAnswerTime(a) - getAnswerTime(b));
-}
-
-/** Returns the shuffled ids of up to `count` distinct statements, one from each of the highest-ranked rules. */
+/** Returns the shuffled ids of up to `count` distinct statements, each of a different rule if there are enough. */
 export function selectTargetedQuestions(
   index: QuestionIndex,
-  stats: QuestionStat[],
-  { count, now, random }: TargetedSelectionOptions,
+  records: RuleRecords,
+  { count, now, random }: SelectionOptions,
 ): string[] {
-  const questionIdsByStatementId = new Map<string, string>();
-  const ruleQueue = rankRules(collectHistories(index, stats), now, random);
+  const candidates = index
+    .flatMap(({ id: topicId, questionsPerExam, questions, rules }) =>
+      rules.map((rule) => {
+        const { progress } = getRuleRecord(records, rule.groupId);
+        const examFrequency = (questionsPerExam * rule.questions.length) / questions.length;
+        const priority = examFrequency * STREAK_PRIORITY_FACTOR ** progress.correctStreak;
+        return { rule, topicId, progress, priority, tieBreaker: random() };
+      }),
+    )
+    .sort((a, b) => b.priority - a.priority || a.tieBreaker - b.tieBreaker);
+  const topics = index.map((topic) => computeTopicCounts(topic, records));
 
-  while (questionIdsByStatementId.size < count) {
-    const rule = ruleQueue.shift();
-    if (!rule) break;
-    const question = orderQuestions(rule, random).find(
-      (candidate) => !questionIdsByStatementId.has(getStatementId(candidate)),
-    );
-    if (!question) continue;
-    questionIdsByStatementId.set(getStatementId(question), question.id);
-    // The rule is dequeued again only if `index` has fewer rules than `count`.
-    ruleQueue.push(rule);
-  }
-  return shuffleItems([...questionIdsByStatementId.values()], random);
+  const missed = candidates.filter(({ progress }) => progress.state === 'retestPending');
+  const urgent = missed.filter(({ progress }) => progress.isLastAnswerWrong || isRetestDue(progress, now));
+  const weakestTopic = rankTopics(topics).find((topic) => getTopicLevel(topic) === 'weak');
+  const unratedTopics = shuffleItems(topics, random)
+    .filter((topic) => ['unanswered', 'undetermined'].includes(getTopicLevel(topic)))
+    .sort((a, b) => a.answerCount - b.answerCount);
+
+  const ordered = [
+    ...[...new Set([...urgent, ...missed])].slice(0, MISSED_RULE_QUOTA),
+    ...candidates
+      .filter(({ topicId, progress }) => topicId === weakestTopic?.id && progress.state !== 'learned')
+      .slice(0, WEAKEST_TOPIC_QUOTA),
+    ...unratedTopics.flatMap(({ id }) => candidates.find(({ topicId }) => topicId === id) ?? []),
+    ...candidates,
+  ];
+  return selectRuleQuestions([...new Set(ordered.map(({ rule }) => rule))], records, { count, random });
 }

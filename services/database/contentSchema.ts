@@ -43,6 +43,7 @@ export const questions = sqliteTable(
   (table) => [
     // Covers the question index and the per-topic counts, which then read no statement text.
     index('questions_by_topic').on(table.topicId, table.id, table.groupId, table.answer, table.duplicateOfId),
+    index('questions_by_group').on(table.groupId),
     index('questions_by_figure').on(table.figureId),
   ],
 );

@@ -6,6 +6,7 @@ import type { SqlConnection, SqlValue } from '../dependencies';
 /** The query builder that repositories receive. */
 export type Executor = SqliteRemoteDatabase;
 
+/** Must await each statement before it sends the next. */
 type Operation<Result> = (executor: Executor) => Promise<Result>;
 
 export interface Database {
@@ -20,24 +21,10 @@ export interface Database {
 /** Serialises every operation through one mutex: expo-sqlite does not isolate a transaction from other queries. */
 export function createDatabase(connection: SqlConnection): Database {
   const mutex = new Mutex();
-  const startedQueries: Promise<unknown>[] = [];
   const executor = drizzle(async (sql, parameters, method) => {
-    const query = connection.runQuery(sql, parameters as SqlValue[]);
-    startedQueries.push(query);
-    const rows = await query;
+    const rows = await connection.runQuery(sql, parameters as SqlValue[]);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
-
-  function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return mutex.runExclusive(async () => {
-      try {
-        return await operation();
-      } finally {
-        // When one of several concurrent reads fails, the others are still running.
-        await Promise.allSettled(startedQueries.splice(0));
-      }
-    });
-  }
 
   async function runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
     try {
@@ -63,9 +50,9 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
-    read: (operation) => runExclusive(() => operation(executor)),
-    write: (operation) => runExclusive(() => runTransaction(operation)),
-    writeWithoutForeignKeys: (operation) => runExclusive(() => runWithoutForeignKeys(operation)),
-    close: () => runExclusive(connection.close),
+    read: (operation) => mutex.runExclusive(() => operation(executor)),
+    write: (operation) => mutex.runExclusive(() => runTransaction(operation)),
+    writeWithoutForeignKeys: (operation) => mutex.runExclusive(() => runWithoutForeignKeys(operation)),
+    close: () => mutex.runExclusive(connection.close),
   };
 }

@@ -1,6 +1,9 @@
 /** The learner's tables. None has a key to a content table, so rows outlive a withdrawn question. */
+import { sql } from 'drizzle-orm/sql';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { RuleRecord } from '../../domain/learnerState';
+import type { TopicEvidence } from '../../domain/readiness/evidence';
 import type { SessionMode, SessionOrder, SessionState } from '../../domain/session';
 
 export const sessions = sqliteTable(
@@ -36,8 +39,15 @@ export const sessionItems = sqliteTable(
     givenAnswer: integer('given_answer', { mode: 'boolean' }),
     isCorrect: integer('is_correct', { mode: 'boolean' }),
     answeredAt: integer('answered_at'),
+    /** The order of grading across sessions. The items of an exam share one value. */
+    gradeSequence: integer('grade_sequence'),
   },
-  (table) => [primaryKey({ columns: [table.sessionId, table.position] })],
+  (table) => [
+    primaryKey({ columns: [table.sessionId, table.position] }),
+    index('session_items_by_grade')
+      .on(table.gradeSequence)
+      .where(sql`grade_sequence is not null`),
+  ],
 );
 
 export const questionStats = sqliteTable('question_stats', {
@@ -48,14 +58,27 @@ export const questionStats = sqliteTable('question_stats', {
   lastAnsweredAt: integer('last_answered_at'),
   inReview: integer('in_review', { mode: 'boolean' }).notNull(),
   reviewStreak: integer('review_streak').notNull(),
-  firstAnswer: integer('first_answer', { mode: 'boolean' }),
-  firstAnsweredAt: integer('first_answered_at'),
-  lastRetestAnswer: integer('last_retest_answer', { mode: 'boolean' }),
-  lastRetestedAt: integer('last_retested_at'),
 });
 
 export const savedQuestions = sqliteTable('saved_questions', {
   /** Insertion order. */
   sequence: integer('sequence').primaryKey(),
   questionId: text('question_id').notNull().unique(),
+});
+
+/** This table and the next hold the LearnerState, which is derived from `sessionItems`. */
+export const ruleRecords = sqliteTable('rule_records', {
+  groupId: text('group_id').primaryKey(),
+  record: text('record', { mode: 'json' }).$type<RuleRecord>().notNull(),
+});
+
+export const topicEvidence = sqliteTable('topic_evidence', {
+  topicId: text('topic_id').primaryKey(),
+  evidence: text('evidence', { mode: 'json' }).$type<TopicEvidence>().notNull(),
+});
+
+/** Has one row once the LearnerState is derived. Without it, the next import derives the state again. */
+export const learnerStateMeta = sqliteTable('learner_state_meta', {
+  /** The grouping of the questions for which the state was derived. */
+  grouping: text('grouping').notNull(),
 });

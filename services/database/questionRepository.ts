@@ -1,15 +1,16 @@
 import { eq, inArray } from 'drizzle-orm/sql';
 
 import { aggregateTuples } from './bulkRows';
-import { examBlueprint, figures, questionGroups, questions } from './contentSchema';
+import { examBlueprint, figures, questionGroups, questions, topics } from './contentSchema';
 import type { Executor } from './createDatabase';
 import type { QuestionDetail } from '../../domain/content';
-import type { QuestionIndex } from '../../domain/questionIndex';
+import { createIndexedTopic, type QuestionIndex } from '../../domain/questionIndex';
 
 export async function selectQuestionIndex(executor: Executor): Promise<QuestionIndex> {
   const rows = await executor
     .select({
       id: examBlueprint.topicId,
+      number: topics.number,
       questionsPerExam: examBlueprint.questionsPerExam,
       tuples: aggregateTuples<[string, string, number, string | null]>(
         questions.id,
@@ -19,18 +20,21 @@ export async function selectQuestionIndex(executor: Executor): Promise<QuestionI
       ),
     })
     .from(examBlueprint)
+    .innerJoin(topics, eq(topics.id, examBlueprint.topicId))
     .innerJoin(questions, eq(questions.topicId, examBlueprint.topicId))
     .groupBy(examBlueprint.topicId);
 
-  return rows.map(({ tuples, ...topic }) => ({
-    ...topic,
-    questions: tuples.map(([id, groupId, answer, duplicateOfId]) => ({
-      id,
-      groupId,
-      answer: answer === 1,
-      duplicateOfId,
-    })),
-  }));
+  return rows.map(({ tuples, ...topic }) =>
+    createIndexedTopic({
+      ...topic,
+      questions: tuples.map(([id, groupId, answer, duplicateOfId]) => ({
+        id,
+        groupId,
+        answer: answer === 1,
+        duplicateOfId,
+      })),
+    }),
+  );
 }
 
 /** Returns the questions in the order of `questionIds`, without the withdrawn ones. */

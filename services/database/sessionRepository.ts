@@ -1,13 +1,16 @@
-import { and, eq, exists, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm/sql';
+import { and, eq, exists, inArray, isNull, ne, sql } from 'drizzle-orm/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import { upsertRows } from './bulkRows';
 import { questions } from './contentSchema';
 import type { Executor } from './createDatabase';
-import { memoizePreparedQuery } from './memoizePreparedQuery';
-import { questionStats, sessionItems, sessions } from './progressSchema';
-import type { QuestionStat } from '../../domain/questionStat';
-import type { Session, SessionItem, SessionWithItems } from '../../domain/session';
+import { sessionItems, sessions } from './progressSchema';
+import {
+  SessionUnavailableError,
+  type Session,
+  type SessionItem,
+  type SessionWithItems,
+} from '../../domain/session';
 
 const { sequence: _sequence, ...sessionColumns } = getTableColumns(sessions);
 
@@ -18,7 +21,11 @@ const itemColumns = {
   isCorrect: sessionItems.isCorrect,
 };
 
-const isInSession = eq(sessionItems.sessionId, sql.placeholder('sessionId'));
+/** The condition lets SQLite use the partial index. It evaluates the subquery once per statement. */
+const nextGradeSequence = sql`(
+  select coalesce(max(grade_sequence), 0) + 1 from session_items where grade_sequence is not null
+)`;
+
 export const isActiveStudySession = and(eq(sessions.state, 'active'), ne(sessions.mode, 'exam'));
 
 export async function insertSession(
@@ -31,74 +38,55 @@ export async function insertSession(
   await upsertRows(executor, sessionItems, itemRows);
 }
 
-const getItemsQuery = memoizePreparedQuery((executor) =>
-  executor.select(itemColumns).from(sessionItems).where(isInSession).orderBy(sessionItems.position).prepare(),
-);
-
 export function selectItems(executor: Executor, sessionId: string): Promise<SessionItem[]> {
-  return getItemsQuery(executor).all({ sessionId });
+  return executor
+    .select(itemColumns)
+    .from(sessionItems)
+    .where(eq(sessionItems.sessionId, sessionId))
+    .orderBy(sessionItems.position);
 }
 
-const getSessionQuery = memoizePreparedQuery((executor) =>
-  executor
-    .select(sessionColumns)
-    .from(sessions)
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare(),
-);
+export async function selectSessionFields(executor: Executor, sessionId: string): Promise<Session> {
+  const [session] = await executor.select(sessionColumns).from(sessions).where(eq(sessions.id, sessionId));
+  if (!session) throw new SessionUnavailableError(`No session has id ${sessionId}.`);
+  return session;
+}
 
 export async function selectSession(executor: Executor, sessionId: string): Promise<SessionWithItems> {
-  const [session] = await getSessionQuery(executor).all({ sessionId });
-  if (!session) throw new Error(`No session has id ${sessionId}.`);
+  const session = await selectSessionFields(executor, sessionId);
   return { ...session, items: await selectItems(executor, sessionId) };
 }
 
-const getActiveExamQuery = memoizePreparedQuery((executor) =>
-  executor
+export async function selectActiveExam(executor: Executor): Promise<SessionWithItems | null> {
+  const [exam] = await executor
     .select({ id: sessions.id })
     .from(sessions)
-    .where(and(eq(sessions.state, 'active'), eq(sessions.mode, 'exam')))
-    .prepare(),
-);
-
-export async function selectActiveExam(executor: Executor): Promise<SessionWithItems | null> {
-  const [exam] = await getActiveExamQuery(executor).all();
+    .where(and(eq(sessions.state, 'active'), eq(sessions.mode, 'exam')));
   return exam ? selectSession(executor, exam.id) : null;
 }
 
-/** Everything that grading one study answer requires. */
+/** What grading one study answer requires, without reading the session's other items. */
 export interface AnswerTarget {
-  session: Pick<Session, 'mode' | 'state'>;
   item: SessionItem;
   correctAnswer: boolean;
-  stat: QuestionStat | null;
   blankCount: number;
 }
-
-const getAnswerTargetQuery = memoizePreparedQuery((executor) =>
-  executor
-    .select({
-      session: { mode: sessions.mode, state: sessions.state },
-      item: itemColumns,
-      correctAnswer: questions.answer,
-      stat: questionStats,
-      blankCount: executor.$count(sessionItems, and(isInSession, isNull(sessionItems.givenAnswer))),
-    })
-    .from(sessionItems)
-    .innerJoin(sessions, eq(sessions.id, sessionItems.sessionId))
-    .innerJoin(questions, eq(questions.id, sessionItems.questionId))
-    .leftJoin(questionStats, eq(questionStats.questionId, sessionItems.questionId))
-    .where(and(isInSession, eq(sessionItems.position, sql.placeholder('position'))))
-    .prepare(),
-);
 
 export async function selectAnswerTarget(
   executor: Executor,
   sessionId: string,
   position: number,
-): Promise<AnswerTarget> {
-  const [target] = await getAnswerTargetQuery(executor).all({ sessionId, position });
-  if (!target) throw new Error(`Session ${sessionId} has no question at position ${position}.`);
+): Promise<AnswerTarget | undefined> {
+  const isInSession = eq(sessionItems.sessionId, sessionId);
+  const [target] = await executor
+    .select({
+      item: itemColumns,
+      correctAnswer: questions.answer,
+      blankCount: executor.$count(sessionItems, and(isInSession, isNull(sessionItems.givenAnswer))),
+    })
+    .from(sessionItems)
+    .innerJoin(questions, eq(questions.id, sessionItems.questionId))
+    .where(and(isInSession, eq(sessionItems.position, position)));
   return target;
 }
 
@@ -118,21 +106,25 @@ export async function updateItemAnswer(
 ): Promise<void> {
   await executor
     .update(sessionItems)
-    .set({ givenAnswer, isCorrect, answeredAt })
+    .set({ givenAnswer, isCorrect, answeredAt, gradeSequence: isCorrect === null ? null : nextGradeSequence })
     .where(and(eq(sessionItems.sessionId, sessionId), eq(sessionItems.position, position)));
 }
 
-/** Stores `isCorrect` for every answered item of a session. */
+/** Grades every item of an exam. `isCorrect` stays null for a blank. */
 export async function updateItemGrades(
   executor: Executor,
   sessionId: string,
   items: SessionItem[],
 ): Promise<void> {
   const correctPositions = items.filter((item) => item.isCorrect).map((item) => item.position);
+  const isCorrect = inArray(sessionItems.position, correctPositions);
   await executor
     .update(sessionItems)
-    .set({ isCorrect: inArray(sessionItems.position, correctPositions) })
-    .where(and(eq(sessionItems.sessionId, sessionId), isNotNull(sessionItems.givenAnswer)));
+    .set({
+      isCorrect: sql`iif(${isNull(sessionItems.givenAnswer)}, null, ${isCorrect})`,
+      gradeSequence: nextGradeSequence,
+    })
+    .where(eq(sessionItems.sessionId, sessionId));
 }
 
 export async function abandonActiveStudySession(executor: Executor, endedAt: number): Promise<void> {

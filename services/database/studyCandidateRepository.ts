@@ -4,6 +4,7 @@ import { aggregateTuples } from './bulkRows';
 import { questions } from './contentSchema';
 import type { Executor } from './createDatabase';
 import { questionStats, savedQuestions } from './progressSchema';
+import { getStatementId } from '../../domain/questionIndex';
 import type { StudyCandidate } from '../../domain/studySelection';
 
 /** A question must meet every condition that is set. */
@@ -31,11 +32,21 @@ export async function selectStudyCandidates(
   filter: QuestionFilter,
 ): Promise<StudyCandidate[]> {
   const rows = await executor
-    .select({ tuples: aggregateTuples<[string, number]>(questions.id, isNotNull(questionStats.questionId)) })
+    .select({
+      tuples: aggregateTuples<[string, string | null, number]>(
+        questions.id,
+        questions.duplicateOfId,
+        isNotNull(questionStats.questionId),
+      ),
+    })
     .from(questions)
     .leftJoin(questionStats, eq(questionStats.questionId, questions.id))
     .where(buildCondition(executor, filter));
   return rows.flatMap(({ tuples }) =>
-    tuples.map(([questionId, isSeen]) => ({ questionId, isSeen: isSeen === 1 })),
+    tuples.map(([id, duplicateOfId, isSeen]) => ({
+      questionId: id,
+      statementId: getStatementId({ id, duplicateOfId }),
+      isSeen: isSeen === 1,
+    })),
   );
 }

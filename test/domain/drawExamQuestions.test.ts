@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { createSeededRandom } from '../../dev/createSeededRandom';
 import { drawExamQuestions } from '../../domain/drawExamQuestions';
-import type { IndexedTopic } from '../../domain/questionIndex';
+import { createIndexedTopic, type IndexedTopic } from '../../domain/questionIndex';
 
 /** The id "a1x" is question x of group a1 in topic a. `originalIds` maps a duplicate to its original. */
 function createTopic(
@@ -16,7 +16,7 @@ function createTopic(
     answer: true,
     duplicateOfId: originalIds[id] ?? null,
   }));
-  return { id: ids[0][0], questionsPerExam, questions };
+  return createIndexedTopic({ id: ids[0][0], number: 1, questionsPerExam, questions });
 }
 
 function checkDraws(index: IndexedTopic[], lastExamIds: string[], checkDraw: (ids: string[]) => void) {

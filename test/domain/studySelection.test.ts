@@ -8,6 +8,7 @@ import {
 
 const candidates = Array.from({ length: 30 }, (_, index) => ({
   questionId: `Q${index}`,
+  statementId: `Q${index}`,
   isSeen: index < 26,
 }));
 const UNSEEN_IDS = ['Q26', 'Q27', 'Q28', 'Q29'];

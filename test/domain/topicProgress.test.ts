@@ -18,6 +18,7 @@ test.each([
 test.each([
   [0, 0, 'unanswered'],
   [9, 9, 'undetermined'],
+  [9, 0, 'undetermined'],
   [10, 2, 'weak'],
   [1000, 101, 'weak'],
   [10, 1, 'strong'],

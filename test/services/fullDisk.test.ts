@@ -101,9 +101,7 @@ describe('when the statistics table has no free space', () => {
     fillDisk(app);
     expect(() => {
       for (let index = 0; index < 10_000; index += 1) {
-        app.sqlite.run('insert into question_stats values (?, 1, 0, 1, 0, 0, 0, 1, 0, null, null)', [
-          `withdrawn-${index}`,
-        ]);
+        app.sqlite.run('insert into question_stats values (?, 1, 0, 1, 0, 0, 0)', [`withdrawn-${index}`]);
       }
     }).toThrow('database or disk is full');
     return { app, exam, session };

@@ -8,7 +8,8 @@ import {
 import { captureStatements } from './support/statementLog';
 import { launchTestApp, restartApp, type TestApp } from './support/testApp';
 import { recordExamAnswer, startExam, submitExam } from '../../services/examService';
-import { loadExamHistoryPage, loadProgressOverview } from '../../services/progressService';
+import { loadExamHistoryPage, loadPassEstimate, loadProgressOverview } from '../../services/progressService';
+import { startStudySession } from '../../services/studyService';
 
 /** A table scan, an index scan, or a temporary index that SQLite builds by scanning. */
 const SCAN_PATTERN = /\b(SCAN|AUTOMATIC|BLOOM|ANY)\b/;
@@ -43,6 +44,7 @@ test.each([
   ['an exam answer', () => recordExamAnswer(app.context, createAnswer(app, sessions.exam, 5, true))],
   ['a submission', () => submitExam(app.context, sessions.exam.id)],
   ['starting a study session', () => startTopicSession(app)],
+  ['starting a targeted quiz', () => startStudySession(app.context, { mode: 'targeted' })],
   ['answering a study session', () => completeStudySession(app, sessions.studySession, true)],
 ])('%s scans neither sessions nor session_items', async (_name, runOperation) => {
   const steps = (await explainOperation(runOperation)).filter((step) =>
@@ -57,6 +59,11 @@ test.each([
   ['starting an exam', startNextExam],
 ])('%s reads exams in index order, without sorting', async (_name, runOperation) => {
   expect(await explainOperation(runOperation)).not.toContainEqual(expect.stringContaining('ORDER BY'));
+});
+
+test('the estimate reads neither sessions nor session_items', async () => {
+  const steps = await explainOperation(() => loadPassEstimate(app.context));
+  expect(steps).toEqual(['SCAN rule_records', 'SCAN topic_evidence']);
 });
 
 test('SCAN_PATTERN matches the plan of an unindexed query', () => {

@@ -1,6 +1,13 @@
 import type { TestDevice } from '../../support/createTestDevice';
 
-const PROGRESS_TABLE_NAMES = ['sessions', 'session_items', 'question_stats', 'saved_questions'];
+const PROGRESS_TABLE_NAMES = [
+  'sessions',
+  'session_items',
+  'question_stats',
+  'saved_questions',
+  'rule_records',
+  'topic_evidence',
+];
 
 export function selectRows({ sqlite }: TestDevice, sql: string) {
   return sqlite.exec(sql)[0]?.values ?? [];
@@ -17,7 +24,9 @@ export function countRows(device: TestDevice, tableName: string) {
 /** Each row is one JSON text, which Jest compares much faster than an array. */
 function dumpTables(device: TestDevice, tableNames: unknown[]) {
   const dumpRows = (name: unknown) =>
-    selectRows(device, `select * from ${name}`).map((row) => JSON.stringify(row));
+    selectRows(device, `select * from ${name}`)
+      .map((row) => JSON.stringify(row))
+      .sort();
   return Object.fromEntries(tableNames.map((name) => [name, dumpRows(name)]));
 }
 

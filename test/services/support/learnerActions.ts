@@ -1,6 +1,7 @@
 import type { TestApp } from './testApp';
 import type { SessionWithItems } from '../../../domain/session';
-import { recordExamAnswer, startExam, submitExam } from '../../../services/examService';
+import { startExam, submitExam } from '../../../services/examService';
+import { loadSession } from '../../../services/progressService';
 import { setQuestionSaved } from '../../../services/savedQuestionService';
 import { recordStudyAnswer, startStudySession } from '../../../services/studyService';
 
@@ -13,13 +14,20 @@ export function createAnswer(app: TestApp, session: SessionWithItems, position: 
   return { sessionId: session.id, position, givenAnswer: isCorrect ? question.answer : !question.answer };
 }
 
-/** Starts an exam and answers it: the first `wrongCount` items wrongly, the last `blankCount` not at all. */
+/**
+ * Starts an exam and answers it: the first `wrongCount` items wrongly, the last `blankCount` not at all.
+ * One statement stores the answers, in place of a transaction for each.
+ */
 export async function answerExam(app: TestApp, { wrongCount = 0, blankCount = 0 } = {}) {
-  let exam = await startExam(app.context, 20);
-  for (let position = 0; position < exam.size - blankCount; position += 1) {
-    exam = await recordExamAnswer(app.context, createAnswer(app, exam, position, position >= wrongCount));
-  }
-  return exam;
+  const exam = await startExam(app.context, 20);
+  const givenAnswers = exam.items.map(
+    ({ position }) => createAnswer(app, exam, position, position >= wrongCount).givenAnswer,
+  );
+  app.sqlite.run(
+    'update session_items set given_answer = ? ->> position, answered_at = ? where session_id = ? and position < ?',
+    [JSON.stringify(givenAnswers), app.clock.now, exam.id, exam.size - blankCount],
+  );
+  return loadSession(app.context, exam.id);
 }
 
 export async function completeExam(app: TestApp, counts: { wrongCount?: number; blankCount?: number } = {}) {

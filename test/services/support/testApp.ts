@@ -5,8 +5,21 @@ import { createContentSource, createTestDevice, type TestDevice } from '../../su
 
 export type TestApp = TestDevice & LaunchResult;
 
-export async function launchTestApp(tables = createSyntheticTables()): Promise<TestApp> {
-  const device = await createTestDevice({ tables });
+const DEFAULT_TABLES = createSyntheticTables();
+/** The database file after a first launch, so that a test file migrates and imports each content only once. */
+const importedFiles = new Map<ContentTables, Uint8Array>();
+
+async function getImportedFile(tables: ContentTables) {
+  if (!importedFiles.has(tables)) {
+    const device = await createTestDevice({ tables });
+    await launchApp(device.dependencies);
+    importedFiles.set(tables, device.sqlite.export());
+  }
+  return importedFiles.get(tables)!.slice();
+}
+
+export async function launchTestApp(tables = DEFAULT_TABLES): Promise<TestApp> {
+  const device = await createTestDevice({ tables, databaseFile: await getImportedFile(tables) });
   return { ...device, ...(await launchApp(device.dependencies)) };
 }
 

@@ -1,11 +1,10 @@
 import { createSeededRandom } from '../../../../dev/createSeededRandom';
+import { createItemRecorder, type ItemRecorder } from '../../../../dev/simulation/createItemRecorder';
 import { drawExamQuestions } from '../../../../domain/drawExamQuestions';
-import type { IndexedTopic, QuestionIndex } from '../../../../domain/questionIndex';
-import { applyAnswer, REVIEW_EXIT_STREAK, type QuestionStat } from '../../../../domain/questionStat';
-import { shuffleItems } from '../../../../domain/random';
-
-export const START_TIME = Date.UTC(2026, 0, 1);
-const ANSWER_DURATION_MS = 10_000;
+import { createLearnerState } from '../../../../domain/learnerState';
+import { createIndexedTopic, type IndexedTopic, type QuestionIndex } from '../../../../domain/questionIndex';
+import { estimatePassProbability } from '../../../../domain/readiness/estimatePassProbability';
+import type { SessionMode } from '../../../../domain/session';
 
 /** The id "a.1.2" is statement 2 of rule 1 in topic a. Even statements are true. */
 export function createTopic(id: string, ruleSizes: number[], questionsPerExam = 1): IndexedTopic {
@@ -17,7 +16,7 @@ export function createTopic(id: string, ruleSizes: number[], questionsPerExam = 
       duplicateOfId: null,
     })),
   );
-  return { id, questionsPerExam, questions };
+  return createIndexedTopic({ id, number: 1, questionsPerExam, questions });
 }
 
 /** Returns the topics t0 to t24. The first five have two questions per exam, which makes 30. */
@@ -36,68 +35,45 @@ export function getGroupId(questionId: string): string {
   return questionId.slice(0, questionId.lastIndexOf('.'));
 }
 
-export interface AnswerRecorder {
-  getStats(): QuestionStat[];
-  getNow(): number;
-  recordAnswers(questionIds: string[], isCorrect: boolean): void;
-  recordExams(examCount: number, errorsPerExam: number): void;
-  /** Answers every question once, in random order. */
-  recordWholeList(errorProbability: number): void;
-  /** Answers correctly until no question is in review. */
-  recordReview(): void;
-  advanceClock(durationMs: number): void;
-}
+/** A learner's history in memory. Tests that share a large index pass one `recordItem` for it. */
+export class StudyHistory {
+  readonly state = createLearnerState();
+  readonly wrongIds: string[] = [];
+  random = createSeededRandom(1);
+  now = new Date(2027, 0, 8, 9).getTime();
+  private lastExamIds = new Set<string>();
 
-export function createAnswerRecorder(index: QuestionIndex): AnswerRecorder {
-  const answersById = new Map(
-    index.flatMap(({ questions }) => questions.map(({ id, answer }) => [id, answer])),
-  );
-  const stats = new Map<string, QuestionStat>();
-  const random = createSeededRandom(1);
-  let now = START_TIME;
+  constructor(
+    readonly index: QuestionIndex,
+    private readonly recordItem: ItemRecorder = createItemRecorder(index),
+  ) {}
 
-  function recordAnswers(questionIds: string[], isCorrect: boolean): void {
-    for (const questionId of questionIds) {
-      now += ANSWER_DURATION_MS;
-      const givenAnswer = answersById.get(questionId) === isCorrect;
-      stats.set(
-        questionId,
-        applyAnswer(stats.get(questionId), { questionId, givenAnswer, isCorrect, answeredAt: now }),
-      );
-    }
+  recordAnswers(questionIds: string[], isCorrect: boolean | null, mode: SessionMode = 'topic') {
+    for (const id of questionIds) this.recordItem(this.state, id, { mode, isCorrect, answeredAt: this.now });
+    if (isCorrect === false) this.wrongIds.push(...questionIds);
   }
 
-  function recordExams(examCount: number, errorsPerExam: number): void {
+  /** `errorGrade` is null to leave the errors blank. */
+  recordExams(examCount: number, errorsPerExam: number, errorGrade: false | null = false) {
     for (let examIndex = 0; examIndex < examCount; examIndex += 1) {
-      const questionIds = drawExamQuestions(index, new Set(stats.keys()), random);
-      recordAnswers(questionIds.slice(0, errorsPerExam), false);
-      recordAnswers(questionIds.slice(errorsPerExam), true);
+      const questionIds = drawExamQuestions(this.index, this.lastExamIds, this.random);
+      this.lastExamIds = new Set(questionIds);
+      this.recordAnswers(questionIds.slice(0, errorsPerExam), errorGrade, 'exam');
+      this.recordAnswers(questionIds.slice(errorsPerExam), true, 'exam');
     }
   }
 
-  function recordWholeList(errorProbability: number): void {
-    for (const questionId of shuffleItems(listQuestionIds(index), random))
-      recordAnswers([questionId], random() >= errorProbability);
+  getEstimate() {
+    return estimatePassProbability(this.index, this.state, this.now);
   }
 
-  function recordReview(): void {
-    const questionIds = [...stats.values()].flatMap(({ inReview, questionId }) =>
-      inReview ? questionId : [],
-    );
-    for (let streak = 0; streak < REVIEW_EXIT_STREAK; streak += 1) recordAnswers(questionIds, true);
+  getFigures() {
+    const estimate = this.getEstimate();
+    if (estimate.status !== 'available') throw new Error(`status is ${estimate.status}, expected available.`);
+    return { probability: estimate.probability, expectedErrorCount: estimate.expectedErrorCount };
   }
 
-  function advanceClock(durationMs: number): void {
-    now += durationMs;
+  getProbability() {
+    return this.getFigures().probability;
   }
-
-  return {
-    getStats: () => [...stats.values()],
-    getNow: () => now,
-    recordAnswers,
-    recordExams,
-    recordWholeList,
-    recordReview,
-    advanceClock,
-  };
 }

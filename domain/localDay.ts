@@ -1,0 +1,8 @@
+import { MINUTE_MS } from './examTime';
+
+export const DAY_MS = 86_400_000;
+
+/** Returns the date of `time` in the device's current time zone, as days since 1 January 1970. */
+export function getLocalDay(time: number): number {
+  return Math.floor((time - new Date(time).getTimezoneOffset() * MINUTE_MS) / DAY_MS);
+}
