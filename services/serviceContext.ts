@@ -23,7 +23,9 @@ export function createServiceContext(
     getCurrentTime,
     random,
     generateId,
-    getQuestionIndex: () =>
+    // The second check lets concurrent first calls share one query.
+    getQuestionIndex: async () =>
+      questionIndex ??
       database.read(async (executor) => (questionIndex ??= await selectQuestionIndex(executor))),
   };
 }

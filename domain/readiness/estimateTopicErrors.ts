@@ -20,11 +20,14 @@ type RateEstimator = (key: keyof TopicEvidence, fallbackRate: number) => number;
 /** A beginner's error rate, assumed as far as there is no evidence. */
 const PRIOR_ERROR_RATE = 0.3;
 /** In a topic's tally, the rate of all topics counts as this many items. */
-const POOLED_ITEM_COUNT = 3;
+const POOLED_ITEM_COUNT = 4;
 /** In that rate, the evidence that a topic lacks counts at the fallback rate, with this weight. */
 const FALLBACK_WEIGHT = 0.5;
 /** Chance explains no greater ratio between the error rate of recent exams and the true one. */
 const MAX_EXAM_RATIO = 1.25;
+/** A few exams alone never give more than about 90%. */
+const MIN_CEILING_RATE = 0.06;
+/** This long after its last correct answer, a rule starts to return to the 'unseen' rate. */
 const RETENTION_DAYS = 14;
 const HALF_LIFE_DAYS = 180;
 
@@ -81,12 +84,13 @@ export function estimateTopicErrors(
   const practicedShare = sumBy(rules, (rule) => rule.practicedShare);
   const practicedRate = sumBy(rules, (rule) => rule.practicedShare * rule.rate) / (practicedShare || 1);
   const recallChange = practicedShare * (estimateRate('repeated', practicedRate) - practicedRate);
+  const ceilingRate = estimateRate('ceiling', ruleRate) * MAX_EXAM_RATIO;
   const forgottenShare = sumBy(rules, (rule) => rule.share * rule.forgottenShare);
   const applyForgetting = (rate: number): number => rate + forgottenShare * Math.max(rates.unseen - rate, 0);
   return {
     byRule: applyForgetting(ruleRate),
     withRecall: applyForgetting(ruleRate + recallChange),
     floor: applyForgetting(estimateRate('floor', ruleRate + recallChange) / MAX_EXAM_RATIO),
-    ceiling: applyForgetting(Math.min(estimateRate('ceiling', ruleRate) * MAX_EXAM_RATIO, 1)),
+    ceiling: applyForgetting(Math.min(Math.max(ceilingRate, MIN_CEILING_RATE), 1)),
   };
 }

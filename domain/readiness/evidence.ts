@@ -54,8 +54,8 @@ export const UNSEEN_RULE_EVIDENCE: RuleEvidence = {
   lastCorrectAt: null,
 };
 
-/** A tally spans about 20 items. */
-const DECAY_FACTOR = 0.95;
+/** A tally spans about 30 items. */
+const DECAY_FACTOR = 0.97;
 /** 'floor' and 'ceiling' span about three exams. */
 const EXAM_DECAY_FACTOR = 0.7;
 /** About 35 correct study answers in a topic halve its 'floor'. */

@@ -7,8 +7,8 @@ import { getTopicLevel, rankTopics } from '../topicProgress';
 
 const MISSED_RULE_QUOTA = 7;
 const WEAKEST_TOPIC_QUOTA = 4;
-/** Each consecutive correct answer multiplies a rule's priority by this. */
-const STREAK_PRIORITY_FACTOR = 0.65;
+/** Each correct answer multiplies a rule's priority by this: those in a row, or those net of errors. */
+const PRIORITY_FACTOR = 0.65;
 
 /** Returns the shuffled ids of up to `count` distinct statements, each of a different rule if there are enough. */
 export function selectTargetedQuestions(
@@ -21,7 +21,8 @@ export function selectTargetedQuestions(
       rules.map((rule) => {
         const { progress } = getRuleRecord(records, rule.groupId);
         const examFrequency = (questionsPerExam * rule.questions.length) / questions.length;
-        const priority = examFrequency * STREAK_PRIORITY_FACTOR ** progress.correctStreak;
+        const netCorrectCount = progress.answerCount - 2 * progress.wrongCount;
+        const priority = examFrequency * PRIORITY_FACTOR ** Math.max(netCorrectCount, progress.correctStreak);
         return { rule, topicId, progress, priority, tieBreaker: random() };
       }),
     )

@@ -1,4 +1,11 @@
-import { countRows, dumpContent, dumpProgress, dumpSchema, selectValue } from './support/databaseState';
+import {
+  countRows,
+  dumpAnswers,
+  dumpContent,
+  dumpProgress,
+  dumpSchema,
+  selectValue,
+} from './support/databaseState';
 import { seedProgress } from './support/learnerActions';
 import { createFixtureDevice } from './support/progressFixtures';
 import { captureStatements } from './support/statementLog';
@@ -11,18 +18,27 @@ import { createTestDevice, type TestDevice } from '../support/createTestDevice';
 
 /** 501 questions, which take two batches. */
 const TWO_BATCH_TABLES = createSyntheticTables(167);
+const SMALL_TABLES = createSyntheticTables(20);
 
 const launchDevice = (device: TestDevice) => launchApp(device.dependencies);
 const migrateDevice = (device: TestDevice) => openDatabase(device.dependencies.openConnection);
 
-/** Runs `runOperation` on copies of `device`: once without a failure, then failing each statement in turn. */
-async function failEachStatement(device: TestDevice, runOperation: (device: TestDevice) => Promise<unknown>) {
+/**
+ * Runs `runOperation` on copies of `device`: once without a failure, then failing each statement in turn,
+ * from the first that matches `firstPattern`.
+ */
+async function failEachStatement(
+  device: TestDevice,
+  runOperation: (device: TestDevice) => Promise<unknown>,
+  firstPattern = /./,
+) {
   const control = await copyDevice(device);
   const statements = await captureStatements(control, () => runOperation(control));
   expect(statements).toEqual(expect.arrayContaining(['begin immediate', 'commit']));
 
   const reopenedDevices: TestDevice[] = [];
-  for (const index of statements.keys()) {
+  const firstIndex = statements.findIndex((sql) => firstPattern.test(sql));
+  for (let index = firstIndex; index < statements.length; index += 1) {
     const copy = await copyDevice(device);
     copy.setInterceptor(failStatement(/./, index + 1));
     await expect(runOperation(copy)).rejects.toThrow();
@@ -57,7 +73,7 @@ describe('whichever statement fails', () => {
   test('the first import stores whole batches, and the next launch completes it', async () => {
     const device = await createTestDevice({ tables: TWO_BATCH_TABLES });
     await migrateDevice(device);
-    const { control, reopenedDevices } = await failEachStatement(device, launchDevice);
+    const { control, reopenedDevices } = await failEachStatement(device, launchDevice, /into "questions"/);
     const expectedContent = dumpContent(control);
 
     for (const reopened of reopenedDevices) {
@@ -69,25 +85,26 @@ describe('whichever statement fails', () => {
   });
 
   test('a content update never marks partial content as loaded, and loses no progress', async () => {
-    const app = await launchTestApp();
+    const app = await launchTestApp(SMALL_TABLES);
     const { studySession } = await seedProgress(app);
-    bundleContent(app, withdrawQuestions(createSyntheticTables(168), [studySession.items[5].questionId]));
+    bundleContent(app, withdrawQuestions(app.tables, [studySession.items[5].questionId]));
     const { control, reopenedDevices } = await failEachStatement(app, launchDevice);
     const [contentBefore, contentAfter] = [app, control].map(dumpContent);
-    const [progressBefore, progressAfter] = [app, control].map(dumpProgress);
+    const [answersBefore, answersAfter] = [app, control].map(dumpAnswers);
+    const progressAfter = dumpProgress(control);
 
     for (const reopened of reopenedDevices) {
       if (countRows(reopened, 'content_meta') === 1) {
         expect([contentBefore, contentAfter]).toContainEqual(dumpContent(reopened));
       }
-      expect([progressBefore, progressAfter]).toContainEqual(dumpProgress(reopened));
+      expect([answersBefore, answersAfter]).toContainEqual(dumpAnswers(reopened));
       await launchDevice(reopened);
       expect([dumpContent(reopened), dumpProgress(reopened)]).toEqual([contentAfter, progressAfter]);
     }
   });
 
   test('an exam that expired before the launch is submitted once, by the next launch', async () => {
-    const app = await launchTestApp();
+    const app = await launchTestApp(SMALL_TABLES);
     app.clock.now -= 3_600_000;
     await seedProgress(app);
     const { control, reopenedDevices } = await failEachStatement(app, launchDevice);

@@ -10,6 +10,7 @@ import { createFixtureDevice, listFixtureNames } from './support/progressFixture
 import { captureStatements } from './support/statementLog';
 import { createSyntheticTables, replaceTexts, withdrawQuestions } from './support/syntheticTables';
 import { launchTestApp, updateContent, type TestApp } from './support/testApp';
+import { HEAVY_HISTORY, seedHistory } from '../../dev/seedHistory';
 import { DAY_MS } from '../../domain/localDay';
 import { launchApp } from '../../services/launchApp';
 import { loadRuleProgress } from '../../services/progressService';
@@ -33,6 +34,11 @@ test('an exam changes the rules of its answers, and not those of its blanks', as
   await completeExam(app, { wrongCount: 1, blankCount: 28 });
   const states = [...(await loadRuleProgress(app.context)).values()].map(({ state }) => state);
   expect(states.filter((state) => state !== 'unseen').sort()).toEqual(['learning', 'retestPending']);
+});
+
+test('a seeded history has its rule progress', async () => {
+  await seedHistory(app.context, { ...HEAVY_HISTORY, examCount: 0 });
+  expect(await loadRule('group-A0')).toMatchObject({ answerCount: 2 });
 });
 
 describe('after a wrong answer', () => {

@@ -1,13 +1,7 @@
 import type { TestDevice } from '../../support/createTestDevice';
 
-const PROGRESS_TABLE_NAMES = [
-  'sessions',
-  'session_items',
-  'question_stats',
-  'saved_questions',
-  'rule_records',
-  'topic_evidence',
-];
+const ANSWER_TABLE_NAMES = ['sessions', 'session_items', 'question_stats', 'saved_questions'];
+const PROGRESS_TABLE_NAMES = [...ANSWER_TABLE_NAMES, 'rule_records', 'topic_evidence'];
 
 export function selectRows({ sqlite }: TestDevice, sql: string) {
   return sqlite.exec(sql)[0]?.values ?? [];
@@ -21,13 +15,27 @@ export function countRows(device: TestDevice, tableName: string) {
   return selectValue(device, `select count(*) from ${tableName}`);
 }
 
-/** Each row is one JSON text, which Jest compares much faster than an array. */
+/** Returns a table's sorted rows as one text, which costs much less to read and compare than an array. */
+function dumpTable(device: TestDevice, name: unknown) {
+  const columns = selectValue(
+    device,
+    `select group_concat('"' || name || '"') from pragma_table_info('${name}')`,
+  );
+  return (
+    selectValue(
+      device,
+      `select group_concat(line, char(10)) from (select json_array(${columns}) as line from ${name} order by 1)`,
+    ) ?? ''
+  );
+}
+
 function dumpTables(device: TestDevice, tableNames: unknown[]) {
-  const dumpRows = (name: unknown) =>
-    selectRows(device, `select * from ${name}`)
-      .map((row) => JSON.stringify(row))
-      .sort();
-  return Object.fromEntries(tableNames.map((name) => [name, dumpRows(name)]));
+  return Object.fromEntries(tableNames.map((name) => [name, dumpTable(device, name)]));
+}
+
+/** Returns the progress without the tables that are derived from it. */
+export function dumpAnswers(device: TestDevice) {
+  return dumpTables(device, ANSWER_TABLE_NAMES);
 }
 
 export function dumpProgress(device: TestDevice) {
