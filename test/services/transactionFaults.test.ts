@@ -6,7 +6,7 @@ import { createSeededRandom } from '../../dev/createSeededRandom';
 import { failStatement } from '../../dev/stand-ins/interceptStatements';
 import { abandonExam, recordExamAnswer, startExam, submitExam } from '../../services/examService';
 import { launchApp } from '../../services/launchApp';
-import { loadProgressOverview, resetProgress } from '../../services/progressService';
+import { resetProgress } from '../../services/progressService';
 import { loadSavedQuestionIds, setQuestionSaved } from '../../services/savedQuestionService';
 import { recordStudyAnswer, startStudySession } from '../../services/studyService';
 import type { TestDevice } from '../support/createTestDevice';
