@@ -1,13 +1,37 @@
 /** The read-only records that the content build writes and the app imports. */
+import type { Intersection } from './intersection';
 
 export interface Topic {
   id: string;
   number: number;
   title: string;
-  /** The lesson, in the Markdown subset that `parseLesson` reads. */
+  /** The whole lesson, in the Markdown subset that `parseLesson` reads. */
   explanation: string;
+  /** The Markdown list that ends the lesson ("Da ricordare"). */
+  keyPoints: string;
   questionCount: number;
   thumbnailFigureId: string;
+}
+
+/** One step of the course: a part of a lesson, and the rules that it teaches. */
+export interface LessonSection {
+  id: string;
+  topicId: string;
+  title: string;
+  /** Markdown. */
+  body: string;
+  groupIds: string[];
+}
+
+/** A lesson across the topics, with a quiz of its own. */
+export interface Guide {
+  id: string;
+  title: string;
+  summary: string;
+  /** Markdown. */
+  body: string;
+  /** As many true statements as false ones. */
+  questionIds: string[];
 }
 
 /** The statements that test one rule: a "quesito" of the official list. */
@@ -15,6 +39,7 @@ export interface QuestionGroup {
   id: string;
   topicId: string;
   title: string;
+  /** Markdown. */
   explanation: string;
   lawReference: string | null;
 }
@@ -26,8 +51,10 @@ export interface Question {
   text: string;
   answer: boolean;
   figureId: string | null;
-  /** What is wrong in a false statement; null for a true one. */
-  correction: string | null;
+  /** Why the statement is true or false. */
+  explanation: string;
+  /** The words of `text` that decide the answer; null where no short span does. */
+  keyPhrase: string | null;
   /** The id of the first question with the same text and figure; null for that first question itself. */
   duplicateOfId: string | null;
 }
@@ -48,7 +75,8 @@ export const FIGURE_FAMILIES = [
   'vehicle',
 ] as const;
 
-export type FigureFamily = (typeof FIGURE_FAMILIES)[number];
+/** 'diagrams' are the lessons' own figures: no question uses one, and the sign library omits them. */
+export type FigureFamily = (typeof FIGURE_FAMILIES)[number] | 'diagrams';
 
 export interface Figure {
   id: string;
@@ -58,6 +86,8 @@ export interface Figure {
   creditId: string | null;
   family: FigureFamily;
   name: string;
+  /** Everyday names, for search. */
+  aliases: string[];
   /** What is drawn, without what it means: the accessibility label. */
   description: string;
   meaning: string;
@@ -78,6 +108,12 @@ export interface GlossaryEntry {
   /** Inflected forms other than `term`. */
   forms: string[];
   definition: string;
+  /** Ids of the questions and groups whose answer the definition would give away. */
+  testedIn: string[];
+  /** Ids of the questions, groups and topics that use the word in another sense. */
+  excludedFrom: string[];
+  /** True for a word that is too common or too ambiguous to mark in lessons and explanations. */
+  isStatementOnly: boolean;
 }
 
 export interface ContentMeta {
@@ -95,20 +131,33 @@ export interface ContentTables {
   imageCredits: ImageCredit[];
   examBlueprint: BlueprintRow[];
   glossary: GlossaryEntry[];
+  /** In course order. */
+  lessonSections: LessonSection[];
+  guides: Guide[];
+  /** From easy to hard. */
+  intersections: Intersection[];
 }
-
-/** What displaying a question's figure requires. */
-export type QuestionFigure = Pick<Figure, 'id' | 'assetName' | 'description'>;
 
 /** What a list of figures requires. */
-export type FigureSummary = Pick<Figure, 'id' | 'assetName' | 'name' | 'family'>;
-
-export interface QuestionDetail extends Pick<Question, 'id' | 'text' | 'answer' | 'correction'> {
-  figure: QuestionFigure | null;
-  rule: Pick<QuestionGroup, 'title' | 'explanation' | 'lawReference'>;
+export interface FigureSummary extends Pick<Figure, 'id' | 'assetName' | 'name' | 'family'> {
+  /** Whether the figure is an intersection with an order of passage. */
+  hasScene: boolean;
 }
 
-/** Returns why the answer is what it is: the correction of a false statement, the rule behind a true one. */
-export function getAnswerReason(question: QuestionDetail): string {
-  return question.correction ?? question.rule.explanation;
+export type StoredFigure = Figure & FigureSummary;
+
+/** What displaying a question's figure requires. */
+export type QuestionFigure = Pick<StoredFigure, 'id' | 'assetName' | 'description' | 'hasScene'>;
+
+export interface TopicSummary extends Pick<Topic, 'id' | 'number' | 'title'> {
+  thumbnailAssetName: string;
+}
+
+export interface RuleSummary extends QuestionGroup {
+  topicTitle: string;
+  figure: QuestionFigure | null;
+}
+
+export interface QuestionDetail extends Omit<Question, 'figureId' | 'duplicateOfId'> {
+  figure: QuestionFigure | null;
 }

@@ -15,7 +15,7 @@ import { fontFamilies } from '../constants/theme';
 import { sumBy } from '../domain/collections';
 
 const PLATFORMS = ['android', 'ios'];
-const MAX_EXPORT_BYTES = 22_000_000;
+const MAX_EXPORT_BYTES = 25_000_000;
 const USED_FONT_NAMES = [...Object.values(fontFamilies), 'Ionicons'];
 
 const TOOLING_MODULE_PATTERN = /^\/(dev|test)\//;

@@ -91,6 +91,8 @@ runCommand(async () => {
   const linkFigure = createFigureLinker(FIGURES_DIRECTORY);
   const comparisons: Comparison[] = [];
   for (const entry of entries) {
+    // A diagram replaces no picture.
+    if (!entry.picture) continue;
     const picture = picturesByHash.get(entry.picture);
     if (!picture)
       throw new ContentError(`Figure "${entry.id}": picture ${entry.picture} is not in the list.`);

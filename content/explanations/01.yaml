@@ -382,7 +382,7 @@
 18462:
   explanation: "Se c’è spazio per più file di veicoli, le strisce assegnano a ogni fila la sua fascia: la corsia."
 18463:
-  explanation: "La pista ciclabile è uno spazio a parte, che tiene le bici lontane dal traffico. Appartiene alla strada, come il marciapiede."
+  explanation: "La carreggiata non è tutta la strada, ma solo la parte dove scorre il traffico. Piste ciclabili e marciapiedi sono altre parti della strada."
   keyPhrase: "non comprende"
 18464:
   explanation: "La carreggiata è lo spazio dei veicoli. Il marciapiede serve proprio a tenere i pedoni fuori da quello spazio."

@@ -801,7 +801,7 @@
 19159:
   explanation: "Un veicolo fermo sull’attraversamento, anche per poco, obbliga i pedoni a passare nel traffico e li nasconde agli altri."
 19160:
-  explanation: "Non fermarsi alle strisce mette in pericolo la vita di una persona: per questo la multa da sola non basta."
+  explanation: "Chi non lascia passare i pedoni sulle strisce mette in pericolo la loro vita: per questo paga una multa e perde anche punti."
 19161:
   explanation: "Chi attraversa sulle strisce ha diritto di farlo con calma. Fermati e aspetta, senza usare il clacson."
   keyPhrase: "suonare il clacson"

@@ -839,7 +839,7 @@
 20350:
   explanation: "Qui la barra rossa significa «fine», non «vietato». Il divieto per i pedoni è un disco bianco con il bordo rosso."
 20351:
-  explanation: "La barra rossa chiude lo spazio solo per i pedoni: possono proseguire, ma da quel punto incontrano anche veicoli."
+  explanation: "Il disco blu indica un percorso per soli pedoni e la barra rossa ne segna la fine. Da qui possono passare anche i veicoli."
 20352:
   explanation: "Nel disegno non ci sono strisce pedonali. Il pedone barrato su fondo blu chiude il percorso riservato."
   keyPhrase: "attraversamento"

@@ -45,7 +45,7 @@
   explanation: "«Prescrizione» significa ordine. Questo triangolo non si limita ad avvisare: ti impone di far passare gli altri."
   keyPhrase: "prescrizione"
 20483:
-  explanation: "«Immettersi» significa entrare in un’altra strada. Chi la sta già percorrendo non deve essere costretto a frenare per te."
+  explanation: "Il triangolo con la punta in basso dice che la tua strada è quella secondaria. Prima di entrare nell’altra, lascia passare chi arriva."
 20484:
   explanation: "Il giallo lampeggiante chiede solo prudenza e non stabilisce i turni: a decidere chi passa resta quindi il cartello."
 20485:

@@ -340,7 +340,7 @@
   explanation: "Il giallo alternato al nero non riserva il posto a nessuno: è un divieto di sosta. Gli spazi per i taxi hanno la scritta TAXI."
   keyPhrase: "anche ai taxi"
 20836:
-  explanation: "Il giallo e nero vale come un divieto di sosta senza pannelli: non prevede eccezioni, nemmeno per moto o mezzi pubblici."
+  explanation: "I tratti gialli e neri sul bordo significano divieto di sosta. Il tipo di veicolo non conta: vale anche per le moto."
   keyPhrase: "nessun veicolo"
 20837:
   explanation: "Un divieto di sosta si può anche dipingere: comincia e finisce dove cominciano e finiscono i segni gialli e neri."

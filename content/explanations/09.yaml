@@ -1,5 +1,5 @@
 21826:
-  explanation: "«Tornante» è il nome di una curva a U, tipica della montagna. Il pannello con il numero sta proprio su quella curva."
+  explanation: "«Tornante» è il nome di una curva a U, molto stretta, tipica della montagna. Quando vedi questo pannello, stai per entrare nel primo."
 21827:
   explanation: "«Progressivo» vuol dire in ordine: primo, secondo, terzo. Le curve contate sono i tornanti, pericolosi perché strettissimi."
   keyPhrase: "il numero progressivo"
@@ -178,7 +178,7 @@
 21893:
   explanation: "Il disco rosso è sulla freccia diritta e ferma chi supera il peso scritto. «Massa effettiva» è il peso reale in quel momento."
 21894:
-  explanation: "Il disco con «7,00 t» chiude ai veicoli più pesanti solo il pezzo tra Le Piastre e La Lima, non tutta la strada."
+  explanation: "Il disco con «7,00 t» vale tra Le Piastre e La Lima. Conta il peso reale del veicolo in quel momento, carico compreso."
 21895:
   explanation: "Il giallo annuncia dei lavori. Chi è troppo pesante deve saperlo all’incrocio precedente, dove può ancora prendere la deviazione."
 21896:

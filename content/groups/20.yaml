@@ -90,7 +90,7 @@
   law: [CdS 129, CdS 218, CdS 213]
 4620:
   title: "Come funzionano i punti"
-  explanation: "Parti con 20 punti e ne perdi solo per certe infrazioni; nei primi tre anni di patente ne perdi il doppio. Per più infrazioni commesse insieme te ne tolgono al massimo 15, ma questo limite non vale se è prevista la sospensione o la revoca. Se sei sotto i 20, dopo due anni senza perderne altri torni a 20. A zero punti devi fare la revisione, cioè ripetere gli esami."
+  explanation: "Parti con 20 punti e ne perdi solo per certe infrazioni; nei primi tre anni di patente ne perdi il doppio. Per più infrazioni commesse insieme te ne tolgono al massimo 15, ma questo limite non vale se è prevista la sospensione o la revoca. Se ne hai meno di 20, dopo due anni senza perderne altri torni a 20. A zero punti devi fare la revisione, cioè ripetere gli esami."
   law: [CdS 126-bis]
 4621:
   title: "Infrazioni che tolgono punti"

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { buildContent } from '../../scripts/content/buildContent';
 import type { SourceQuestion } from '../../scripts/content/joinContent';
+import { explanationSchema } from '../../scripts/content/readAuthoredContent';
 import { listFiles } from '../../scripts/listFiles';
 import { CONTENT_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/paths';
 import { readYamlFile } from '../../scripts/readYamlFile';
@@ -11,15 +12,16 @@ import { readYamlFile } from '../../scripts/readYamlFile';
 export const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 export const SAMPLE_GENERATED_DIRECTORY = path.join(DEV_DIRECTORY, 'generated');
 
-/** One question per group, keyed by group number. The file is named after the topic number. */
+/** The questions of each group, keyed by group number. The file is named after the topic number. */
 const sampleFileSchema = z.record(
   z.string(),
-  z.strictObject({
-    text: z.string().min(1).normalize(),
-    answer: z.boolean(),
-    figure: z.string().optional(),
-    correction: z.string().min(1).optional(),
-  }),
+  z.array(
+    explanationSchema.extend({
+      text: z.string().min(1).normalize(),
+      answer: z.boolean(),
+      figure: z.string().optional(),
+    }),
+  ),
 );
 
 function listSampleFiles(): string[] {
@@ -28,15 +30,15 @@ function listSampleFiles(): string[] {
 
 export function readSampleQuestions(): SourceQuestion[] {
   return listSampleFiles().flatMap((filePath) =>
-    Object.entries(readYamlFile(filePath, sampleFileSchema)).map(([groupId, sample]) => ({
-      id: `E${groupId}`,
-      topicId: String(Number(path.parse(filePath).name)),
-      groupId,
-      text: sample.text,
-      answer: sample.answer,
-      figureId: sample.figure ?? null,
-      correction: sample.correction ?? null,
-    })),
+    Object.entries(readYamlFile(filePath, sampleFileSchema)).flatMap(([groupId, samples]) =>
+      samples.map(({ figure, ...sample }, index) => ({
+        ...sample,
+        id: index === 0 ? `E${groupId}` : `E${groupId}${index + 1}`,
+        topicId: String(Number(path.parse(filePath).name)),
+        groupId,
+        figureId: figure ?? null,
+      })),
+    ),
   );
 }
 

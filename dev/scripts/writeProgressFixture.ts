@@ -37,7 +37,7 @@ const CLOCK_STEP_MS = 5000;
 
 function createDependencies(sqlite: Database): AppDependencies {
   const authored = readAuthoredContent(CONTENT_DIRECTORY);
-  const tables = joinContent(authored, readSampleQuestions(), () => ({ width: 1, height: 1 }));
+  const tables = joinContent(authored, readSampleQuestions(), () => ({ width: 1, height: 1 }), []);
   let now = Date.UTC(2027, 0, 8, 9);
   const meta = { listVersion: null, contentVersion: 1, questionTotal: tables.questions.length };
   return {

@@ -2,16 +2,17 @@ import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { computeSha256 } from '../computeSha256';
-import { createFigureLinker } from '../figures/createFigureLinker';
-import { measureImage } from '../figures/rasterizeDrawing';
-import { listFiles } from '../listFiles';
-import { PROJECT_DIRECTORY } from '../paths';
 import { joinContent, type SourceQuestion } from './joinContent';
 import { readAuthoredContent, type AuthoredContent } from './readAuthoredContent';
 import { validateContent } from './validateContent';
 import { writeContentModules } from './writeContentModules';
 import { FULL_IMAGE_SIZE, writeFigureImages } from './writeFigureImages';
+import { computeSha256 } from '../computeSha256';
+import { createFigureLinker } from '../figures/createFigureLinker';
+import { buildIntersections } from '../figures/intersection/buildIntersections';
+import { measureImage } from '../figures/rasterizeDrawing';
+import { listFiles } from '../listFiles';
+import { PROJECT_DIRECTORY } from '../paths';
 
 export interface QuestionSource {
   /** Null for questions that are not the official ones. */
@@ -34,7 +35,7 @@ function hashInputs({ source, contentDirectory }: BuildOptions): string {
   const inputFiles = [
     ...source.inputFiles,
     ...listFiles(contentDirectory, '**'),
-    ...listFiles(PROJECT_DIRECTORY, ['scripts/**', 'domain/*', 'package-lock.json']),
+    ...listFiles(PROJECT_DIRECTORY, ['scripts/**', 'domain/*', 'services/search/*', 'package-lock.json']),
   ];
   const entries = inputFiles.map(
     (filePath) => `${path.relative(contentDirectory, filePath)} ${computeSha256(readFileSync(filePath))}`,
@@ -58,19 +59,31 @@ export async function buildContent(options: BuildOptions): Promise<void> {
   }
 
   const authored = readAuthoredContent(contentDirectory);
-  const linkFigure = createFigureLinker(path.join(contentDirectory, 'figures'));
+  const figuresDirectory = path.join(contentDirectory, 'figures');
+  const linkFigure = createFigureLinker(figuresDirectory);
+  const scenes = buildIntersections(figuresDirectory);
   const questions = await source.loadQuestions(authored);
-  const tables = joinContent(authored, questions, (figureId) =>
-    measureImage(linkFigure(figureId), FULL_IMAGE_SIZE),
+  const tables = joinContent(
+    authored,
+    questions,
+    (figureId) => measureImage(linkFigure(figureId), FULL_IMAGE_SIZE),
+    scenes.intersections,
   );
   validateContent(tables);
+  const figureAssets = tables.figures.map(({ id, assetName }) => ({
+    assetName,
+    drawing: linkFigure(id),
+    longSide: FULL_IMAGE_SIZE,
+    hasThumbnail: true,
+  }));
+  const assets = [...figureAssets, ...scenes.images];
 
   const stagingDirectory = `${outputDirectory}.partial`;
   await rm(stagingDirectory, { recursive: true, force: true });
   await mkdir(stagingDirectory, { recursive: true });
   try {
-    const imagesHash = await writeFigureImages(stagingDirectory, tables.figures, linkFigure, log);
-    await writeContentModules(stagingDirectory, tables, source.listVersion, imagesHash);
+    const hash = await writeFigureImages(stagingDirectory, assets, log);
+    await writeContentModules(stagingDirectory, tables, source.listVersion, { assets, hash });
     await writeFile(path.join(stagingDirectory, STAMP_FILE_NAME), computeStamp(inputHash, stagingDirectory));
     await rm(outputDirectory, { recursive: true, force: true });
     await rename(stagingDirectory, outputDirectory);

@@ -11,6 +11,9 @@ export const TABLE_FILE_NAMES: Record<keyof ContentTables, string> = {
   imageCredits: 'image-credits.json',
   examBlueprint: 'exam-blueprint.json',
   glossary: 'glossary.json',
+  lessonSections: 'lesson-sections.json',
+  guides: 'guides.json',
+  intersections: 'intersections.json',
 };
 
 export interface GeneratedContent {

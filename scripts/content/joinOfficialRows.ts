@@ -10,20 +10,25 @@ function findTopicId({ topics }: AuthoredContent, row: ListRow): string {
   return topic.id;
 }
 
-function checkOrphanedCorrections({ groups }: AuthoredContent, rows: ListRow[]): void {
-  const groupIdsByCode = new Map(rows.map((row) => [row.code, row.groupId]));
-  for (const group of groups) {
-    const code = Object.keys(group.corrections).find((key) => groupIdsByCode.get(key) !== group.id);
-    if (code)
-      throw new ContentError(`Group ${group.id} corrects question ${code}, which it does not contain.`);
+function checkOrphanedExplanations(authored: AuthoredContent, rows: ListRow[]): void {
+  const topicIdsByCode = new Map(rows.map((row) => [row.code, findTopicId(authored, row)]));
+  for (const { questionId, topicId } of authored.explanations) {
+    if (topicIdsByCode.get(questionId) !== topicId)
+      throw new ContentError(`Topic ${topicId} explains question ${questionId}, which it does not contain.`);
   }
 }
 
-/** Resolves the topic, figure and correction of each row of the official list. */
+/** Resolves the topic, figure and explanation of each row of the official list. */
 export function joinOfficialRows(rows: ListRow[], authored: AuthoredContent): SourceQuestion[] {
-  checkOrphanedCorrections(authored, rows);
+  checkOrphanedExplanations(authored, rows);
   const figureIdsByPicture = new Map(authored.figures.map((figure) => [figure.picture, figure.id]));
-  const correctionsByCode = new Map(authored.groups.flatMap((group) => Object.entries(group.corrections)));
+  const explanationsByCode = new Map(authored.explanations.map((entry) => [entry.questionId, entry]));
+
+  function findExplanation(code: string): Pick<SourceQuestion, 'explanation' | 'keyPhrase'> {
+    const entry = explanationsByCode.get(code);
+    if (!entry) throw new ContentError(`Question ${code} has no explanation.`);
+    return { explanation: entry.explanation, keyPhrase: entry.keyPhrase };
+  }
 
   function findFigureId(pictureHash: string): string {
     const figureId = figureIdsByPicture.get(pictureHash);
@@ -41,6 +46,6 @@ export function joinOfficialRows(rows: ListRow[], authored: AuthoredContent): So
     text: row.text.normalize(),
     answer: row.answer,
     figureId: row.pictureHash && findFigureId(row.pictureHash),
-    correction: correctionsByCode.get(row.code) ?? null,
+    ...findExplanation(row.code),
   }));
 }

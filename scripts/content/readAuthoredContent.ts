@@ -25,32 +25,60 @@ const groupSchema = z.strictObject({
   title: textSchema,
   explanation: textSchema,
   law: z.array(z.string().regex(CITATION_PATTERN)),
-  /** By question code. */
-  corrections: z.record(z.string(), textSchema),
 });
+
+export const explanationSchema = z.strictObject({
+  explanation: textSchema,
+  keyPhrase: textSchema.nullable().default(null),
+});
+
+const guideSchema = z.strictObject({
+  title: textSchema,
+  summary: textSchema,
+  /** A regular expression that selects the statements of the guide's quiz, ignoring case. */
+  statementPattern: textSchema,
+});
+
+const idListSchema = z.array(z.coerce.string()).default([]);
 
 const glossarySchema = z.record(
   textSchema,
-  z.strictObject({ forms: z.array(textSchema), definition: textSchema }),
+  z.strictObject({
+    forms: z.array(textSchema),
+    definition: textSchema,
+    testedIn: idListSchema,
+    excludedFrom: idListSchema,
+    isStatementOnly: z.boolean().default(false),
+  }),
 );
 
 export type AuthoredTopic = z.infer<typeof topicSchema> & { id: string; lesson: string };
 export type AuthoredGroup = z.infer<typeof groupSchema> & { id: string; topicId: string };
 
+export type AuthoredExplanation = z.infer<typeof explanationSchema> & { questionId: string; topicId: string };
+export type AuthoredGuide = z.infer<typeof guideSchema> & { id: string; body: string };
+
 export interface AuthoredContent {
   topics: AuthoredTopic[];
   groups: AuthoredGroup[];
+  /** Of the official questions. */
+  explanations: AuthoredExplanation[];
+  guides: AuthoredGuide[];
   figures: CatalogEntry[];
   imageCredits: ImageCredit[];
   examBlueprint: BlueprintRow[];
   glossary: GlossaryEntry[];
 }
 
-function getTopicPaths(contentDirectory: string, topicNumber: number): { lesson: string; groups: string } {
+function getTopicPaths(
+  contentDirectory: string,
+  topicNumber: number,
+): Record<'lesson' | 'groups' | 'explanations', string> {
   const baseName = String(topicNumber).padStart(2, '0');
   return {
     lesson: path.join(contentDirectory, 'lessons', `${baseName}.md`),
     groups: path.join(contentDirectory, 'groups', `${baseName}.yaml`),
+    explanations: path.join(contentDirectory, 'explanations', `${baseName}.yaml`),
   };
 }
 
@@ -60,7 +88,7 @@ function checkTopicFiles(contentDirectory: string, topicNumbers: number[]): void
   );
   const missingPath = expectedPaths.find((filePath) => !existsSync(filePath));
   if (missingPath) throw new ContentError(`${missingPath} is missing.`);
-  const actualPaths = listFiles(contentDirectory, ['lessons/*.md', 'groups/*.yaml']);
+  const actualPaths = listFiles(contentDirectory, ['lessons/*.md', 'groups/*.yaml', 'explanations/*.yaml']);
   const orphanedPath = actualPaths.find((filePath) => !expectedPaths.includes(path.normalize(filePath)));
   if (orphanedPath) throw new ContentError(`${orphanedPath} belongs to no topic in topics.yaml.`);
 }
@@ -82,6 +110,18 @@ export function readAuthoredContent(contentDirectory: string): AuthoredContent {
     );
     return entries.map(([id, group]) => ({ ...group, id, topicId: String(number) }));
   });
+  const explanations = topicNumbers.flatMap((number) => {
+    const entries = readEntries(
+      getTopicPaths(contentDirectory, number).explanations,
+      z.record(z.string(), explanationSchema),
+    );
+    return entries.map(([questionId, entry]) => ({ ...entry, questionId, topicId: String(number) }));
+  });
+  const guides = readEntries('guides.yaml', z.record(z.string(), guideSchema)).map(([id, guide]) => ({
+    ...guide,
+    id,
+    body: readLesson(path.join(contentDirectory, 'guides', `${id}.md`)),
+  }));
   const creditEntries = readEntries('image-credits.yaml', z.record(z.string(), textSchema));
   const blueprintEntries = readEntries('exam-blueprint.yaml', z.record(z.string(), z.int().positive()));
 
@@ -92,6 +132,8 @@ export function readAuthoredContent(contentDirectory: string): AuthoredContent {
       lesson: readLesson(getTopicPaths(contentDirectory, topic.number).lesson),
     })),
     groups,
+    explanations,
+    guides,
     figures: readFigureCatalog(path.join(contentDirectory, 'figures')),
     imageCredits: creditEntries.map(([id, text]) => ({ id, text })),
     examBlueprint: blueprintEntries.map(([topicId, questionsPerExam]) => ({ topicId, questionsPerExam })),

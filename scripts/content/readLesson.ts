@@ -10,6 +10,7 @@ function findBlockFault(block: string): string | null {
   if (/^#(?!# )/m.test(block)) return 'Expected "## " at the start of a heading.';
   if (/^## /m.test(block) && block.includes('\n')) return 'Expected blank lines around a heading.';
   if (block.indexOf('![') > 0) return 'Expected a blank line before a figure.';
+  if (/\n\|/.test(block) && !block.startsWith('|')) return 'Expected a blank line before a table.';
   if (block.split('**').length % 2 === 0) return 'Expected a closing "**".';
   try {
     parseLesson(block);

@@ -1,9 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { ContentMeta, ContentTables, Figure } from '../../domain/content';
-import { computeSha256 } from '../computeSha256';
 import { TABLE_FILE_NAMES } from './generatedContent';
+import type { ImageAsset } from './writeFigureImages';
+import type { ContentMeta, ContentTables } from '../../domain/content';
+import { buildSearchCorpus } from '../../services/search/buildSearchCorpus';
+import { computeSha256 } from '../computeSha256';
 
 /** Seven hexadecimal digits fit a 32-bit integer. */
 const CONTENT_VERSION_DIGITS = 7;
@@ -16,11 +18,11 @@ function formatTablesModule(): string {
 }
 
 /** The module has the type ContentBundle. It evaluates tables and images only on request. */
-function formatIndexModule(figures: Figure[]): string {
-  const figureEntries = figures.map(
-    ({ assetName }) =>
-      `    '${assetName}': () => ({ full: require('./figures/${assetName}'), thumbnail: require('./thumbnails/${assetName}') }),`,
-  );
+function formatIndexModule(assets: ImageAsset[]): string {
+  const figureEntries = assets.map(({ assetName, hasThumbnail }) => {
+    const thumbnailDirectory = hasThumbnail ? 'thumbnails' : 'figures';
+    return `    '${assetName}': () => ({ full: require('./figures/${assetName}'), thumbnail: require('./${thumbnailDirectory}/${assetName}') }),`;
+  });
   return [
     'export const contentBundle = {',
     "  meta: require('./meta.json'),",
@@ -37,12 +39,14 @@ export async function writeContentModules(
   outputDirectory: string,
   tables: ContentTables,
   listVersion: string | null,
-  imagesHash: string,
+  images: { assets: ImageAsset[]; hash: string },
 ): Promise<void> {
+  // The import stores the search corpus, so a change to the stemming or the lexicon needs a new import too.
+  const versionedData = [listVersion, tables, images.hash, buildSearchCorpus(tables)];
   const meta: ContentMeta = {
     listVersion,
     contentVersion: parseInt(
-      computeSha256(JSON.stringify([listVersion, tables, imagesHash])).slice(0, CONTENT_VERSION_DIGITS),
+      computeSha256(JSON.stringify(versionedData)).slice(0, CONTENT_VERSION_DIGITS),
       16,
     ),
     questionTotal: tables.questions.length,
@@ -55,5 +59,5 @@ export async function writeContentModules(
   }
   await writeFile(path.join(outputDirectory, 'meta.json'), JSON.stringify(meta));
   await writeFile(path.join(outputDirectory, 'tables.js'), formatTablesModule());
-  await writeFile(path.join(outputDirectory, 'index.js'), formatIndexModule(tables.figures));
+  await writeFile(path.join(outputDirectory, 'index.js'), formatIndexModule(images.assets));
 }

@@ -4,11 +4,10 @@ import path from 'node:path';
 
 import { Semaphore } from 'async-mutex';
 
-import type { Figure } from '../../domain/content';
 import { computeSha256 } from '../computeSha256';
 import { ContentError } from '../ContentError';
+import type { ImageSource } from '../figures/intersection/buildIntersections';
 import { hashRasterizer, rasterizeDrawing } from '../figures/rasterizeDrawing';
-import type { Drawing } from '../figures/svg';
 import { readThroughCache } from '../readThroughCache';
 
 /** Pixels on the long side. */
@@ -25,27 +24,31 @@ const PNG_OPTIONS = { palette: true, quality: 90, dither: 0, effort: 3, compress
 const MAX_CONCURRENT_RENDERS = 4;
 const PROGRESS_INTERVAL = 50;
 
-async function renderPng(figureId: string, drawing: Drawing, longSide: number): Promise<Buffer> {
+export interface ImageAsset extends ImageSource {
+  hasThumbnail?: boolean;
+}
+
+async function renderPng({ assetName, drawing, longSide }: ImageSource): Promise<Buffer> {
   const image = await rasterizeDrawing(drawing, longSide).catch((error: unknown) => {
-    throw new ContentError(`Figure "${figureId}" cannot be rendered: ${(error as Error).message}.`);
+    throw new ContentError(
+      `Figure "${path.parse(assetName).name}" cannot be rendered: ${(error as Error).message}.`,
+    );
   });
   return image.png(PNG_OPTIONS).toBuffer();
 }
 
-/** Writes the full-size image and the thumbnail of each figure, and returns one hash of them all. */
+/** Writes each image and its thumbnail, and returns one hash of them all. */
 export async function writeFigureImages(
   outputDirectory: string,
-  figures: Figure[],
-  linkFigure: (figureId: string) => Drawing,
+  assets: ImageAsset[],
   log: (message: string) => void,
 ): Promise<string> {
   const rasterizerHash = hashRasterizer();
 
-  async function writeImage(directoryName: string, figure: Figure, longSide: number): Promise<string> {
-    const drawing = linkFigure(figure.id);
-    const cacheKey = JSON.stringify([drawing, longSide, PNG_OPTIONS, rasterizerHash]);
-    const image = await readThroughCache('figures', cacheKey, () => renderPng(figure.id, drawing, longSide));
-    await writeFile(path.join(outputDirectory, directoryName, figure.assetName), image);
+  async function writeImage(directoryName: string, source: ImageSource): Promise<string> {
+    const cacheKey = JSON.stringify([source.drawing, source.longSide, PNG_OPTIONS, rasterizerHash]);
+    const image = await readThroughCache('figures', cacheKey, () => renderPng(source));
+    await writeFile(path.join(outputDirectory, directoryName, source.assetName), image);
     return computeSha256(image);
   }
 
@@ -54,16 +57,17 @@ export async function writeFigureImages(
   const semaphore = new Semaphore(Math.min(availableParallelism(), MAX_CONCURRENT_RENDERS));
   let writtenCount = 0;
 
-  async function writeFigure(figure: Figure): Promise<string> {
-    const imageHash = await writeImage('figures', figure, FULL_IMAGE_SIZE);
-    const thumbnailHash = await writeImage('thumbnails', figure, THUMBNAIL_SIZE);
+  async function writeAsset(asset: ImageAsset): Promise<string> {
+    const imageHash = await writeImage('figures', asset);
+    const thumbnailHash = asset.hasThumbnail
+      ? await writeImage('thumbnails', { ...asset, longSide: THUMBNAIL_SIZE })
+      : '';
     writtenCount += 1;
-    if (writtenCount % PROGRESS_INTERVAL === 0)
-      log(`Rendering figures: ${writtenCount} of ${figures.length}`);
+    if (writtenCount % PROGRESS_INTERVAL === 0) log(`Rendering figures: ${writtenCount} of ${assets.length}`);
     return imageHash + thumbnailHash;
   }
 
-  const writes = figures.map((figure) => semaphore.runExclusive(() => writeFigure(figure)));
+  const writes = assets.map((asset) => semaphore.runExclusive(() => writeAsset(asset)));
   try {
     return computeSha256((await Promise.all(writes)).join());
   } catch (error) {

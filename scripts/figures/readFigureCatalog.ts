@@ -7,21 +7,29 @@ import { FIGURE_FAMILIES, type FigureFamily } from '../../domain/content';
 import { ContentError } from '../ContentError';
 import { readYamlFile } from '../readYamlFile';
 
-const catalogEntrySchema = z.strictObject({
-  /** The `pictureHash` of the official picture that the figure replaces. */
-  picture: z.string().regex(/^[0-9a-f]{12}$/),
+const diagramSchema = z.strictObject({
   name: z.string().min(1),
+  aliases: z.array(z.string().min(1)).default([]),
   description: z.string().min(1),
   meaning: z.string().min(1),
 });
 
-export type CatalogEntry = z.infer<typeof catalogEntrySchema> & { id: string; family: FigureFamily };
+const officialFigureSchema = diagramSchema.extend({
+  /** The `pictureHash` of the official picture that the figure replaces. */
+  picture: z.string().regex(/^[0-9a-f]{12}$/),
+});
 
-const catalogFileSchema = z.record(z.string().regex(/^[a-z][a-z0-9-]*$/), catalogEntrySchema);
+const figureIdSchema = z.string().regex(/^[a-z][a-z0-9-]*$/);
+
+export type CatalogEntry = z.infer<typeof diagramSchema> & {
+  id: string;
+  family: FigureFamily;
+  picture?: string;
+};
 
 function checkSharedPictures(entries: CatalogEntry[]): void {
   for (const [picture, figures] of groupBy(entries, (entry) => entry.picture)) {
-    if (figures.length > 1) {
+    if (picture && figures.length > 1) {
       const figureIds = figures.map(({ id }) => id).join(', ');
       throw new ContentError(`Picture ${picture} has ${figures.length} drawings: ${figureIds}.`);
     }
@@ -29,10 +37,10 @@ function checkSharedPictures(entries: CatalogEntry[]): void {
 }
 
 export function readFigureCatalog(figuresDirectory: string): CatalogEntry[] {
-  const entries = FIGURE_FAMILIES.flatMap((family) => {
+  const entries = [...FIGURE_FAMILIES, 'diagrams' as const].flatMap((family) => {
     const entriesById = readYamlFile(
       path.join(figuresDirectory, 'catalog', `${family}.yaml`),
-      catalogFileSchema,
+      z.record(figureIdSchema, family === 'diagrams' ? diagramSchema : officialFigureSchema),
     );
     return Object.entries(entriesById).map(([id, entry]) => ({ id, family, ...entry }));
   });

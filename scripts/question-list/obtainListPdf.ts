@@ -16,7 +16,9 @@ export interface ListLocations {
   cacheDirectory: string;
 }
 
-const DOWNLOAD_TIMEOUT_MS = 180_000;
+/** A download fails after this long without data, however long it takes in all. */
+const IDLE_TIMEOUT_MS = 15_000;
+const PDF_SIGNATURE = '%PDF-';
 const PROGRESS_INTERVAL_BYTES = 5_000_000;
 
 function describeError(error: unknown): string {
@@ -41,15 +43,18 @@ async function readPdf(filePath: string, manifest: ListManifest): Promise<Uint8A
   return verifyHash(bytes, filePath, manifest);
 }
 
-async function downloadBytes(url: string, log: (message: string) => void): Promise<Uint8Array> {
-  log(`Downloading ${url}`);
-  const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+async function readBody(
+  response: Response,
+  onData: () => void,
+  log: (message: string) => void,
+): Promise<Buffer> {
   if (!response.ok || !response.body) throw new Error(`HTTP ${response.status}`);
 
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   let reportedByteCount = 0;
   for await (const chunk of response.body) {
+    onData();
     chunks.push(chunk);
     byteCount += chunk.length;
     if (byteCount - reportedByteCount >= PROGRESS_INTERVAL_BYTES) {
@@ -58,6 +63,29 @@ async function downloadBytes(url: string, log: (message: string) => void): Promi
     }
   }
   return Buffer.concat(chunks);
+}
+
+async function downloadPdf(url: string, log: (message: string) => void): Promise<Uint8Array> {
+  log(`Downloading ${url}`);
+  const controller = new AbortController();
+  let idleTimeout: ReturnType<typeof setTimeout> | undefined;
+  function restartIdleTimeout(): void {
+    clearTimeout(idleTimeout);
+    idleTimeout = setTimeout(
+      () => controller.abort(new Error(`no data for ${IDLE_TIMEOUT_MS / 1000} s`)),
+      IDLE_TIMEOUT_MS,
+    );
+  }
+
+  try {
+    restartIdleTimeout();
+    const bytes = await readBody(await fetch(url, { signal: controller.signal }), restartIdleTimeout, log);
+    if (bytes.indexOf(PDF_SIGNATURE) !== 0)
+      throw new Error('the response is not a PDF, as from a captive portal or a moved link');
+    return bytes;
+  } finally {
+    clearTimeout(idleTimeout);
+  }
 }
 
 /** Returns the PDF that `manifest` pins, from the first of: `source`, the shared directory, the manifest's URL. */
@@ -71,9 +99,10 @@ export async function obtainListPdf(
   if (!/^https?:\/\//.test(location)) return readPdf(location, manifest);
 
   const cachePath = path.join(cacheDirectory, `${manifest.sha256}.pdf`);
-  if (existsSync(cachePath)) return readPdf(cachePath, manifest);
+  const cachedBytes = existsSync(cachePath) && (await readFile(cachePath));
+  if (cachedBytes && computeSha256(cachedBytes) === manifest.sha256) return cachedBytes;
 
-  const bytes = await downloadBytes(location, log).catch((error: unknown) => {
+  const bytes = await downloadPdf(location, log).catch((error: unknown) => {
     throw new ListUnavailableError(
       `Cannot download the question list from ${location}: ${describeError(error)}.`,
     );

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { captureContentError } from './support/captureContentError';
-import { CONTENT_FILES, createContentFixture, createRow, formatSvg, ROWS } from './support/contentFixture';
+import { CONTENT_FILES, createContentFixture, formatLesson, formatSvg, ROWS } from './support/contentFixture';
 import { createTemporaryDirectory, hashFiles, writeFiles } from './support/temporaryFiles';
 import { listFiles } from '../../scripts/listFiles';
 
@@ -103,14 +103,17 @@ describe('incremental build', () => {
     const inputFiles = [path.join(sourceDirectory, 'questions.txt')];
     await fixture.runBuild({ inputFiles });
     writeFiles(sourceDirectory, { 'questions.txt': 'second' });
-    const { meta } = await fixture.runBuild({ inputFiles, rows: [...ROWS, createRow({ code: '103' })] });
-    expect(meta.questionTotal).toBe(32);
+    const { tables } = await fixture.runBuild({
+      inputFiles,
+      rows: ROWS.with(0, { ...ROWS[0], text: 'Altra prova' }),
+    });
+    expect(tables.questions[0].text).toBe('Altra prova');
   });
 });
 
 describe('contentVersion', () => {
   test.each([
-    ['a lesson', { 'lessons/02.md': 'Lezione riscritta.' }],
+    ['a lesson', { 'lessons/01.md': formatLesson([[1]], 'Lezione riscritta.') }],
     ['an image', { 'figures/palette.yaml': 'red: "#AA0000"' }],
   ])('changes with %s', async (_title, changedFiles) => {
     writeFiles(fixture.contentDirectory, changedFiles);

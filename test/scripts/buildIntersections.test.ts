@@ -28,7 +28,7 @@ test('shares identical images', () => {
 });
 
 test('asset names are valid Android resource names without their hyphen', () => {
-  expect(assetNames.filter((assetName) => !/^intersection-[a-z0-9]+$/.test(assetName))).toEqual([]);
+  expect(assetNames.filter((assetName) => !/^intersection-[a-z0-9]+\.png$/.test(assetName))).toEqual([]);
 });
 
 test('a background has the size of its still figure', () => {

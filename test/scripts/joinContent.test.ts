@@ -1,20 +1,35 @@
-import { createContentFixture, createRow, PICTURE_HASH, ROWS } from './support/contentFixture';
+import {
+  createContentFixture,
+  createRow,
+  EXTRA_ROW_FILES,
+  PICTURE_HASH,
+  ROWS,
+} from './support/contentFixture';
 import { formatLawReference } from '../../scripts/content/lawReference';
 
-async function buildTables(...extraRows) {
-  return (await createContentFixture().runBuild({ rows: [...extraRows, ...ROWS] })).tables;
+async function buildTables() {
+  return (await createContentFixture().runBuild()).tables;
 }
 
 async function buildQuestion(overrides) {
-  const { questions } = await buildTables(createRow({ code: '103', ...overrides }));
-  return questions.find(({ id }) => id === '103');
+  const rows = [createRow({ code: '103', ...overrides }), ...ROWS];
+  const { tables } = await createContentFixture(EXTRA_ROW_FILES).runBuild({ rows });
+  return tables.questions.find(({ id }) => id === '103');
 }
 
-test('resolves the topic, figure and correction of each row', async () => {
+test('resolves the topic, figure and explanation of each row', async () => {
   const { questions } = await buildTables();
   expect(questions.slice(0, 3)).toMatchObject([
-    { id: '101', topicId: '1', groupId: '1', answer: true, figureId: 'red-bar', correction: null },
-    { id: '102', topicId: '1', groupId: '1', answer: false, figureId: null, correction: 'Correzione.' },
+    {
+      id: '101',
+      topicId: '1',
+      groupId: '1',
+      answer: true,
+      figureId: 'red-bar',
+      explanation: 'Motivo.',
+      keyPhrase: null,
+    },
+    { id: '102', topicId: '1', groupId: '1', answer: false, figureId: null, keyPhrase: 'prova 102' },
     { id: '201', topicId: '2', groupId: '201', text: 'Frase di prova 201' },
   ]);
 });
@@ -35,12 +50,31 @@ test('joins a group with its topic and law reference', async () => {
   });
 });
 
+test('splits a lesson into sections with their groups', async () => {
+  const { lessonSections } = await buildTables();
+  expect(lessonSections.at(-1)).toEqual({
+    id: '2-3',
+    topicId: '2',
+    title: 'Titolo',
+    body: 'Testo.',
+    groupIds: ['225', '226', '227', '228', '229'],
+  });
+});
+
+test('takes the key points from the end of a lesson', async () => {
+  expect((await buildTables()).topics[0].keyPoints).toBe('- Punto.');
+});
+
+test('gives a guide as many true statements as false ones', async () => {
+  expect((await buildTables()).guides[0].questionIds).toEqual(['101', '102']);
+});
+
 test('normalizes a statement to NFC', async () => {
   expect((await buildQuestion({ text: 'Citta\u0300' })).text).toBe('Citt\u00e0');
 });
 
-test('links a question to the lowest code with the same text and figure', async () => {
-  const question = await buildQuestion({ text: 'FRASE di prova 101', pictureHash: PICTURE_HASH });
+test('links a question to the lowest code with the same words and figure', async () => {
+  const question = await buildQuestion({ text: 'FRASE, di prova 101', pictureHash: PICTURE_HASH });
   expect(question.duplicateOfId).toBe('101');
 });
 

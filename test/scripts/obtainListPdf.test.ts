@@ -8,21 +8,23 @@ import { createTemporaryDirectory, writeFiles } from './support/temporaryFiles';
 import { computeSha256 } from '../../scripts/computeSha256';
 import { ListUnavailableError, obtainListPdf } from '../../scripts/question-list/obtainListPdf';
 
-const LIST = Buffer.from('the pinned list');
-const OTHER_LIST = Buffer.from('another list');
-const LARGE_LIST = Buffer.alloc(6_000_000);
+const LIST = Buffer.from('%PDF-the pinned list');
+const OTHER_LIST = Buffer.from('%PDF-another list');
+const LARGE_LIST = Buffer.alloc(6_000_000, '%PDF-');
 const SHARED_PATH = 'question-list/domande-ab-2030-01-01.pdf';
 const BODIES_BY_PATH = {
   '/list.pdf': LIST,
   '/mirror.pdf': LIST,
   '/other.pdf': OTHER_LIST,
   '/large.pdf': LARGE_LIST,
+  '/portal.pdf': '<html>Sign in</html>',
 };
 
 let server, origin, requestedPaths, manifest, locations, log;
 
 function handleRequest(request, response) {
   requestedPaths.push(request.url);
+  if (request.url === '/pending.pdf') return;
   if (request.url === '/interrupted.pdf') {
     response.writeHead(200, { 'Content-Length': LIST.length });
     response.write(LIST.subarray(0, 4), () => response.destroy());
@@ -88,10 +90,39 @@ describe('download', () => {
     expect(readdirSync(locations.cacheDirectory)).toEqual([`${manifest.sha256}.pdf`]);
   });
 
+  test('replaces an empty cached file', async () => {
+    writeFiles(locations.cacheDirectory, { [`${manifest.sha256}.pdf`]: '' });
+    expect(await obtainPdf()).toEqual(LIST);
+  });
+
   test('logs its progress', async () => {
     manifest.sha256 = computeSha256(LARGE_LIST);
     await obtainPdf(`${origin}/large.pdf`);
     expect(log).toHaveBeenCalledWith('Downloaded 5 MB');
+  });
+});
+
+describe('idle timeout', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+  afterEach(() => jest.useRealTimers());
+
+  test('ends a download after 15 s without data', async () => {
+    const result = obtainPdf(`${origin}/pending.pdf`);
+    await once(server, 'request');
+    jest.advanceTimersByTime(15_000);
+    await expect(result).rejects.toThrow('no data for 15 s');
+  });
+
+  test('restarts whenever data arrives', async () => {
+    manifest.sha256 = computeSha256(LARGE_LIST);
+    const result = obtainPdf(`${origin}/pending.pdf`);
+    const [, response] = await once(server, 'request');
+    jest.advanceTimersByTime(14_000);
+    response.write(LARGE_LIST);
+    await new Promise((resolve) => log.mockImplementation(resolve));
+    jest.advanceTimersByTime(14_000);
+    response.end();
+    expect(await result).toHaveLength(LARGE_LIST.length);
   });
 });
 
@@ -129,6 +160,10 @@ describe('unavailable list', () => {
     expect(await captureUnavailableError(`${origin}/missing.pdf`)).toContain(
       `${origin}/missing.pdf: HTTP 404`,
     );
+  });
+
+  test('reports a page that is not a PDF', async () => {
+    expect(await captureUnavailableError(`${origin}/portal.pdf`)).toContain('not a PDF');
   });
 
   test('reports an interrupted download', async () => {

@@ -3,14 +3,15 @@ import {
   CONTENT_FILES,
   createContentFixture,
   createRow,
+  EXTRA_ROW_FILES,
   formatCatalog,
+  formatExplanations,
   formatGroups,
+  formatLesson,
   formatSvg,
   PICTURE_HASH,
   ROWS,
 } from './support/contentFixture';
-
-const GROUP = { corrections: { 102: 'Correzione.' } };
 
 function captureFileError(relativePath, contents) {
   return captureContentError(createContentFixture({ [relativePath]: contents }).runBuild);
@@ -34,11 +35,11 @@ describe('question list', () => {
       'Group 201 has no explanation in topic 1.',
     ],
     [
-      'a false statement without a correction',
-      [{ code: '103', answer: false }],
-      'Question 103 is false and has no correction.',
+      'a statement without an explanation',
+      [{ code: '103' }, { code: '104' }],
+      'Question 104 has no explanation.',
     ],
-    ['a duplicate code', [{ code: '101' }], 'Question code "101" occurs 2 times.'],
+    ['a duplicate code', [{ code: '101' }, { code: '103' }], 'Question code "101" occurs 2 times.'],
     [
       'a picture without a drawing, naming its questions',
       [
@@ -49,24 +50,19 @@ describe('question list', () => {
     ],
   ])('rejects %s', async (_title, extraRows, expectedMessage) => {
     const rows = [...ROWS, ...extraRows.map(createRow)];
-    expect(await captureContentError(() => createContentFixture().runBuild({ rows }))).toBe(expectedMessage);
+    expect(await captureContentError(() => createContentFixture(EXTRA_ROW_FILES).runBuild({ rows }))).toBe(
+      expectedMessage,
+    );
   });
 });
 
 describe('groups', () => {
   test.each([
-    ['an orphaned explanation', { 1: GROUP, 9: {} }, 'Group 9 has an explanation and no question.'],
-    ['a blank explanation', { 1: { ...GROUP, explanation: ' ' } }, '01.yaml: 1.explanation: '],
-    ['a group in two files', { 1: GROUP, 201: {} }, 'Group "201" occurs 2 times.'],
-    ['an orphaned correction', { 1: { corrections: { 999: 'No.' } } }, 'Group 1 corrects question 999'],
-    [
-      'a correction in another group',
-      { 1: { corrections: { 201: 'No.' } } },
-      'Group 1 corrects question 201',
-    ],
-    ['a correction of a true statement', { 1: { corrections: { 101: 'No.' } } }, 'Question 101 is true'],
-    ['a malformed citation', { 1: { ...GROUP, law: ['art. 141'] } }, '01.yaml: 1.law.0: '],
-    ['an unknown field', { 1: { ...GROUP, note: 'Nota' } }, 'Unrecognized key: "note"'],
+    ['an orphaned explanation', { 1: {}, 9: {} }, 'Group 9 has an explanation and no question.'],
+    ['a blank explanation', { 1: { explanation: ' ' } }, '01.yaml: 1.explanation: '],
+    ['a group in two files', { 1: {}, 201: {} }, 'Group "201" occurs 2 times.'],
+    ['a malformed citation', { 1: { law: ['art. 141'] } }, '01.yaml: 1.law.0: '],
+    ['an unknown field', { 1: { note: 'Nota' } }, 'Unrecognized key: "note"'],
   ])('rejects %s', async (_title, groups, expectedMessage) => {
     expect(await captureFileError('groups/01.yaml', formatGroups(groups))).toContain(expectedMessage);
   });
@@ -79,11 +75,54 @@ describe('groups', () => {
   });
 });
 
+describe('explanations', () => {
+  test.each([
+    ['an unknown code', { 999: {} }, 'Topic 1 explains question 999'],
+    ['a code of another topic', { 201: {} }, 'Topic 1 explains question 201'],
+    ['31 words', { 101: { explanation: 'parola '.repeat(31) } }, 'has 31 words, expected at most 30.'],
+    [
+      'a key phrase that is not in the statement',
+      { 101: { keyPhrase: 'sempre' } },
+      '"sempre" occurs 0 times in question 101',
+    ],
+    ['an ambiguous key phrase', { 101: { keyPhrase: '1' } }, '"1" occurs 2 times in question 101'],
+    ['a key phrase of six words', { 101: { keyPhrase: 'a b c d e f' } }, 'has 6 words, expected at most 5.'],
+  ])('rejects %s', async (_title, entries, expectedMessage) => {
+    const contents = formatExplanations({ 101: {}, 102: {}, ...entries });
+    expect(await captureFileError('explanations/01.yaml', contents)).toContain(expectedMessage);
+  });
+});
+
+test('rejects a guide whose quiz would be empty', async () => {
+  const contents = CONTENT_FILES['guides.yaml'].replace('PROVA', 'prova 101');
+  expect(await captureFileError('guides.yaml', contents)).toContain('matches no true or no false statement');
+});
+
 describe('lessons', () => {
   test.each([
     ['a missing lesson', null, '01.md is missing.'],
-    ['an empty lesson', '\n', 'The lesson of topic 1 is empty.'],
-    ['an unknown figure', '![Barra](blue-bar)', 'Topic 1 uses unknown figure "blue-bar".'],
+    ['an empty lesson', '\n', 'The lesson of topic 1 does not start with a heading.'],
+    ['a rule in no section', formatLesson([]), 'Group 1 is in 0 sections, expected 1.'],
+    ['a rule in two sections', formatLesson([[1], [1]]), 'Group 1 is in 2 sections, expected 1.'],
+    [
+      'a rule of another topic',
+      formatLesson([[1, 201]]),
+      'names group 201, which the topic does not contain.',
+    ],
+    [
+      'a section without rules',
+      `## Altro\n\nTesto.\n\n${formatLesson([[1]])}`,
+      'has 0 groups, expected 1 to 12.',
+    ],
+    ['a section of 13 rules', formatLesson([Array(13).fill(1)]), 'has 13 groups, expected 1 to 12.'],
+    ['a section of 261 words', formatLesson([[1]], 'parola '.repeat(261)), 'has 261 words'],
+    ['a lesson without key points', '## Titolo\n\n<!-- groups: 1 -->\n\nTesto.', 'expected the key points.'],
+    ['a table directly after text', 'Testo.\n| a |', '01.md:1: Expected a blank line before a table.'],
+    [
+      'an unknown figure',
+      formatLesson([[1]], '![Barra](blue-bar)'),
+      'Topic 1 uses unknown figure "blue-bar".',
+    ],
     ['a figure without a caption', 'Testo.\n\n![](red-bar)', '01.md:3: Expected ![caption](figure-id)'],
     ['text directly after a figure', '![Barra](red-bar)\nTesto.', 'found "Testo."'],
     ['a figure directly after text', 'Testo.\n![Barra](red-bar)', '01.md:1: Expected a blank line'],

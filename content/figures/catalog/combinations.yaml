@@ -131,6 +131,7 @@ give-way-advance-warning:
 stop-advance-warning:
   picture: "9b4afa2f9aa8"
   name: "Preavviso di fermarsi e dare precedenza"
+  aliases: ["preavviso di stop"]
   description: "Pannello rettangolare bianco con la scritta «STOP 320 m». Sotto, un triangolo bianco con bordo rosso e punta in basso, vuoto all’interno."
   meaning: "Tra 320 metri c’è un incrocio con lo stop. Rallenta: lì dovrai fermarti sempre e lasciar passare chi arriva da destra e da sinistra."
 priority-road-and-main-road-course:

@@ -11,16 +11,19 @@ temporary-truck-detour:
 road-works:
   picture: "c5217f2e5505"
   name: "Lavori"
+  aliases: ["lavori in corso", "lavori stradali", "cantiere", "uomini al lavoro"]
   description: "Triangolo giallo con bordo rosso e punta in alto, con la sagoma nera di un uomo che affonda una pala in un mucchio di terra."
   meaning: "Più avanti c’è un cantiere: puoi trovare operai, macchine e materiali sulla strada. Rallenta e fai attenzione; le regole di precedenza non cambiano."
 road-works-barrier:
   picture: "9e29bffbe7c4"
   name: "Barriera normale"
+  aliases: ["transenna"]
   description: "Asse orizzontale a strisce oblique bianche e rosse, sostenuta da due paletti."
   meaning: "Segna i confini di un cantiere; quando si vede poco può avere una luce rossa fissa. Puoi trovarla anche a un passaggio a livello, al posto delle sbarre guaste."
 traffic-cone:
   picture: "d1174a34f43b"
   name: "Cono"
+  aliases: ["birillo"]
   description: "Cono a fasce orizzontali rosse e bianche, su una base nera."
   meaning: "Si usa per poco tempo: intorno a lavori brevi o a un incidente, per deviare il traffico o per dividere i sensi di marcia. Segui il percorso tracciato dai coni."
 works-vehicle-keep-right:
@@ -56,6 +59,7 @@ one-way-edge-delineators:
 two-way-edge-delineators:
   picture: "c55a01f5d053"
   name: "Delineatori di margine, doppio senso"
+  aliases: ["paletti a bordo strada"]
   description: "Due paletti grigi con la cima nera tagliata in obliquo. Quello di sinistra ha un rettangolo bianco, quello di destra un rettangolo rosso."
   meaning: "Stanno ai bordi delle strade a doppio senso: vedi il rosso a destra e il bianco a sinistra. Ti aiutano a seguire la strada, specie quando si vede poco."
 tunnel-delineator:
@@ -66,6 +70,7 @@ tunnel-delineator:
 mountain-road-delineator:
   picture: "8a417fa67a71"
   name: "Delineatore per strade di montagna"
+  aliases: ["palo da neve"]
   description: "Palo alto e sottile a fasce alternate gialle e nere."
   meaning: "Lo trovi ai lati delle strade di montagna. Ti mostra dove finisce la carreggiata quando la neve la copre."
 sharp-curve-delineator:

@@ -26,11 +26,13 @@ campsite:
 traffic-police-station:
   picture: "710bbc6277f8"
   name: "Comando di polizia stradale"
+  aliases: ["polizia stradale", "polstrada"]
   description: "Rettangolo bianco con la scritta nera POLIZIA STRADALE. Sotto, le voci località, indirizzo e telefoni, seguite da caselle grigie."
   meaning: "Ti dice dove si trova il comando di polizia stradale più vicino e a quali numeri puoi chiamarlo. Non annuncia un posto di blocco."
 one-way-ahead:
   picture: "5186f21a480a"
   name: "Senso unico frontale"
+  aliases: ["senso unico"]
   description: "Quadrato blu con una freccia bianca rivolta verso l’alto."
   meaning: "La strada davanti a te è a senso unico, quindi lì non puoi fare inversione. Non ti obbliga ad andare diritto."
 one-way-parallel:
@@ -56,6 +58,7 @@ public-telephone:
 fuel-station:
   picture: "5d520b731a62"
   name: "Rifornimento di carburante"
+  aliases: ["benzinaio", "distributore di benzina", "stazione di servizio"]
   description: "Rettangolo verticale blu. In alto, in un quadrato bianco, una colonnina nera con una finestrella e un tubo flessibile sul lato."
   meaning: "Poco più avanti trovi un distributore dove fare rifornimento."
 roadworks-detour-with-length:
@@ -126,11 +129,13 @@ built-up-area-end:
 pedestrian-zone:
   picture: "5a6c8f524af6"
   name: "Area pedonale"
+  aliases: ["zona pedonale", "isola pedonale"]
   description: "Quadrato bianco con la scritta area pedonale e un disco blu con una persona che cammina. Sotto, un pannello con la parola eccetto e tre simboli: una sedia a rotelle per i veicoli di persone invalide, un agente per polizia, ambulanze e vigili del fuoco in emergenza, un uomo con un carrello per i veicoli merci in certi orari. In fondo sono citati i residenti autorizzati."
   meaning: "Qui comincia una zona per chi va a piedi. Entrano solo i veicoli elencati nel pannello, come quelli delle persone con disabilità e quelli che consegnano merci."
 limited-traffic-zone:
   picture: "a273fa449009"
   name: "Zona a traffico limitato"
+  aliases: ["ZTL"]
   description: "Quadrato bianco con la scritta zona traffico limitato e un disco bianco con bordo rosso. Sotto, un pannello: divieto di transito ad autoveicoli e motoveicoli non autorizzati, eccetto veicoli di persone invalide, polizia, ambulanze e vigili del fuoco in emergenza, veicoli merci in certi orari."
   meaning: "Qui comincia una zona aperta solo ad alcuni veicoli. Prima di entrare controlla nel pannello se il tuo è ammesso."
 mountain-pass-open:
@@ -146,6 +151,7 @@ mountain-pass-closed:
 expressway-start:
   picture: "064a0ae2edaf"
   name: "Inizio di strada extraurbana principale"
+  aliases: ["superstrada"]
   description: "Rettangolo verticale blu con due fasce bianche affiancate che si stringono verso l’alto, attraversate da un ponte bianco."
   meaning: "Entri in una strada extraurbana principale, con una carreggiata per ogni senso di marcia. Con una barra rossa lo stesso segnale ne indica la fine."
 national-speed-limits:
@@ -161,6 +167,7 @@ motorway-number:
 built-up-area-start:
   picture: "9cb59a2ae97f"
   name: "Inizio del centro abitato"
+  aliases: ["centro abitato", "inizio della città"]
   description: "Rettangolo bianco, lungo e basso, con bordo nero e la scritta nera TARANTO."
   meaning: "Stai entrando nel centro abitato che porta questo nome. All’uscita trovi lo stesso segnale con una barra rossa."
 emergency-department:
@@ -191,11 +198,13 @@ school-bus:
 emergency-call-point:
   picture: "3505121bd006"
   name: "SOS"
+  aliases: ["colonnina di soccorso"]
   description: "Quadrato rosso con la scritta bianca SOS."
   meaning: "Qui c’è un apparecchio con cui puoi chiedere il soccorso stradale. Non è un telefono pubblico."
 dead-end:
   picture: "e66d1abd98a8"
   name: "Strada senza uscita"
+  aliases: ["vicolo cieco", "strada chiusa"]
   description: "Quadrato blu con una fascia bianca verticale, chiusa in alto da un rettangolo rosso orizzontale."
   meaning: "La strada che comincia qui non ha uscita per nessun veicolo, moto comprese. Puoi entrare, ma poi dovrai tornare indietro."
 dead-end-advance:
@@ -216,11 +225,13 @@ motor-vehicles-only:
 tunnel:
   picture: "71ede7e25746"
   name: "Galleria"
+  aliases: ["tunnel", "traforo"]
   description: "Quadrato verde con un grande arco nero bordato di bianco. Dentro, una strada bianca porta a una piccola apertura bianca."
   meaning: "Stai per entrare in una galleria, qui in autostrada: dentro non fermarti e, se resti bloccato a lungo, spegni il motore. All’uscita tieni forte il volante, perché può esserci vento."
 bridge:
   picture: "217835e48c07"
   name: "Ponte"
+  aliases: ["viadotto", "cavalcavia"]
   description: "Quadrato verde con una struttura bianca, piatta sopra e ad arco sotto."
   meaning: "Stai per passare sopra un ponte, un viadotto o un cavalcavia. Tieni forte il volante: il vento può spingerti di lato."
 cycle-crossing-location:
@@ -236,11 +247,13 @@ indirect-left-turn:
 u-turn-facility:
   picture: "198b6fb278ba"
   name: "Struttura per l’inversione di marcia"
+  aliases: ["inversione a U"]
   description: "Quadrato blu con due fasce bianche che si stringono verso l’alto. Una freccia bianca le scavalca da destra a sinistra e punta in basso."
   meaning: "Su una strada a carreggiate separate annuncia un cavalcavia o un sottopassaggio con cui puoi tornare indietro. In autostrada il fondo è verde."
 lay-by:
   picture: "c79778be9998"
   name: "Piazzola"
+  aliases: ["piazzola di sosta"]
   description: "Rettangolo verticale blu con una linea bianca tratteggiata. Accanto, una linea bianca continua forma una rientranza verso destra."
   meaning: "Fuori città segnala uno spazio accanto alla carreggiata dove puoi fare una fermata. Un pannello può dirti quanto è lontano."
 lane-use-truck-ban:
@@ -276,11 +289,13 @@ advisory-truck-detour-advance:
 intercity-bus-stop:
   picture: "4edcc3593762"
   name: "Fermata di autobus extraurbani"
+  aliases: ["fermata del pullman"]
   description: "Rettangolo verticale blu. In alto, in un quadrato bianco, un autobus nero visto di lato."
   meaning: "Qui si fermano gli autobus di linea extraurbani. Un pannello può mostrarti gli orari."
 park-and-ride:
   picture: "7810a777e323"
   name: "Parcheggio di scambio con autobus"
+  aliases: ["parcheggio scambiatore"]
   description: "Rettangolo verticale bianco. In alto una P bianca su blu e un segno più nero; in basso un autobus in un riquadro e due dischi rossi con i numeri 8 e 45."
   meaning: "Puoi lasciare l’auto nel parcheggio e continuare in autobus. Qui vicino fermano le linee 8 e 45."
 motorail-terminal:
@@ -291,16 +306,19 @@ motorail-terminal:
 motorhome-waste-disposal:
   picture: "37334c8fd013"
   name: "Area con impianti di scarico"
+  aliases: ["scarico per camper"]
   description: "Rettangolo verticale blu. In alto, in un quadrato bianco, un’autocaravan nera e sotto una freccia che punta a un incavo nel suolo."
   meaning: "Qui puoi svuotare i serbatoi delle acque usate di un’autocaravan o di un altro veicolo con il bagno a bordo."
 repair-workshop:
   picture: "1e98b6cf084b"
   name: "Assistenza meccanica"
+  aliases: ["officina", "meccanico", "chiave inglese"]
   description: "Rettangolo verticale blu. In alto, in un quadrato bianco, una chiave inglese nera."
   meaning: "Poco lontano trovi un’officina dove far riparare il veicolo."
 eu-border:
   picture: "69cdb6aed1a8"
   name: "Confine tra Paesi dell’Unione Europea"
+  aliases: ["frontiera"]
   description: "Quadrato blu con dodici stelle gialle in cerchio e al centro la scritta bianca ITALIA."
   meaning: "Stai entrando in Italia da un altro Paese dell’Unione Europea. Non devi fermarti al confine."
 eu-border-advance:

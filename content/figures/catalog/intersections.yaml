@@ -16,7 +16,7 @@ left-turn-around-center-a-g:
 crossroads-tram-a-m-o-t:
   picture: "d60703b3b2fc"
   name: "Incrocio con tram: A, M, O, T"
-  description: "Pianta di quattro strade che si incontrano, senza segnali. L’auto gialla A arriva da sinistra e svolta alla sua sinistra, nella strada in alto. La bicicletta M, mostrata anche di lato in un riquadro, arriva da destra, accanto a T, e va diritto. L’auto nera O arriva dall’alto e va diritto. Il tram verde T, sui binari, arriva da destra, accanto a M, e va diritto."
+  description: "Pianta di quattro strade che si incontrano, senza segnali. L’auto gialla A arriva da sinistra e svolta alla sua sinistra, nella strada in alto. Il veicolo a due ruote M, mostrato anche di lato in un riquadro, arriva da destra, accanto a T, e va diritto. L’auto nera O arriva dall’alto e va diritto. Il tram verde T, sui binari, arriva da destra, accanto a M, e va diritto."
   meaning: "Il tram T passa per primo. Gli altri hanno tutti qualcuno a destra, perciò A avanza fino al centro e aspetta. Passano poi O e M; infine A completa la svolta."
 t-junction-b-c-h:
   picture: "6148cff10898"

@@ -19,12 +19,14 @@ three-carriageway-road:
 dashed-center-line:
   picture: "28f6bab02d39"
   name: "Striscia discontinua di mezzo"
+  aliases: ["linea tratteggiata", "striscia tratteggiata", "linea discontinua"]
   description: "Strada vista dall’alto con una striscia bianca tratteggiata al centro e una striscia bianca continua lungo ogni margine."
   meaning: "Separa due corsie, su strade a senso unico o a doppio senso. Puoi superarla per sorpassare o svoltare e, se la strada è a doppio senso, per fare inversione. Non puoi viaggiarci sopra a cavallo."
 
 double-solid-center-line:
   picture: "43f23610b7ec"
   name: "Doppia striscia continua"
+  aliases: ["doppia linea continua"]
   description: "Strada vista dall’alto con due strisce bianche continue affiancate al centro e una striscia bianca continua lungo ogni margine."
   meaning: "Separa i due sensi di marcia. Non puoi superarla, nemmeno per svoltare a sinistra o fare inversione. Puoi sorpassare solo se resti dalla tua parte."
 
@@ -43,6 +45,7 @@ lane-direction-arrows:
 painted-traffic-island:
   picture: "91670f20b814"
   name: "Isola di traffico"
+  aliases: ["zebratura"]
   description: "Incrocio a T visto dall’alto, con strisce di mezzo continue che si uniscono in un triangolo a righe bianche oblique. Il veicolo A arriva da destra, oltre la striscia; C arriva da sinistra e ha la strada laterale alla sua destra; B arriva dal basso, dalla strada laterale."
   meaning: "Sulla zona a righe oblique non puoi passare né sostare. Qui le strisce continue obbligano A ad andare diritto, B e C a girare a destra."
 
@@ -103,12 +106,14 @@ optical-speed-bars:
 zebra-crossing-marking:
   picture: "265a9790d9db"
   name: "Strisce pedonali"
+  aliases: ["zebre", "passaggio pedonale"]
   description: "Asfalto visto dall’alto con una fila di sei larghe strisce bianche rettangolari, uguali e parallele."
   meaning: "Segnano il punto in cui i pedoni attraversano, in città e fuori. Fermati e lascia passare chi attraversa o sta per farlo."
 
 stop-line:
   picture: "4b1eeeebf1a3"
   name: "Striscia trasversale di arresto"
+  aliases: ["linea di arresto"]
   description: "Strada vista dall’alto che arriva a un incrocio. La striscia di mezzo, prima tratteggiata e poi continua, finisce in una larga striscia bianca continua che attraversa la corsia di destra."
   meaning: "Segna dove devi fermarti con il semaforo rosso o con il segnale di stop. Non si usa con il segnale di dare precedenza."
 
@@ -121,12 +126,14 @@ zigzag-before-crossing:
 solid-center-line:
   picture: "3eee2c2c1e3d"
   name: "Striscia continua di mezzo"
+  aliases: ["linea continua", "striscia continua"]
   description: "Strada vista dall’alto con una sola striscia bianca continua al centro e una striscia bianca continua lungo ogni margine."
   meaning: "Separa le due corsie e non puoi superarla, nemmeno con due ruote. Puoi sorpassare solo se resti dalla tua parte e non ci sono altri divieti."
 
 accessible-parking-bay:
   picture: "2e4e9cab6815"
   name: "Posto auto per persone con disabilità"
+  aliases: ["posto per disabili"]
   description: "Due posti auto visti dall’alto. Quello di sinistra ha strisce gialle e, di fianco, una fascia a righe gialle diagonali che porta a una rampa del marciapiede; quello di destra ha strisce bianche."
   meaning: "Il posto con le strisce gialle è riservato alle persone con disabilità. Lascia libera anche la fascia a righe: serve per salire e scendere dal veicolo."
 
@@ -139,6 +146,7 @@ advisory-speed-marking:
 speed-bump-marking:
   picture: "bdfaf4275d68"
   name: "Dosso artificiale"
+  aliases: ["dosso rallentatore"]
   description: "Strada vista dall’alto, occupata per tutta la larghezza da un elemento in rilievo a fasce alternate nere e gialle, parallele al senso di marcia."
   meaning: "È un rialzo della strada che serve a far rallentare i veicoli. Riduci la velocità prima di passarci sopra."
 
@@ -163,6 +171,7 @@ lay-by-edge-line:
 acceleration-lane-marking:
   picture: "b14c3d0efdbc"
   name: "Corsia di accelerazione"
+  aliases: ["corsia di immissione"]
   description: "Carreggiata a due corsie vista dall’alto. Una rampa curva le si affianca e prosegue parallela, separata da una striscia bianca tratteggiata, fino a una zona a righe oblique."
   meaning: "La striscia tratteggiata separa la corsia di accelerazione dalle corsie di marcia. Prendi velocità e superala per entrare, dopo aver dato la precedenza."
 

@@ -1,16 +1,19 @@
 ahead-only:
   picture: "b38a3e81a07e"
   name: "Direzione obbligatoria diritto"
+  aliases: ["obbligo di andare dritto", "direzione obbligatoria"]
   description: "Disco blu con una freccia bianca diritta, rivolta verso l’alto."
   meaning: "All’incrocio devi andare diritto. Non puoi girare né a destra né a sinistra."
 left-only:
   picture: "0e5e82c06855"
   name: "Direzione obbligatoria a sinistra"
+  aliases: ["obbligo a sinistra", "obbligo di svolta a sinistra", "obbligo di girare a sinistra"]
   description: "Disco blu con una freccia bianca orizzontale, rivolta a sinistra."
   meaning: "Qui devi girare a sinistra. Non puoi andare diritto né girare a destra."
 right-only:
   picture: "fa315ea10463"
   name: "Direzione obbligatoria a destra"
+  aliases: ["obbligo a destra", "obbligo di svolta a destra", "obbligo di girare a destra"]
   description: "Disco blu con una freccia bianca orizzontale, rivolta a destra."
   meaning: "Qui devi girare a destra. Non puoi andare diritto né girare a sinistra."
 turn-right-ahead:
@@ -31,11 +34,13 @@ left-or-right-only:
 ahead-or-right-only:
   picture: "e081b8662c15"
   name: "Direzioni consentite diritto e destra"
+  aliases: ["divieto di svolta a sinistra"]
   description: "Disco blu con una freccia bianca rivolta verso l’alto, da cui parte una seconda freccia che curva a destra."
   meaning: "All’incrocio puoi andare diritto oppure girare a destra. Non puoi girare a sinistra."
 ahead-or-left-only:
   picture: "3cb2c70e7c32"
   name: "Direzioni consentite diritto e sinistra"
+  aliases: ["divieto di svolta a destra"]
   description: "Disco blu con una freccia bianca rivolta verso l’alto, da cui parte una seconda freccia che curva a sinistra."
   meaning: "All’incrocio puoi andare diritto oppure girare a sinistra. Non puoi girare a destra."
 keep-left:
@@ -56,21 +61,25 @@ pass-either-side:
 mandatory-roundabout:
   picture: "d87a04968dfb"
   name: "Rotatoria"
+  aliases: ["rotonda", "rondò", "senso rotatorio"]
   description: "Disco blu con tre frecce bianche curve, disposte in cerchio in senso antiorario."
   meaning: "Stai per entrare in una rotatoria. Devi girare intorno al centro nel verso delle frecce, cioè in senso antiorario."
 minimum-speed-30:
   picture: "48c29f6bead4"
   name: "Limite minimo di 30 km/h"
+  aliases: ["velocità minima", "limite minimo di velocità"]
   description: "Disco blu con il numero 30 in bianco."
   meaning: "Devi andare almeno a 30 km/h, senza superare il limite massimo della strada. Se il tuo veicolo non arriva a questa velocità, non puoi passare."
 end-of-minimum-speed-30:
   picture: "dc5a458cfa2a"
   name: "Fine del limite minimo di 30 km/h"
+  aliases: ["fine della velocità minima"]
   description: "Disco blu con il numero 30 in bianco. Una barra diagonale rossa attraversa il disco."
   meaning: "Da qui puoi andare anche a meno di 30 km/h. Il limite massimo della strada resta valido."
 snow-chains-required:
   picture: "fd747a135a23"
   name: "Catene da neve obbligatorie"
+  aliases: ["obbligo di catene", "pneumatici invernali obbligatori"]
   description: "Disco blu con uno pneumatico bianco e nero, avvolto da catene."
   meaning: "Puoi proseguire solo se hai montato le catene o gli pneumatici invernali. Guida con molta prudenza: puoi trovare neve o ghiaccio."
 pedestrian-path:
@@ -86,6 +95,7 @@ end-of-pedestrian-path:
 cycle-path:
   picture: "fbcc679ee837"
   name: "Pista ciclabile"
+  aliases: ["ciclabile", "pista per le bici"]
   description: "Disco blu con una bicicletta bianca vista di lato."
   meaning: "Qui comincia una pista solo per le biciclette. Non puoi usarla con l’auto, con la moto o con altri veicoli."
 end-of-cycle-path:
@@ -101,6 +111,7 @@ segregated-pedestrian-cycle-path:
 shared-pedestrian-cycle-path:
   picture: "0ada16a1f7dc"
   name: "Percorso pedonale e ciclabile"
+  aliases: ["pista ciclopedonale"]
   description: "Disco blu con due sagome bianche, senza linee tra loro: in alto una persona che cammina, in basso una bicicletta."
   meaning: "Qui comincia un percorso che pedoni e ciclisti usano insieme. Non puoi entrarci con altri veicoli."
 end-of-segregated-pedestrian-cycle-path:
@@ -116,6 +127,7 @@ end-of-shared-pedestrian-cycle-path:
 bridle-path:
   picture: "9df3233c68d4"
   name: "Percorso per animali da soma e da sella"
+  aliases: ["percorso per cavalli"]
   description: "Disco blu con la figura bianca di una persona a cavallo."
   meaning: "Qui comincia un percorso solo per gli animali che portano un carico o un cavaliere. Non puoi entrarci con nessun veicolo, nemmeno in bicicletta."
 end-of-bridle-path:
@@ -126,16 +138,19 @@ end-of-bridle-path:
 customs-stop:
   picture: "9b7058332605"
   name: "Alt dogana"
+  aliases: ["dogana"]
   description: "Disco bianco con bordo rosso. Al centro c’è una barra orizzontale nera, con la scritta «DOGANA» sopra e «DOUANE» sotto."
   meaning: "Stai arrivando al controllo della dogana, al confine. Devi rallentare e fermarti."
 police-stop:
   picture: "32a7f40703d5"
   name: "Alt polizia"
+  aliases: ["posto di blocco"]
   description: "Disco bianco con bordo rosso. Al centro c’è una barra orizzontale nera, con la scritta «ALT» sopra e «POLIZIA» sotto."
   meaning: "Più avanti c’è un posto di blocco della polizia e devi fermarti. Trovi di nuovo lo stesso segnale nel punto in cui devi arrestare il veicolo."
 toll-stop:
   picture: "65f88b12410c"
   name: "Alt stazione"
+  aliases: ["casello", "pedaggio"]
   description: "Disco bianco con bordo rosso. Al centro c’è una barra orizzontale nera, con la scritta «ALT» sopra e «STAZIONE» sotto."
   meaning: "Stai arrivando al casello dell’autostrada. Rallenta e fermati per prendere il biglietto o pagare il pedaggio."
 trucks-turn-right-ahead:

@@ -61,16 +61,19 @@ shunting-tracks-panel:
 snow-plough-panel:
   picture: "eba860d1cbf4"
   name: "Sgombraneve in azione"
+  aliases: ["spazzaneve"]
   description: "Pannello rettangolare bianco con un fiocco di neve nero e un autocarro con lampeggiante e una lama davanti."
   meaning: "Sotto il segnale di altri pericoli, ti avvisa che puoi incontrare mezzi che tolgono la neve. Rallenta e resta ad almeno 20 metri da loro."
 flooding-panel:
   picture: "7492c1fee6e7"
   name: "Zona soggetta ad allagamento"
+  aliases: ["strada allagata"]
   description: "Pannello rettangolare bianco con tre linee blu ondulate orizzontali."
   meaning: "Con piogge forti o mareggiate, qui l’acqua può coprire la strada. In quei casi procedi molto piano."
 queue-panel:
   picture: "06d66375d9bf"
   name: "Pannello di coda"
+  aliases: ["ingorgo"]
   description: "Pannello quadrato bianco con due lunghe file di auto nere viste da dietro, molto vicine, con le luci rosse accese."
   meaning: "Più avanti il traffico può essere lento o fermo in colonna. Rallenta per non tamponare; in autostrada può convenirti uscire."
 construction-machinery-panel:
@@ -81,6 +84,7 @@ construction-machinery-panel:
 ice-panel:
   picture: "ff12b48c0a33"
   name: "Pannello di pericolo di ghiaccio"
+  aliases: ["fiocco di neve", "strada ghiacciata"]
   description: "Pannello rettangolare blu con due cristalli bianchi a sei punte."
   meaning: "Quando fa freddo, su questo tratto può formarsi ghiaccio, anche sotto la neve. Vai piano ed evita manovre brusche."
 rain-panel:
@@ -96,6 +100,7 @@ slow-trucks-panel:
 tow-away-panel:
   picture: "48c07fe20e08"
   name: "Zona rimozione coatta"
+  aliases: ["rimozione forzata", "carro attrezzi"]
   description: "Pannello rettangolare bianco con il retro di un autocarro con una gru che solleva la parte anteriore di un’auto."
   meaning: "Accompagna un divieto di sosta. Se lasci qui il veicolo, il carro attrezzi può portarlo via subito."
 lane-arrow-panel:
@@ -111,6 +116,7 @@ hairpin-bend-panels:
 street-cleaning-panel:
   picture: "e02ec5b547f8"
   name: "Pulizia meccanica della strada"
+  aliases: ["spazzatrice"]
   description: "Pannello quadrato bianco con le scritte «lun - ven» e «21,00 - 4,00». Sotto, un automezzo nero con un lampeggiante e una spazzola."
   meaning: "Mostra quando passa la macchina che pulisce la strada. Se sta sotto un divieto di sosta, il divieto vale soltanto in quei giorni e in quelle ore."
 main-road-course-panels:

@@ -1,12 +1,14 @@
 vehicle-traffic-light:
   picture: "d603ba63c215"
   name: "Semaforo per veicoli"
+  aliases: ["semaforo"]
   description: "Semaforo con tre luci rotonde in verticale: rossa in alto, gialla al centro, verde in basso."
   meaning: "Con il rosso fermati; con il verde passa, se puoi liberare l’incrocio. Con il giallo fisso fermati, se puoi farlo in sicurezza. Se il giallo lampeggia o il semaforo è spento, passa con molta prudenza."
 
 flashing-red-lights:
   picture: "88e2b21073ca"
   name: "Luci rosse lampeggianti"
+  aliases: ["semaforo del passaggio a livello"]
   description: "Due luci rosse su dischi neri, affiancate ai lati di un palo: quella di sinistra è accesa, quella di destra è spenta."
   meaning: "Quando lampeggiano devi fermarti. Le trovi ai passaggi a livello senza barriere o con semibarriere, ai ponti mobili e agli imbarchi dei traghetti."
 
@@ -19,18 +21,21 @@ reversible-lane-signals:
 lane-traffic-lights:
   picture: "609416244744"
   name: "Semafori di corsia"
+  aliases: ["semaforo con le frecce"]
   description: "Tre semafori, ognuno con una freccia rossa, una gialla e una verde su fondo nero. Nel primo le frecce puntano in alto, nel secondo a destra, nel terzo in alto e a sinistra."
   meaning: "Valgono per tutti i veicoli che vanno nella direzione della freccia. I colori hanno lo stesso significato del semaforo normale: con il verde puoi andare solo dove indica la freccia."
 
 public-transport-traffic-light:
   picture: "044828d56f96"
   name: "Semaforo per il trasporto pubblico"
+  aliases: ["semaforo del tram", "semaforo degli autobus"]
   description: "Semaforo con tre luci su fondo nero: una barra bianca orizzontale in alto, un triangolo giallo al centro, una barra bianca verticale in basso."
   meaning: "Vale solo per i mezzi pubblici di linea, come autobus, filobus e tram. La barra orizzontale li ferma, quella verticale li fa passare e il triangolo equivale al giallo."
 
 pedestrian-traffic-light:
   picture: "eb17dc5a1144"
   name: "Semaforo pedonale"
+  aliases: ["semaforo per pedoni"]
   description: "Semaforo con tre sagome di persona su fondo nero: rossa e ferma in alto, gialla e ferma al centro, verde e in cammino in basso."
   meaning: "Regola l’attraversamento dei pedoni. A piedi, con il rosso aspetti e con il verde attraversi; con il giallo, se sei già sulla strada, finisci in fretta di attraversare."
 
@@ -43,6 +48,7 @@ bicycle-traffic-light:
 flashing-yellow-lights:
   picture: "95e50c5f48b6"
   name: "Luci gialle lampeggianti"
+  aliases: ["semaforo giallo lampeggiante"]
   description: "Tre luci rotonde: la A è tutta gialla, la B ha la sagoma gialla di una persona che cammina su fondo nero, la C una bicicletta gialla su fondo nero."
   meaning: "La luce A segnala un pericolo: rallenta e fai attenzione. Le luci B e C stanno accanto al semaforo: quando giri a destra, lascia passare i pedoni (B) o le biciclette (C)."
 

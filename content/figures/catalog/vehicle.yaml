@@ -21,26 +21,31 @@ projecting-load-plate:
 high-beam-symbol:
   picture: "1929ff0cee68"
   name: "Simbolo degli abbaglianti"
+  aliases: ["spia degli abbaglianti"]
   description: "Simbolo nero: un faro visto di lato, con cinque raggi orizzontali verso sinistra."
   meaning: "Lo trovi sul comando degli abbaglianti, detti anche proiettori di profondità. Quando li accendi, la spia è blu."
 low-beam-symbol:
   picture: "abf5622ee59c"
   name: "Simbolo degli anabbaglianti"
+  aliases: ["spia degli anabbaglianti"]
   description: "Simbolo nero: un faro visto di lato, con cinque raggi inclinati in basso verso sinistra."
   meaning: "Lo trovi sul comando degli anabbaglianti. Quando li accendi, la spia è verde."
 turn-signal-symbol:
   picture: "5cbe20985ad1"
   name: "Simbolo degli indicatori di direzione"
+  aliases: ["spia delle frecce"]
   description: "Simbolo nero: i contorni di due frecce affiancate, una verso sinistra e una verso destra."
   meaning: "Lo trovi sul comando delle frecce, cioè degli indicatori di direzione. Quando ne usi una, la spia verde lampeggia."
 hazard-lights-symbol:
   picture: "5d1df2a0b28d"
   name: "Simbolo delle luci di emergenza"
+  aliases: ["quattro frecce", "4 frecce", "doppie frecce"]
   description: "Simbolo nero: due triangoli con la punta in alto, uno dentro l’altro."
   meaning: "È il comando della segnalazione luminosa di pericolo, che fa lampeggiare tutte le frecce insieme. Usalo nelle emergenze. La sua spia è rossa."
 coolant-temperature-symbol:
   picture: "e25f3d6d8072"
   name: "Spia della temperatura del motore"
+  aliases: ["spia dell’acqua", "spia del liquido di raffreddamento"]
   description: "Simbolo nero: un termometro verticale con tre tacche, immerso in due linee ondulate."
   meaning: "Se questa spia rossa si accende, il liquido di raffreddamento è troppo caldo e il motore si sta surriscaldando. Fermati appena puoi. Non riguarda l’olio né il livello del liquido."
 battery-charge-symbol:
@@ -56,6 +61,7 @@ oil-pressure-symbol:
 brake-warning-symbol:
   picture: "daf214353813"
   name: "Spia dell’impianto frenante"
+  aliases: ["spia dei freni", "spia del freno a mano"]
   description: "Simbolo nero: un punto esclamativo dentro un cerchio, con un arco a sinistra e uno a destra."
   meaning: "Questa spia rossa avvisa di un problema ai freni, per esempio poco liquido o pastiglie consumate. Se si accende mentre guidi, falli controllare al più presto."
 seat-belt-symbol:

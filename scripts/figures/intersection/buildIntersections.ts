@@ -35,7 +35,7 @@ export function buildIntersections(figuresDirectory: string): {
   const imagesByName = new Map<string, ImageSource>();
 
   function addImage(source: Drawing, longSide: number): IntersectionImage {
-    const assetName = `intersection-${computeSha256(JSON.stringify(source)).slice(0, ASSET_HASH_LENGTH)}`;
+    const assetName = `intersection-${computeSha256(JSON.stringify(source)).slice(0, ASSET_HASH_LENGTH)}.png`;
     if (!imagesByName.has(assetName)) {
       const { markup } = linkDrawing(assetName, (id) => (id === assetName ? source : resolveDrawing(id)));
       const drawing = { ...source, markup: applyPalette(markup, palette), isTransparent: true };

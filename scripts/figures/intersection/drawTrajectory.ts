@@ -1,19 +1,9 @@
 import { ARM_LENGTH } from './arms';
 import type { Layer } from './composeLayers';
 import { connectPoses, formatCurvePath, truncateCurve, type Curve } from './curve';
-import {
-  createPose,
-  formatPoint,
-  measureDistance,
-  movePose,
-  reversePose,
-  translatePoint,
-  type Point,
-  type Pose,
-} from './geometry';
+import { createPose, formatPoint, movePose, reversePose, translatePoint, type Pose } from './geometry';
 import type { VehicleLayout } from './layOutVehicles';
-import { measureCurve } from './vehiclePath';
-import { TRAJECTORY_STROKE, type Trajectory } from '../../../domain/intersection';
+import { TRAJECTORY_STROKE, type Point, type Trajectory } from '../../../domain/intersection';
 
 /** A curve, extended by straight segments from `start` and to `end`. */
 interface Arrow {
@@ -58,9 +48,6 @@ export function createTrajectory(vehicle: VehicleLayout, origin: Point): Traject
   ];
   return {
     linePath: formatCurvePath(reversedCurve, applyOrigin(end), applyOrigin(start)),
-    lineLength: Math.round(
-      measureDistance(start, curve[0]) + measureCurve(curve) + measureDistance(curve[3], end),
-    ),
     arrowheadPath: `M${arrowhead.map(applyOrigin).map(formatPoint).join('L')}Z`,
   };
 }

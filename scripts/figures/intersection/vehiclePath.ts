@@ -1,6 +1,7 @@
 import { connectPoses, truncateCurve, type Curve } from './curve';
-import { interpolatePoint, measureDistance, movePose, type Point, type Pose } from './geometry';
+import { interpolatePoint, measureDistance, movePose, type Pose } from './geometry';
 import { sumBy } from '../../../domain/collections';
+import type { Point } from '../../../domain/intersection';
 
 interface Segment {
   start: Point;
@@ -30,7 +31,7 @@ function flattenCurve(curve: Curve): Segment[] {
   });
 }
 
-export function measureCurve(curve: Curve): number {
+function measureCurve(curve: Curve): number {
   return sumBy(flattenCurve(curve), ({ length }) => length);
 }
 

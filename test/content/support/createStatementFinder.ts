@@ -1,5 +1,5 @@
 import { groupBy } from '../../../domain/collections';
-import { foldText } from '../../../domain/search';
+import { foldText } from '../../../domain/text';
 
 function splitWords(text) {
   return foldText(text).match(/[a-z0-9]+/g) ?? [];

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { stringify } from 'yaml';
 
 import { createTemporaryDirectory } from './temporaryFiles';
+import { splitIntoChunks } from '../../../domain/collections';
 import { FIGURE_FAMILIES } from '../../../domain/content';
 import { buildContent } from '../../../scripts/content/buildContent';
 import { readGeneratedContent } from '../../../scripts/content/generatedContent';
@@ -35,10 +36,29 @@ export function formatSvg(markup, width = 100, height = 4) {
 }
 
 export function formatGroups(overridesById) {
-  const defaults = { title: 'Titolo', explanation: 'Spiegazione.', law: [], corrections: {} };
+  const defaults = { title: 'Titolo', explanation: 'Spiegazione.', law: [] };
   const entries = Object.entries(overridesById).map(([id, overrides]) => [id, { ...defaults, ...overrides }]);
   return stringify(Object.fromEntries(entries));
 }
+
+/** Returns a lesson with one section per list of group ids, then its key points. */
+export function formatLesson(groupIdLists, body = 'Testo.') {
+  const sections = groupIdLists.map(
+    (groupIds) => `## Titolo\n\n<!-- groups: ${groupIds.join(', ')} -->\n\n${body}`,
+  );
+  return [...sections, '## Da ricordare\n\n- Punto.\n'].join('\n\n');
+}
+
+export function formatExplanations(overridesByCode) {
+  const entries = Object.entries(overridesByCode).map(([code, overrides]) => [
+    code,
+    { explanation: 'Motivo.', ...overrides },
+  ]);
+  return stringify(Object.fromEntries(entries));
+}
+
+/** Explains question 103 too, for a build that adds it to ROWS. */
+export const EXTRA_ROW_FILES = { 'explanations/01.yaml': formatExplanations({ 101: {}, 102: {}, 103: {} }) };
 
 export function formatCatalog(figureId, picture) {
   return stringify({
@@ -51,14 +71,21 @@ export const CONTENT_FILES = {
     { number: 1, title: 'Segnali', headingPrefix: 'Cartelli', thumbnail: 'red-bar' },
     { number: 2, title: 'Norme', headingPrefix: 'Regole', thumbnail: 'red-bar' },
   ])}`,
-  'lessons/01.md': '## Titolo\n\nUna regola\n**importante**.\n\n![Barra](red-bar)\n',
-  'lessons/02.md': 'Seconda lezione.\n',
-  'groups/01.yaml': formatGroups({ 1: { law: ['CdS 141'], corrections: { 102: 'Correzione.' } } }),
+  'lessons/01.md': formatLesson([[1]], 'Una regola\n**importante**.\n\n![Barra](red-bar)'),
+  'lessons/02.md': formatLesson(splitIntoChunks(SECOND_TOPIC_GROUP_IDS, 12)),
+  'explanations/01.yaml': formatExplanations({ 101: {}, 102: { keyPhrase: 'prova 102' } }),
+  'explanations/02.yaml': formatExplanations(
+    Object.fromEntries(SECOND_TOPIC_GROUP_IDS.map((id) => [id, {}])),
+  ),
+  'guides.yaml': 'words: { title: Parole, summary: Sommario., statementPattern: PROVA }\n',
+  'guides/words.md': 'Guida.\n',
+  'groups/01.yaml': formatGroups({ 1: { law: ['CdS 141'] } }),
   'groups/02.yaml': formatGroups(Object.fromEntries(SECOND_TOPIC_GROUP_IDS.map((id) => [id, {}]))),
   'exam-blueprint.yaml': '1: 1\n2: 29\n',
   'glossary.yaml': 'corsia:\n  forms: [corsie]\n  definition: >\n    Una parte\n    della strada.\n',
   'image-credits.yaml': 'drawings: Disegni di prova.\n',
   ...Object.fromEntries(FIGURE_FAMILIES.map((family) => [`figures/catalog/${family}.yaml`, '{}\n'])),
+  'figures/catalog/diagrams.yaml': '{}\n',
   'figures/catalog/danger.yaml': formatCatalog('red-bar', PICTURE_HASH),
   'figures/drawings/danger/red-bar.svg': formatSvg('<rect width="100" height="4" fill="var(--red)"/>'),
   'figures/palette.yaml': 'red: "#FF0000"\n',
