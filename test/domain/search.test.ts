@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
-import { foldText, highlightTerms, parseSearchTerms } from '../../domain/search';
+import { highlightTerms, listWords, normalizeQuery, tokenizeText } from '../../domain/search';
+import { foldText } from '../../domain/text';
 
 const italianTexts = fc.string({ unit: fc.constantFrom(...'aAàÀeèÉl’\' «%_\\."°') });
 
 function formatHighlights(text: string, query: string) {
-  return highlightTerms(text, parseSearchTerms(query))
+  return highlightTerms(text, listWords(query))
     .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join('');
 }
@@ -17,25 +18,43 @@ test('folding keeps the length of composed Italian text', () => {
   fc.assert(property, { seed: 1 });
 });
 
-test('search terms are folded, distinct and sorted longest first', () => {
-  expect(parseSearchTerms("  la VELOCITÀ\tvelocita' più ")).toEqual(['velocita', 'piu', 'la']);
+test.each([
+  ["  la VELOCITÀ\tvelocita' ", 'la velocita velocita'],
+  ['«l’incrocio», "ALT"?', 'l incrocio alt'],
+  ['50km/h, 50 kmh, 50 chilometri all’ora', '50 kmh 50 kmh 50 kmh'],
+  ['3.5 t, 3,5t, 3,50 tonnellate', '3.5 tonnellate 3.5 tonnellate 3.5 tonnellate'],
+  ['3.500 kg', '3500 chilogrammi'],
+  ['125cc 125 cm³ 125 cm3', '125 cm3 125 cm3 125 cm3'],
+  ['incrocio a T', 'incrocio a t'],
+  ['patente A1', 'patente a1'],
+  ['A.B.S. e R.C.A', 'abs e rca'],
+  ['air-bag, air bag', 'airbag airbag'],
+  ['ZTL', 'zona a traffico limitato'],
+  ['constructor', 'constructor'],
+])('%j has the words %j', (text, expected) => {
+  expect(listWords(text)).toEqual(expected.split(' '));
+  expect(tokenizeText(text).map(({ word }) => word)).toEqual(expected.split(' '));
 });
 
-test('search terms keep punctuation inside a word but not after it', () => {
-  expect(parseSearchTerms('0,5 grammi, R.C.A.')).toEqual(['grammi', 'r.c.a', '0,5']);
-});
+test.each(['Luce rossa (505)', 'Luce rossa (fig. 505).', ' Luce\n rossa (Figura 12) '])(
+  '%j loses its figure number',
+  (query) => {
+    expect(normalizeQuery(query)).toBe('Luce rossa');
+  },
+);
 
 test('a query of more than 400 characters is rejected', () => {
-  expect(parseSearchTerms('a'.repeat(400))).toHaveLength(1);
-  expect(() => parseSearchTerms('a'.repeat(401))).toThrow('query has 401 characters');
+  expect(normalizeQuery('a'.repeat(400))).toHaveLength(400);
+  expect(() => normalizeQuery('a'.repeat(401))).toThrow('query has 401 characters');
 });
 
 test.each([
   ['the original spelling', 'È la VELOCITÀ giusta', "velocita'", 'È la [VELOCITÀ] giusta'],
-  ['every occurrence', 'dosso e addosso', 'dosso', '[dosso] e ad[dosso]'],
+  ['whole words only', 'dosso e addosso', 'dosso', '[dosso] e addosso'],
   ['terms in any order', 'luce rossa', 'rossa luce', '[luce] [rossa]'],
-  ['overlapping terms as one segment', 'autostrada', 'autos strada', '[autostrada]'],
-  ['pattern characters as plain text', 'a.* ab', '.*', 'a[.*] ab'],
+  ['whole numbers only', '150 o 50 km/h', '50kmh', '150 o [50] [km/h]'],
+  ['another spelling', 'L’A.B.S. e l’air-bag', 'abs airbag', 'L’[A.B.S]. e l’[air-bag]'],
+  ['an abbreviation once', 'La ZTL', 'traffico limitato', 'La [ZTL]'],
   ['nothing without terms', 'luce', '', 'luce'],
   ['an elided article only as a whole word', 'Lascia l’incrocio', "l'incrocio", 'Lascia [l]’[incrocio]'],
 ])('highlights %s', (_name, text, query, expected) => {
@@ -51,7 +70,7 @@ test('highlighting never changes the text', () => {
 
 test('highlights exactly the match, whatever surrounds it', () => {
   const property = fc.property(italianTexts, italianTexts, (prefix, suffix) => {
-    expect(formatHighlights(`${prefix}Più${suffix}`, 'piu')).toBe(`${prefix}[Più]${suffix}`);
+    expect(formatHighlights(`${prefix} Più ${suffix}`, 'piu')).toBe(`${prefix} [Più] ${suffix}`);
   });
   fc.assert(property, { seed: 1 });
 });
