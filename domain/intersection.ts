@@ -31,7 +31,6 @@ export interface VehiclePart extends IntersectionImage {
 export interface Trajectory {
   /** Runs from the arrowhead back to the vehicle, so that the dashes of merging lines coincide. */
   linePath: string;
-  lineLength: number;
   arrowheadPath: string;
 }
 

@@ -4,7 +4,7 @@ import { READINESS_EXAM_COUNT } from './exam';
 export type ReadinessLevel = 'low' | 'basic' | 'medium' | 'high' | 'examRequired' | 'ready';
 
 /** How many of the last READINESS_EXAM_COUNT exams must be passed for 'ready'. */
-export const READY_MIN_PASSED_COUNT = 3;
+const READY_MIN_PASSED_COUNT = 3;
 const READY_MIN_PERCENT = 90;
 const HIGH_MIN_PERCENT = 65;
 const MEDIUM_MAX_ERROR_COUNT = 6;

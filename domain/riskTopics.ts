@@ -27,6 +27,7 @@ function getRiskReason(topic: TopicCounts): RiskReason | null {
 
 /** Returns up to three topics by reason, then as `rankTopics` orders them; for 'fewAnswers', the fewest first. */
 export function listRiskTopics(topics: TopicCounts[]): RiskTopic[] {
+  if (topics.every(({ answerCount }) => answerCount === 0)) return [];
   const rankedTopics = rankTopics(topics);
   return RISK_REASONS.flatMap((reason) => {
     const matches = rankedTopics.filter((topic) => getRiskReason(topic) === reason);

@@ -9,16 +9,22 @@ export interface SelectionOptions {
   random: RandomSource;
 }
 
-/**
- * Returns a rule's questions in random order, except that the last answered and the missed statement come last.
- * Seen statements are as likely as unseen ones, as in an exam, so that the estimate can measure their recall.
- */
+interface RuleSelectionOptions extends Omit<SelectionOptions, 'now'> {
+  /** By default a seen statement is as likely as an unseen one, so that the estimate can measure its recall. */
+  prefersUnseen?: boolean;
+}
+
+/** Returns a rule's questions in random order, except that the last answered and the missed statement come last. */
 function orderRuleQuestions(
   { questions }: IndexedRule,
-  { progress }: RuleRecord,
-  random: RandomSource,
+  { progress, evidence }: RuleRecord,
+  { random, prefersUnseen }: RuleSelectionOptions,
 ): IndexedQuestion[] {
-  const avoidedIds = [progress.lastStatementId, progress.retest?.missedStatementId];
+  const avoidedIds = [
+    ...(prefersUnseen ? evidence.statementIds : []),
+    progress.lastStatementId,
+    progress.retest?.missedStatementId,
+  ];
   const getRank = (question: IndexedQuestion): number => avoidedIds.lastIndexOf(getStatementId(question));
   return shuffleItems(questions, random).sort((a, b) => getRank(a) - getRank(b));
 }
@@ -30,21 +36,21 @@ function orderRuleQuestions(
 export function selectRuleQuestions(
   rules: IndexedRule[],
   records: RuleRecords,
-  { count, random }: Omit<SelectionOptions, 'now'>,
+  options: RuleSelectionOptions,
 ): string[] {
   const questionIdsByStatementId = new Map<string, string>();
   const ruleQueue = [...rules];
-  while (questionIdsByStatementId.size < count) {
+  while (questionIdsByStatementId.size < options.count) {
     const rule = ruleQueue.shift();
     if (!rule) break;
-    const question = orderRuleQuestions(rule, getRuleRecord(records, rule.groupId), random).find(
+    const question = orderRuleQuestions(rule, getRuleRecord(records, rule.groupId), options).find(
       (candidate) => !questionIdsByStatementId.has(getStatementId(candidate)),
     );
     if (!question) continue;
     questionIdsByStatementId.set(getStatementId(question), question.id);
     ruleQueue.push(rule);
   }
-  return shuffleItems([...questionIdsByStatementId.values()], random);
+  return shuffleItems([...questionIdsByStatementId.values()], options.random);
 }
 
 /** Returns one question for each of the `count` rules whose retests are the longest overdue. */

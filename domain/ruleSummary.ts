@@ -5,7 +5,7 @@ import { getDaysUntilRetest, type RuleProgress, type RuleState } from './rulePro
 export type RuleProgressMap = ReadonlyMap<string, RuleProgress>;
 
 /** Today and the six local days before it. */
-export const LEARNED_GAIN_DAYS = 7;
+const LEARNED_GAIN_DAYS = 7;
 
 export function countRulesByState(rules: RuleProgressMap): Record<RuleState, number> {
   const counts = { unseen: 0, learning: 0, retestPending: 0, learned: 0 };

@@ -1,4 +1,5 @@
-export type StudyMode = 'topic' | 'review' | 'targeted' | 'retest' | 'saved' | 'figure';
+export type StudyMode =
+  'topic' | 'review' | 'targeted' | 'retest' | 'step' | 'rule' | 'guide' | 'search' | 'saved' | 'figure';
 export type SessionMode = 'exam' | StudyMode;
 export type SessionOrder = 'random' | 'unseen';
 export type SessionState = 'active' | 'submitted' | 'abandoned';
@@ -9,6 +10,8 @@ export interface Session {
   mode: SessionMode;
   topicId: string | null;
   figureId: string | null;
+  /** By mode: the id of the step, rule, guide or reviewed exam, or the words searched for. */
+  subjectId: string | null;
   size: number;
   order: SessionOrder;
   state: SessionState;
@@ -32,10 +35,12 @@ export interface SessionWithItems extends Session {
   items: SessionItem[];
 }
 
-/** The active study session, as the "Continua" card shows it. */
-export interface StudySessionSummary extends Pick<Session, 'id' | 'mode' | 'size'> {
+export type SessionScope = Pick<Session, 'mode' | 'topicId' | 'figureId' | 'subjectId'>;
+
+/** The active study session, as "Continua" shows it. */
+export interface StudySessionSummary extends SessionScope, Pick<Session, 'id' | 'size'> {
   answeredCount: number;
-  /** The title of the session's topic or the name of its figure. */
+  /** The title of the session's topic or step, or the name of its figure. */
   subject: string | null;
   thumbnailAssetName: string | null;
 }
@@ -46,7 +51,7 @@ export interface AnswerInput {
   givenAnswer: boolean;
 }
 
-/** The session does not exist, or is a study session that accepts no more answers. A retry cannot succeed. */
+/** The session does not exist, would have no questions, or accepts no more answers. A retry cannot succeed. */
 export class SessionUnavailableError extends Error {}
 
 export function createSession(
@@ -56,6 +61,7 @@ export function createSession(
   return {
     topicId: null,
     figureId: null,
+    subjectId: null,
     size: questionIds.length,
     order: 'random',
     state: 'active',

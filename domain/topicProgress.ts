@@ -1,7 +1,7 @@
 import { sumBy } from './collections';
 
 export const TARGET_ACCURACY_PERCENT = 90;
-export const TOPIC_LEVEL_MIN_ANSWER_COUNT = 10;
+const TOPIC_LEVEL_MIN_ANSWER_COUNT = 10;
 
 export interface ProgressCounts {
   questionCount: number;

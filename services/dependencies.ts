@@ -3,7 +3,7 @@ import type { RandomSource } from '../domain/random';
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. Only reads with different SQL texts may be pending at the same time. */
+/** One SQLite connection. At most one call may be pending. */
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */
   runQuery: (sql: string, parameters: SqlValue[]) => Promise<unknown[][]>;
@@ -28,9 +28,10 @@ export interface ContentSource {
 }
 
 export interface SpeechSynthesizer {
+  /** Rejects when the speech engine does not respond. */
   hasItalianVoice: () => Promise<boolean>;
-  /** Calls `onEnd` when the utterance finishes, fails or is stopped. */
-  speak: (text: string, onEnd: () => void) => void;
+  /** Resolves when the utterance finishes or is stopped, and rejects when it fails. */
+  speak: (text: string) => Promise<void>;
   stop: () => void;
 }
 
@@ -45,5 +46,7 @@ export interface AppDependencies {
   generateId: () => string;
   speech: SpeechSynthesizer;
   playAnswerHaptic: (isCorrect: boolean) => void;
+  /** Receives the cause of every failed launch, read, write, render and utterance. */
+  logError: (error: unknown) => void;
   appVersion: string;
 }

@@ -8,8 +8,10 @@ import {
 } from './database/contentRepository';
 import type { Database } from './database/createDatabase';
 import { isLearnerStateCurrent } from './database/learnerStateRepository';
+import { insertSearchCorpus } from './database/searchRepository';
 import type { ContentSource } from './dependencies';
 import { rebuildLearnerState } from './gradingService';
+import { buildSearchCorpus } from './search/buildSearchCorpus';
 
 const IMPORT_BATCH_SIZE = 500;
 
@@ -35,6 +37,7 @@ export async function importContent(
     await database.write(async (executor) => {
       await deleteContent(executor);
       await insertReferenceTables(executor, tables);
+      await insertSearchCorpus(executor, buildSearchCorpus(tables));
     });
 
     let importedCount = 0;

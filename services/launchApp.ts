@@ -29,7 +29,7 @@ export async function launchApp(
 ): Promise<LaunchResult> {
   const [database, preferences] = await Promise.all([
     openDatabase(dependencies.openConnection),
-    loadPreferences(dependencies.preferenceStore),
+    loadPreferences(dependencies.preferenceStore, dependencies.logError),
   ]);
   try {
     await importContent(database, dependencies.content, onImportProgress);

@@ -1,9 +1,12 @@
-import type { PreferenceStore } from './dependencies';
+import type { AppDependencies, PreferenceStore } from './dependencies';
 import { STUDY_CATEGORIES, type Preferences } from '../domain/preferences';
 
 /** A value that is missing, invalid or unreadable yields its default. Nothing is written. */
-export async function loadPreferences(store: PreferenceStore): Promise<Preferences> {
-  const readValue = (key: keyof Preferences): Promise<string | null> => store.getItem(key).catch(() => null);
+export async function loadPreferences(
+  store: PreferenceStore,
+  logError: AppDependencies['logError'],
+): Promise<Preferences> {
+  const readValue = (key: keyof Preferences): Promise<unknown> => store.getItem(key).catch(logError);
   const [onboarded, studyCategory, hasExtraTime, readsAutomatically] = await Promise.all([
     readValue('onboarded'),
     readValue('studyCategory'),

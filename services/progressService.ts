@@ -1,3 +1,11 @@
+import { deleteProgress } from './database/deleteProgress';
+import { selectActiveStudySession, selectExamRecords, selectExamTotals } from './database/historyRepository';
+import { selectRuleRecords, selectTopicEvidence } from './database/learnerStateRepository';
+import { selectSession } from './database/sessionRepository';
+import { selectQuestionStats } from './database/statRepository';
+import { selectStudyCandidates } from './database/studyCandidateRepository';
+import { selectTopicProgress } from './database/topicProgressRepository';
+import type { ServiceContext } from './serviceContext';
 import { READINESS_EXAM_COUNT, type ExamRecord, type ExamTotals } from '../domain/exam';
 import { mapRuleProgress } from '../domain/learnerState';
 import type { QuestionStat } from '../domain/questionStat';
@@ -5,13 +13,6 @@ import { estimatePassProbability, type PassEstimate } from '../domain/readiness/
 import type { RuleProgressMap } from '../domain/ruleSummary';
 import type { SessionWithItems, StudySessionSummary } from '../domain/session';
 import type { TopicProgress } from '../domain/topicProgress';
-import { deleteProgress } from './database/deleteProgress';
-import { selectActiveStudySession, selectExamRecords, selectExamTotals } from './database/historyRepository';
-import { selectRuleRecords, selectTopicEvidence } from './database/learnerStateRepository';
-import { selectSession } from './database/sessionRepository';
-import { selectQuestionStats } from './database/statRepository';
-import { selectTopicProgress } from './database/topicProgressRepository';
-import type { ServiceContext } from './serviceContext';
 
 export const EXAM_HISTORY_PAGE_SIZE = 50;
 
@@ -34,6 +35,21 @@ export function loadProgressOverview({ database }: ServiceContext): Promise<Prog
       examTotals: await selectExamTotals(executor),
     };
   });
+}
+
+export function loadActiveStudySession({ database }: ServiceContext): Promise<StudySessionSummary | null> {
+  return database.read(selectActiveStudySession);
+}
+
+/** Returns the ids of the questions in review, of one topic or of all. In code order, a rule's are adjacent. */
+export async function loadReviewQuestionIds(
+  { database }: ServiceContext,
+  topicId?: string,
+): Promise<string[]> {
+  const candidates = await database.read((executor) =>
+    selectStudyCandidates(executor, { isInReview: true, topicId }),
+  );
+  return candidates.map(({ questionId }) => questionId).sort();
 }
 
 /** Returns one page of submitted exams, newest first, that precede `beforeSequence`. */

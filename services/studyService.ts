@@ -1,3 +1,20 @@
+import type { Executor } from './database/createDatabase';
+import { selectRuleRecords } from './database/learnerStateRepository';
+import { selectStepOutlines } from './database/lessonRepository';
+import {
+  abandonActiveStudySession,
+  insertSession,
+  selectAnswerTarget,
+  selectItems,
+  selectSessionFields,
+  updateItemAnswer,
+  updateSession,
+} from './database/sessionRepository';
+import { selectStudyCandidates } from './database/studyCandidateRepository';
+import { recordGrading } from './gradingService';
+import type { ServiceContext } from './serviceContext';
+import { createRuleFinder, selectStepQuestions } from '../domain/course';
+import type { QuestionIndex } from '../domain/questionIndex';
 import { selectTargetedQuestions } from '../domain/readiness/selectTargetedQuestions';
 import { selectRetestQuestions } from '../domain/ruleSelection';
 import {
@@ -8,44 +25,19 @@ import {
   type AnswerInput,
   type Session,
   type SessionItem,
-  type SessionOrder,
   type SessionWithItems,
-  type StudyMode,
 } from '../domain/session';
+import {
+  getSessionScope,
+  type FilteredStudyRequest,
+  type RuleStudyRequest,
+  type StudyRequest,
+} from '../domain/studyRequest';
 import {
   MAX_RETEST_SESSION_SIZE,
   selectStudyQuestions,
   TARGETED_SESSION_SIZE,
-  type SessionSize,
 } from '../domain/studySelection';
-import type { Executor } from './database/createDatabase';
-import { selectRuleRecords } from './database/learnerStateRepository';
-import {
-  abandonActiveStudySession,
-  insertSession,
-  selectAnswerTarget,
-  selectItems,
-  selectSessionFields,
-  updateItemAnswer,
-  updateSession,
-} from './database/sessionRepository';
-import { selectStudyCandidates, type QuestionFilter } from './database/studyCandidateRepository';
-import { recordGrading } from './gradingService';
-import type { ServiceContext } from './serviceContext';
-
-/** The modes whose questions follow from the rule records. */
-type RuleStudyMode = 'targeted' | 'retest';
-
-interface FilteredStudyRequest {
-  mode: Exclude<StudyMode, RuleStudyMode>;
-  filter: QuestionFilter;
-  /** Defaults to 'all'. */
-  size?: SessionSize;
-  /** Defaults to 'random'. */
-  order?: SessionOrder;
-}
-
-export type StudyRequest = FilteredStudyRequest | { mode: RuleStudyMode };
 
 async function replaceActiveSession(
   executor: Executor,
@@ -54,7 +46,7 @@ async function replaceActiveSession(
   questionIds: string[],
 ): Promise<SessionWithItems> {
   if (questionIds.length === 0)
-    throw new Error(`No question is available for a session of mode ${fields.mode}.`);
+    throw new SessionUnavailableError(`No question is available for a session of mode ${fields.mode}.`);
   const startedAt = context.getCurrentTime();
   const session = createSession({ ...fields, id: context.generateId(), startedAt }, questionIds);
   await abandonActiveStudySession(executor, startedAt);
@@ -62,36 +54,62 @@ async function replaceActiveSession(
   return session;
 }
 
-async function startRuleSession(context: ServiceContext, mode: RuleStudyMode): Promise<SessionWithItems> {
+async function selectByRules(
+  executor: Executor,
+  { getCurrentTime, random }: ServiceContext,
+  index: QuestionIndex,
+  request: RuleStudyRequest,
+): Promise<string[]> {
+  const now = getCurrentTime();
+  switch (request.mode) {
+    case 'targeted':
+      return selectTargetedQuestions(index, await selectRuleRecords(executor), {
+        count: TARGETED_SESSION_SIZE,
+        now,
+        random,
+      });
+    case 'retest':
+      return selectRetestQuestions(index, await selectRuleRecords(executor), {
+        count: MAX_RETEST_SESSION_SIZE,
+        now,
+        random,
+      });
+    case 'step': {
+      const groupIds = (await selectStepOutlines(executor, request.sectionId)).flatMap(
+        (step) => step.groupIds,
+      );
+      const rules = createRuleFinder(index)(groupIds);
+      return selectStepQuestions(rules, await selectRuleRecords(executor, groupIds), random);
+    }
+  }
+}
+
+async function startRuleSession(
+  context: ServiceContext,
+  request: RuleStudyRequest,
+): Promise<SessionWithItems> {
   const index = await context.getQuestionIndex();
-  const selectQuestions = mode === 'retest' ? selectRetestQuestions : selectTargetedQuestions;
   return context.database.write(async (executor) => {
-    const questionIds = selectQuestions(index, await selectRuleRecords(executor), {
-      count: mode === 'retest' ? MAX_RETEST_SESSION_SIZE : TARGETED_SESSION_SIZE,
-      now: context.getCurrentTime(),
-      random: context.random,
-    });
-    return replaceActiveSession(executor, context, { mode }, questionIds);
+    const questionIds = await selectByRules(executor, context, index, request);
+    return replaceActiveSession(executor, context, getSessionScope(request), questionIds);
   });
 }
 
 function startFilteredSession(
   context: ServiceContext,
-  { mode, filter, size = 'all', order = 'random' }: FilteredStudyRequest,
+  request: FilteredStudyRequest,
 ): Promise<SessionWithItems> {
+  const { filter, size = 'all', order = 'random' } = request;
   return context.database.write(async (executor) => {
     const candidates = await selectStudyCandidates(executor, filter);
     const questionIds = selectStudyQuestions(candidates, { size, order }, context.random);
-    const fields = { mode, order, topicId: filter.topicId ?? null, figureId: filter.figureId ?? null };
-    return replaceActiveSession(executor, context, fields, questionIds);
+    return replaceActiveSession(executor, context, { ...getSessionScope(request), order }, questionIds);
   });
 }
 
 /** Starts a study session and abandons the active one. */
 export function startStudySession(context: ServiceContext, request: StudyRequest): Promise<SessionWithItems> {
-  return 'filter' in request
-    ? startFilteredSession(context, request)
-    : startRuleSession(context, request.mode);
+  return 'filter' in request ? startFilteredSession(context, request) : startRuleSession(context, request);
 }
 
 /**

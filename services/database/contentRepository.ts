@@ -1,25 +1,21 @@
-import { eq } from 'drizzle-orm/sql';
-
 import { upsertRows } from './bulkRows';
 import {
   contentMeta,
   examBlueprint,
   figures,
   glossary,
+  guides,
   imageCredits,
+  intersections,
+  lessonSections,
   questionGroups,
   questions,
+  searchCorpus,
   topics,
 } from './contentSchema';
 import type { Executor } from './createDatabase';
 import type { ContentMeta, ContentTables, GlossaryEntry, ImageCredit, Question } from '../../domain/content';
-import { foldText } from '../../domain/search';
-
-export const glossaryColumns = {
-  term: glossary.term,
-  forms: glossary.forms,
-  definition: glossary.definition,
-};
+import { countWords } from '../../domain/text';
 
 export async function selectLoadedContentVersion(executor: Executor): Promise<number | null> {
   const [meta] = await executor.select().from(contentMeta);
@@ -36,31 +32,35 @@ export async function deleteContent(executor: Executor): Promise<void> {
     imageCredits,
     examBlueprint,
     glossary,
+    lessonSections,
+    guides,
+    intersections,
+    searchCorpus,
   ];
   for (const table of tables) await executor.delete(table);
 }
 
 /** Inserts every content table except the questions. */
 export async function insertReferenceTables(executor: Executor, tables: ContentTables): Promise<void> {
-  const figureRows = tables.figures.map((figure) => ({ ...figure, searchText: foldText(figure.name) }));
-  const glossaryRows = tables.glossary.map((entry) => ({
-    ...entry,
-    searchText: foldText([entry.term, ...entry.forms].join(' ')),
+  const sceneIds = new Set(tables.intersections.map(({ figureId }) => figureId));
+  const sectionRows = tables.lessonSections.map((section) => ({
+    ...section,
+    wordCount: countWords(section.body),
   }));
+  const figureRows = tables.figures.map((figure) => ({ ...figure, hasScene: sceneIds.has(figure.id) }));
   await upsertRows(executor, topics, tables.topics);
   await upsertRows(executor, questionGroups, tables.questionGroups);
   await upsertRows(executor, figures, figureRows);
   await upsertRows(executor, imageCredits, tables.imageCredits);
   await upsertRows(executor, examBlueprint, tables.examBlueprint);
-  await upsertRows(executor, glossary, glossaryRows);
+  await upsertRows(executor, glossary, tables.glossary);
+  await upsertRows(executor, lessonSections, sectionRows);
+  await upsertRows(executor, guides, tables.guides);
+  await upsertRows(executor, intersections, tables.intersections);
 }
 
 export function insertQuestions(executor: Executor, batch: Question[]): Promise<void> {
-  const rows = batch.map((question) => ({
-    ...question,
-    searchText: foldText(`${question.id} ${question.text}`),
-  }));
-  return upsertRows(executor, questions, rows);
+  return upsertRows(executor, questions, batch);
 }
 
 export async function insertContentMeta(executor: Executor, meta: ContentMeta): Promise<void> {
@@ -70,17 +70,8 @@ export async function insertContentMeta(executor: Executor, meta: ContentMeta): 
     .values({ loadedContentVersion: contentVersion, listVersion, questionTotal });
 }
 
-export async function selectTopicExplanation(executor: Executor, topicId: string): Promise<string> {
-  const [topic] = await executor
-    .select({ explanation: topics.explanation })
-    .from(topics)
-    .where(eq(topics.id, topicId));
-  if (!topic) throw new Error(`No topic has id ${topicId}.`);
-  return topic.explanation;
-}
-
 export function selectGlossary(executor: Executor): Promise<GlossaryEntry[]> {
-  return executor.select(glossaryColumns).from(glossary);
+  return executor.select().from(glossary);
 }
 
 export function selectImageCredits(executor: Executor): Promise<ImageCredit[]> {

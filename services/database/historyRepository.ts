@@ -1,7 +1,7 @@
 /** Read-only summaries of sessions, for the tabs and the exam draw. */
 import { and, count, desc, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm/sql';
 
-import { figures, topics } from './contentSchema';
+import { figures, lessonSections, questionGroups, topics } from './contentSchema';
 import type { Executor } from './createDatabase';
 import { sessionItems, sessions } from './progressSchema';
 import { isActiveStudySession } from './sessionRepository';
@@ -25,6 +25,16 @@ export async function selectExamRecords(
     .limit(limit);
   // A submitted exam has a value in each nullable column.
   return rows as ExamRecord[];
+}
+
+export async function selectLastExamEndTime(executor: Executor): Promise<number | null> {
+  const [exam] = await executor
+    .select({ endedAt: sessions.endedAt })
+    .from(sessions)
+    .where(isSubmittedExam)
+    .orderBy(desc(sessions.sequence))
+    .limit(1);
+  return exam?.endedAt ?? null;
 }
 
 export async function selectExamTotals(executor: Executor): Promise<ExamTotals> {
@@ -55,13 +65,20 @@ export async function selectActiveStudySession(executor: Executor): Promise<Stud
     .select({
       id: sessions.id,
       mode: sessions.mode,
+      topicId: sessions.topicId,
+      figureId: sessions.figureId,
+      subjectId: sessions.subjectId,
       size: sessions.size,
       answeredCount: executor.$count(sessionItems, isAnsweredItem),
-      subject: sql<string | null>`coalesce(${topics.title}, ${figures.name})`,
+      subject: sql<
+        string | null
+      >`coalesce(${lessonSections.title}, ${questionGroups.title}, ${topics.title}, ${figures.name})`,
       thumbnailAssetName: figures.assetName,
     })
     .from(sessions)
-    .leftJoin(topics, eq(topics.id, sessions.topicId))
+    .leftJoin(lessonSections, and(eq(sessions.mode, 'step'), eq(lessonSections.id, sessions.subjectId)))
+    .leftJoin(questionGroups, and(eq(sessions.mode, 'rule'), eq(questionGroups.id, sessions.subjectId)))
+    .leftJoin(topics, eq(topics.id, sql`coalesce(${sessions.topicId}, ${lessonSections.topicId})`))
     .leftJoin(figures, eq(figures.id, sql`coalesce(${sessions.figureId}, ${topics.thumbnailFigureId})`))
     .where(isActiveStudySession);
   return summary ?? null;

@@ -7,13 +7,7 @@ import migrations from './migrations/statements.json';
 /** The storage format version: `PRAGMA user_version` holds the number of migrations applied. */
 export const FORMAT_VERSION = migrations.length;
 
-const PRAGMAS = [
-  'pragma journal_mode = wal',
-  'pragma synchronous = full',
-  'pragma foreign_keys = on',
-  // In KiB. The default of 2,000 is smaller than the questions table, which each search would then read from disk.
-  'pragma cache_size = -8000',
-];
+const PRAGMAS = ['pragma journal_mode = wal', 'pragma synchronous = full', 'pragma foreign_keys = on'];
 
 export class NewerDatabaseError extends Error {}
 

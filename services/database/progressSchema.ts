@@ -15,6 +15,7 @@ export const sessions = sqliteTable(
     mode: text('mode').$type<SessionMode>().notNull(),
     topicId: text('topic_id'),
     figureId: text('figure_id'),
+    subjectId: text('subject_id'),
     size: integer('size').notNull(),
     order: text('question_order').$type<SessionOrder>().notNull(),
     state: text('state').$type<SessionState>().notNull(),
@@ -44,6 +45,7 @@ export const sessionItems = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.position] }),
+    index('session_items_by_time').on(table.answeredAt, table.isCorrect),
     index('session_items_by_grade')
       .on(table.gradeSequence)
       .where(sql`grade_sequence is not null`),

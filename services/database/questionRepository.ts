@@ -1,8 +1,9 @@
 import { eq, inArray } from 'drizzle-orm/sql';
 
 import { aggregateTuples } from './bulkRows';
-import { examBlueprint, figures, questionGroups, questions, topics } from './contentSchema';
+import { examBlueprint, figures, questions, topics } from './contentSchema';
 import type { Executor } from './createDatabase';
+import { questionFigureColumns } from './figureRepository';
 import type { QuestionDetail } from '../../domain/content';
 import { createIndexedTopic, type QuestionIndex } from '../../domain/questionIndex';
 
@@ -47,16 +48,13 @@ export async function selectQuestionDetails(
       id: questions.id,
       text: questions.text,
       answer: questions.answer,
-      correction: questions.correction,
-      figure: { id: figures.id, assetName: figures.assetName, description: figures.description },
-      rule: {
-        title: questionGroups.title,
-        explanation: questionGroups.explanation,
-        lawReference: questionGroups.lawReference,
-      },
+      topicId: questions.topicId,
+      groupId: questions.groupId,
+      explanation: questions.explanation,
+      keyPhrase: questions.keyPhrase,
+      figure: questionFigureColumns,
     })
     .from(questions)
-    .innerJoin(questionGroups, eq(questionGroups.id, questions.groupId))
     .leftJoin(figures, eq(figures.id, questions.figureId))
     .where(inArray(questions.id, questionIds));
 

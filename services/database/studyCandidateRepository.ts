@@ -5,16 +5,8 @@ import { questions } from './contentSchema';
 import type { Executor } from './createDatabase';
 import { questionStats, savedQuestions } from './progressSchema';
 import { getStatementId } from '../../domain/questionIndex';
+import type { QuestionFilter } from '../../domain/studyRequest';
 import type { StudyCandidate } from '../../domain/studySelection';
-
-/** A question must meet every condition that is set. */
-export interface QuestionFilter {
-  topicId?: string;
-  figureId?: string;
-  questionIds?: string[];
-  isInReview?: true;
-  isSaved?: true;
-}
 
 function buildCondition(executor: Executor, filter: QuestionFilter): SQL | undefined {
   const savedIds = executor.select({ id: savedQuestions.questionId }).from(savedQuestions);

@@ -25,6 +25,12 @@ function createContentSource({ meta, loadTables, figureModules }: ContentBundle)
   };
 }
 
+/** React Native's console omits an error's `cause`. */
+function logError(error: unknown): void {
+  console.error(error);
+  if (error instanceof Error && error.cause) logError(error.cause);
+}
+
 export function createDeviceDependencies(bundle: ContentBundle, databaseFileName: string): AppDependencies {
   return {
     openConnection: () => openExpoConnection(databaseFileName),
@@ -35,6 +41,7 @@ export function createDeviceDependencies(bundle: ContentBundle, databaseFileName
     generateId: randomUUID,
     speech: expoSpeech,
     playAnswerHaptic,
+    logError,
     appVersion: Constants.expoConfig?.version ?? '',
   };
 }

@@ -17,19 +17,19 @@ async function listVoices(): Promise<Speech.Voice[]> {
 
 export const expoSpeech: SpeechSynthesizer = {
   async hasItalianVoice() {
-    // Android rejects when the engine has no voice data.
-    const voices = await listVoices().catch(() => []);
+    const voices = await listVoices();
     return voices.some((voice) => /^it([-_]|$)/i.test(voice.language));
   },
-  speak(text, onEnd) {
-    Speech.speak(text, {
-      language: ITALIAN_LANGUAGE_TAG,
-      // iOS: a system-managed audio session, because the app's own is muted in silent mode.
-      useApplicationAudioSession: false,
-      onDone: onEnd,
-      onStopped: onEnd,
-      onError: onEnd,
-    });
-  },
+  speak: (text) =>
+    new Promise((resolve, reject) => {
+      Speech.speak(text, {
+        language: ITALIAN_LANGUAGE_TAG,
+        // iOS: a system-managed audio session, because the app's own is muted in silent mode.
+        useApplicationAudioSession: false,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      });
+    }),
   stop: () => void Speech.stop(),
 };

@@ -1,19 +1,40 @@
 import * as fc from 'fast-check';
 
-import { getFormKey, indexGlossary, markGlossaryTerms } from '../../domain/glossary';
+import { findStatementTerms, getFormKey, indexGlossary, selectProseTerms } from '../../domain/glossary';
+
+function createEntry(term: string, fields = {}) {
+  return {
+    term,
+    forms: [],
+    definition: '',
+    testedIn: [],
+    excludedFrom: [],
+    isStatementOnly: false,
+    ...fields,
+  };
+}
 
 const glossary = indexGlossary([
-  { term: 'corsia', forms: ['corsie'], definition: '' },
-  { term: 'corsia di emergenza', forms: ['corsia d’emergenza'], definition: '' },
-  { term: 'emergenza', forms: [], definition: '' },
-  { term: 'velocità', forms: [], definition: '' },
-  { term: 'km/h', forms: [], definition: '' },
+  createEntry('corsia', { forms: ['corsie'] }),
+  createEntry('corsia di emergenza', { forms: ['corsia d’emergenza'] }),
+  createEntry('emergenza'),
+  createEntry('velocità'),
+  createEntry('km/h'),
+  createEntry('banchina', { testedIn: ['group'] }),
+  createEntry('arresto', { excludedFrom: ['topic'] }),
+  createEntry('occorre', { isStatementOnly: true }),
 ]);
 
-function listMarkedTerms(text: string) {
-  return markGlossaryTerms(text, glossary).flatMap((segment) =>
-    segment.entry ? [[segment.text, segment.entry.term]] : [],
-  );
+function listMarkedTerms(text: string, isAnswered = false) {
+  const statement = { id: 'code', groupId: 'group', topicId: 'topic', text };
+  return findStatementTerms(statement, glossary, isAnswered).map(({ start, end, entry }) => [
+    text.slice(start, end),
+    entry.term,
+  ]);
+}
+
+function listProseTerms(...paragraphs: string[]) {
+  return [...selectProseTerms(paragraphs, glossary, ['topic']).values()].map(({ entry }) => entry.term);
 }
 
 test('a form key ignores case, accents, apostrophes and spacing', () => {
@@ -40,22 +61,43 @@ test('does not mark a shorter term inside a repeated longer one', () => {
   expect(listMarkedTerms('corsia di emergenza o corsia di emergenza')).toHaveLength(1);
 });
 
+test.each([
+  [false, 0],
+  [true, 1],
+])(
+  'a term that the statement tests is marked only after the answer: isAnswered %s',
+  (isAnswered, expectedCount) => {
+    expect(listMarkedTerms('La banchina', isAnswered)).toHaveLength(expectedCount);
+  },
+);
+
+test('a term in another sense is not marked, even after the answer', () => {
+  expect(listMarkedTerms('Un arresto', true)).toEqual([]);
+});
+
+describe('in prose', () => {
+  test('a paragraph has one term, and a term is marked once', () => {
+    expect(listProseTerms('corsia, velocità', 'corsia, banchina', 'corsie')).toEqual(['corsia', 'banchina']);
+  });
+
+  test('a text has at most three terms', () => {
+    expect(listProseTerms('corsia', 'velocità', 'banchina', 'emergenza')).toHaveLength(3);
+  });
+
+  test('a term is not marked once it has been defined in bold', () => {
+    expect(listProseTerms('La **corsia** è questa', 'Cambia corsia')).toEqual([]);
+  });
+
+  test('statement-only and excluded terms are not marked', () => {
+    expect(listProseTerms('Occorre un arresto')).toEqual([]);
+  });
+});
+
 describe('for any text', () => {
   const texts = fc.string({
     unit: fc.constantFrom('corsia ', 'Corsie', 'di ', 'd’', 'emergenza', 'VELOCITÀ', 'è', ' ', ', '),
     maxLength: 20,
     size: 'max',
-  });
-
-  test('the segments concatenate to the text', () => {
-    const property = fc.property(texts, (text) => {
-      expect(
-        markGlossaryTerms(text, glossary)
-          .map((segment) => segment.text)
-          .join(''),
-      ).toBe(text);
-    });
-    fc.assert(property, { seed: 1 });
   });
 
   test('each marked segment is a form of its entry', () => {

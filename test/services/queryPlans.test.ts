@@ -7,6 +7,7 @@ import {
 } from './support/learnerActions';
 import { captureStatements } from './support/statementLog';
 import { launchTestApp, restartApp, type TestApp } from './support/testApp';
+import { loadCourse, loadDailyAnswerCounts } from '../../services/courseService';
 import { recordExamAnswer, startExam, submitExam } from '../../services/examService';
 import { loadExamHistoryPage, loadPassEstimate, loadProgressOverview } from '../../services/progressService';
 import { startStudySession } from '../../services/studyService';
@@ -40,6 +41,8 @@ test.each([
   ['a launch', () => restartApp(app)],
   ['the overview', () => loadProgressOverview(app.context)],
   ['a history page', () => loadExamHistoryPage(app.context, 100)],
+  ['the course', () => loadCourse(app.context)],
+  ['the answers per day', () => loadDailyAnswerCounts(app.context)],
   ['starting an exam', startNextExam],
   ['an exam answer', () => recordExamAnswer(app.context, createAnswer(app, sessions.exam, 5, true))],
   ['a submission', () => submitExam(app.context, sessions.exam.id)],

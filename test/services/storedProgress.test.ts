@@ -1,6 +1,6 @@
 /**
  * Every version must open the progress that an earlier one stored: fix the migration, never a fixture.
- * After adding a migration, run `npx tsx dev/scripts/writeProgressFixture.ts`.
+ * After adding a migration, run `npm run db:fixture`.
  */
 import { dumpSchema } from './support/databaseState';
 import { completeStudySession } from './support/learnerActions';

@@ -27,7 +27,11 @@ export async function createTestDevice(options: { tables?: ContentTables; databa
   const clock = { now: START_TIME };
   let interceptor: StatementInterceptor | undefined;
 
-  const speech = { hasItalianVoice: jest.fn(async () => true), speak: jest.fn(), stop: jest.fn() };
+  const speech = {
+    hasItalianVoice: jest.fn(async () => true),
+    speak: jest.fn((_text: string) => new Promise<void>(() => {})),
+    stop: jest.fn(),
+  };
   const dependencies: AppDependencies = {
     openConnection: async () =>
       interceptStatements(createSqlJsConnection(sqlite), (sql) => interceptor?.(sql)),
@@ -38,6 +42,7 @@ export async function createTestDevice(options: { tables?: ContentTables; databa
     generateId: randomUUID,
     speech,
     playAnswerHaptic: jest.fn(),
+    logError: jest.fn(),
     appVersion: '1.2.3',
   };
 

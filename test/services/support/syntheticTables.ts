@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../../domain/collections';
 import type { ContentTables, Figure, Question } from '../../../domain/content';
 
 const TOPIC_IDS = ['A', 'B', 'C'];
@@ -11,31 +12,48 @@ function createQuestion(topicId: string, index: number): Question {
     text: `Statement ${index}`,
     answer,
     figureId: index === 0 ? 'hump' : null,
-    correction: answer ? null : `Correction ${index}`,
+    explanation: `Explanation ${index}`,
+    keyPhrase: null,
     duplicateOfId: null,
   };
 }
 
 function createFigure(id: string, name: string): Figure {
-  const texts = { name, description: `Description of ${id}`, meaning: `Meaning of ${id}` };
+  const texts = { name, aliases: [], description: `Description of ${id}`, meaning: `Meaning of ${id}` };
   return { id, assetName: `${id}.png`, width: 40, height: 30, creditId: 'own', family: 'danger', ...texts };
 }
 
 /**
  * Topics A, B and C with 10 exam questions each. Questions A0, A1, ... are in groups of two,
- * an even index is true, and index 0 has the figure "hump".
+ * an even index is true, and index 0 has the figure "hump". Steps A-1, A-2, ... have four groups each.
  */
 export function createSyntheticTables(questionsPerTopic = 44): ContentTables {
   const questions = TOPIC_IDS.flatMap((topicId) =>
     Array.from({ length: questionsPerTopic }, (_, index) => createQuestion(topicId, index)),
   );
+  const lessonSections = TOPIC_IDS.flatMap((topicId) => {
+    const groupIds = questions
+      .filter((question) => question.topicId === topicId && question.answer)
+      .map(({ groupId }) => groupId);
+    return splitIntoChunks(groupIds, 4).map((chunk, index) => ({
+      id: `${topicId}-${index + 1}`,
+      topicId,
+      title: `Step ${index + 1}`,
+      body: '![Caption](hump)',
+      groupIds: chunk,
+    }));
+  });
   return {
     questions,
+    lessonSections,
+    guides: [],
+    intersections: [],
     topics: TOPIC_IDS.map((id, index) => ({
       id,
       number: index + 1,
       title: `Topic ${id}`,
       explanation: `## Lesson ${id}\n\n![Caption](hump)`,
+      keyPoints: `- Point ${id}`,
       questionCount: questionsPerTopic,
       thumbnailFigureId: 'limit',
     })),
@@ -51,7 +69,16 @@ export function createSyntheticTables(questionsPerTopic = 44): ContentTables {
     figures: [createFigure('limit', 'Limite di velocità'), createFigure('hump', 'Dosso')],
     imageCredits: [{ id: 'own', text: 'Credit' }],
     examBlueprint: TOPIC_IDS.map((topicId) => ({ topicId, questionsPerExam: 10 })),
-    glossary: [{ term: 'corsia', forms: ['corsie'], definition: 'Definition' }],
+    glossary: [
+      {
+        term: 'corsia',
+        forms: ['corsie'],
+        definition: 'Definition',
+        testedIn: [],
+        excludedFrom: [],
+        isStatementOnly: false,
+      },
+    ],
   };
 }
 
