@@ -11,17 +11,21 @@ function combineColors(foregrounds: ColorName[], backgrounds: ColorName[]): Colo
   );
 }
 
-const { onFill: translucentTone, ...opaqueTones } = tones;
+const { onFill: translucentTone, filled: filledTone, ...containerTones } = tones;
 
 const TEXT_PAIRS = [
   ...combineColors(
     ['text', 'secondaryText', 'tertiaryText', 'accent', 'success', 'error', 'warning'],
     ['background', 'surface', 'surfaceVariant'],
   ),
-  ...Object.values(opaqueTones).flatMap(({ foreground, background }) =>
+  ...Object.values(containerTones).flatMap(({ foreground, background }) =>
     combineColors([foreground, 'text'], [background]),
   ),
-  ...combineColors(['onFill'], ['header', 'hero', 'button', 'destructiveFill']),
+  ...combineColors(
+    ['link', 'text'],
+    ['background', 'surface', 'highlight', 'accentContainer', 'successContainer', 'errorContainer'],
+  ),
+  ...combineColors(['onFill'], ['header', filledTone.background, 'button', 'destructiveFill']),
 ];
 
 /** Returns the red, green and blue channels of "#RRGGBB". */

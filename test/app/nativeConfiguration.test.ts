@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { listFiles } from '../../scripts/listFiles';
 import { PROJECT_DIRECTORY } from '../../scripts/paths';
+import withDebugInternetPermission from '../../scripts/withDebugInternetPermission';
+import { createTemporaryDirectory } from '../scripts/support/temporaryFiles';
 
 interface XmlElement {
   $: Record<string, string>;
@@ -85,7 +87,31 @@ describe('Android release', () => {
   });
 });
 
+describe('Android debug builds', () => {
+  test.each(['debug', 'debugOptimized'])('the %s manifest restores INTERNET', async (variant) => {
+    const emptyManifest = '<manifest><application/></manifest>';
+    const platformProjectRoot = createTemporaryDirectory({
+      'app/src/debug/AndroidManifest.xml': emptyManifest,
+      'app/src/debugOptimized/AndroidManifest.xml': emptyManifest,
+    });
+    const config = withDebugInternetPermission({});
+    await config.mods.android.dangerous({ ...config, modRequest: { platformProjectRoot } });
+
+    expect(readFileSync(`${platformProjectRoot}/app/src/${variant}/AndroidManifest.xml`, 'utf8')).toContain(
+      '<uses-permission android:name="android.permission.INTERNET" tools:node="replace"/>',
+    );
+  });
+});
+
 describe('iOS release', () => {
+  test('Info.plist has the scene manifest that iOS 27 requires', () => {
+    expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+  });
+
+  test('the status bar is light before JavaScript runs', () => {
+    expect(ios.infoPlist.UIStatusBarStyle).toBe('UIStatusBarStyleLightContent');
+  });
+
   test('Italian is the only language', () => {
     expect(ios.infoPlist).toMatchObject({ CFBundleDevelopmentRegion: 'it', CFBundleLocalizations: ['it'] });
   });
