@@ -1,17 +1,19 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { WriteErrorLayout } from './components/layout/WriteErrorLayout';
 import { DependencyContext } from './context/DependencyContext';
 import { LaunchContext } from './context/LaunchContext';
 import { PreferencesProvider } from './context/PreferencesContext';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
-import { TranslationProvider } from './context/TranslationContext';
 import { useAppFonts } from './hooks/useAppFonts';
 import { useLaunch } from './hooks/useLaunch';
+import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FailureScreen } from './screens/FailureScreen';
 import { ImportScreen } from './screens/ImportScreen';
@@ -21,20 +23,21 @@ void SplashScreen.preventAutoHideAsync();
 
 function LaunchGate(): ReactNode {
   const launch = useLaunch();
-  // A deferred render is interruptible, which lets the first queries advance during it.
-  const isVisible = useDeferredValue(useAppFonts() && launch.status !== 'opening');
+  const isVisible = useAppFonts() && launch.status !== 'opening';
   useEffect(() => {
     if (isVisible) SplashScreen.hide();
   }, [isVisible]);
 
-  if (!isVisible || launch.status === 'opening') return null;
+  if (!isVisible) return null;
   if (launch.status === 'importing') return <ImportScreen importedCount={launch.importedCount} />;
-  if (launch.status === 'failed') return <FailureScreen kind={launch.failure} onRetry={launch.retry} />;
+  if (launch.status === 'failed') return <FailureScreen kind={launch.failure} onRetry={launch.retryLaunch} />;
   return (
     <LaunchContext value={launch.result}>
       <QueryProvider>
         <PreferencesProvider>
-          <RootNavigator />
+          <WriteErrorLayout>
+            <RootNavigator />
+          </WriteErrorLayout>
         </PreferencesProvider>
       </QueryProvider>
     </LaunchContext>
@@ -42,15 +45,20 @@ function LaunchGate(): ReactNode {
 }
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactNode {
+  function handleRenderError(error: unknown): void {
+    dependencies.logError(error);
+    SplashScreen.hide();
+  }
+
   return (
     <DependencyContext value={dependencies}>
-      <TranslationProvider>
+      <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             <StatusBar style="light" />
             {/* Recovery launches again, which resumes a running exam. */}
             <ErrorBoundary
-              onError={SplashScreen.hide}
+              onError={handleRenderError}
               fallbackRender={({ resetErrorBoundary }) => (
                 <FailureScreen kind="render" onRetry={resetErrorBoundary} />
               )}
@@ -59,7 +67,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
             </ErrorBoundary>
           </ThemeProvider>
         </SafeAreaProvider>
-      </TranslationProvider>
+      </I18nextProvider>
     </DependencyContext>
   );
 }

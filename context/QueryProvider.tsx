@@ -1,15 +1,13 @@
-import { MutationCache, notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useTranslator } from './TranslationContext';
-import { ErrorToast } from '../components/ErrorToast';
+import { useDependencies } from './DependencyContext';
+import type { AppDependencies } from '../services/dependencies';
 
-// The default is setTimeout, which delays each update by up to a frame.
-notifyManager.setScheduler((notify) => queueMicrotask(notify));
-
-function createQueryClient(onWriteSettled: (hasFailed: boolean) => void): QueryClient {
+function createQueryClient(logError: AppDependencies['logError']): QueryClient {
   return new QueryClient({
-    mutationCache: new MutationCache({ onSettled: (_data, error) => onWriteSettled(error !== null) }),
+    queryCache: new QueryCache({ onError: (error) => logError(error) }),
+    mutationCache: new MutationCache({ onError: (error) => logError(error) }),
     // Data is local: it changes only through a mutation, and connectivity is irrelevant.
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -18,19 +16,9 @@ function createQueryClient(onWriteSettled: (hasFailed: boolean) => void): QueryC
   });
 }
 
-/** Provides the query cache, and reports every failed mutation until it is dismissed or a later one succeeds. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
-  const t = useTranslator();
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const [queryClient] = useState(() => createQueryClient(setHasWriteFailed));
+  const { logError } = useDependencies();
+  const [queryClient] = useState(() => createQueryClient(logError));
   useEffect(() => () => queryClient.clear(), [queryClient]);
-
-  return (
-    <QueryClientProvider client={queryClient}>
-      {children}
-      {hasWriteFailed && (
-        <ErrorToast message={t('errors.write')} onDismiss={() => setHasWriteFailed(false)} />
-      )}
-    </QueryClientProvider>
-  );
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
-  usePrefetchQuery,
   useQuery,
   useQueryClient,
   type QueryKey,
@@ -10,89 +9,97 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { QUERY_SCOPES } from './queryKeys';
+import { useAppStateChange } from './useAppStateChange';
 import { useServiceContext } from '../context/LaunchContext';
 import type { ExamRecord } from '../domain/exam';
+import { MINUTE_MS } from '../domain/examTime';
 import type { QuestionStat } from '../domain/questionStat';
 import type { PassEstimate } from '../domain/readiness/estimatePassProbability';
+import type { StudySessionSummary } from '../domain/session';
+import {
+  loadCourse,
+  loadDailyAnswerCounts,
+  loadFinalReview,
+  loadRuleStatus,
+  type Course,
+  type DailyAnswerCount,
+  type FinalReview,
+  type RuleStatus,
+} from '../services/courseService';
 import {
   EXAM_HISTORY_PAGE_SIZE,
+  loadActiveStudySession,
   loadExamHistoryPage,
   loadPassEstimate,
   loadProgressOverview,
   loadQuestionStat,
+  loadReviewQuestionIds,
   resetProgress,
   type ProgressOverview,
 } from '../services/progressService';
+import type { ServiceContext } from '../services/serviceContext';
 
-function createProgressKey(name: string, id?: string): QueryKey {
-  return [QUERY_SCOPES.progress, name, id];
-}
-
-/** Returns the key of a query that refetches, once invalidated, only while its screen has focus. */
-function useProgressKey(name: string, id?: string): QueryKey {
-  const navigation = useNavigation();
-  const queryClient = useQueryClient();
-
-  // Listeners instead of useIsFocused, which would re-render the screen at each navigation.
-  useEffect(() => {
-    function refetchIfFocused(): void {
-      if (!navigation.isFocused()) return;
-      void queryClient.refetchQueries(
-        { queryKey: createProgressKey(name, id), stale: true },
-        { cancelRefetch: false },
-      );
-    }
-    const unsubscribeFromFocus = navigation.addListener('focus', refetchIfFocused);
-    const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'invalidate') refetchIfFocused();
-    });
-    return () => {
-      unsubscribeFromFocus();
-      unsubscribeFromCache();
-    };
-  }, [navigation, queryClient, name, id]);
-
-  return createProgressKey(name, id);
+/** A query that loads only while its screen has focus, so an answer runs none for a hidden tab. */
+function useProgressQuery<Data>(
+  key: QueryKey,
+  loadData: (context: ServiceContext) => Promise<Data>,
+): UseQueryResult<Data> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: [QUERY_SCOPES.progress, ...key],
+    queryFn: () => loadData(context),
+    subscribed: useIsFocused(),
+    // Retests become due at midnight, also while the app is open.
+    staleTime: MINUTE_MS,
+    refetchInterval: MINUTE_MS,
+    // A screen without focus keeps its data, and so its scroll position.
+    gcTime: Infinity,
+  });
 }
 
 export function useProgressOverview(): UseQueryResult<ProgressOverview> {
-  const context = useServiceContext();
-  return useQuery({ queryKey: useProgressKey('overview'), queryFn: () => loadProgressOverview(context) });
-}
-
-/** Starts loading the overview during the caller's render, so that SQLite works while the navigator renders. */
-export function usePrefetchOverview(): void {
-  const context = useServiceContext();
-  usePrefetchQuery({ queryKey: createProgressKey('overview'), queryFn: () => loadProgressOverview(context) });
-}
-
-/** Reads the overview that an earlier screen loaded. Titles never change, so an answer causes no refetch. */
-export function useTopicTitle(topicId: string | null): string | undefined {
-  const overview = useQueryClient().getQueryData<ProgressOverview>(createProgressKey('overview'));
-  return overview?.topics.find((topic) => topic.id === topicId)?.title;
+  return useProgressQuery(['overview'], loadProgressOverview);
 }
 
 export function usePassEstimate(): UseQueryResult<PassEstimate> {
-  const context = useServiceContext();
-  return useQuery({ queryKey: useProgressKey('estimate'), queryFn: () => loadPassEstimate(context) });
+  return useProgressQuery(['estimate'], loadPassEstimate);
+}
+
+export function useActiveStudySession(): UseQueryResult<StudySessionSummary | null> {
+  return useProgressQuery(['activeSession'], loadActiveStudySession);
+}
+
+export function useCourse(): UseQueryResult<Course> {
+  return useProgressQuery(['course'], loadCourse);
+}
+
+export function useRuleStatus(groupId: string): UseQueryResult<RuleStatus> {
+  return useProgressQuery(['rule', groupId], (context) => loadRuleStatus(context, groupId));
+}
+
+export function useFinalReview(): UseQueryResult<FinalReview> {
+  return useProgressQuery(['finalReview'], loadFinalReview);
+}
+
+export function useDailyAnswerCounts(): UseQueryResult<DailyAnswerCount[]> {
+  return useProgressQuery(['dailyAnswers'], loadDailyAnswerCounts);
+}
+
+export function useReviewQuestionIds(topicId: string | undefined): UseQueryResult<string[]> {
+  return useProgressQuery(['reviewQuestions', topicId], (context) => loadReviewQuestionIds(context, topicId));
 }
 
 export function useQuestionStat(questionId: string): UseQueryResult<QuestionStat | null> {
-  const context = useServiceContext();
-  return useQuery({
-    queryKey: useProgressKey('stat', questionId),
-    queryFn: () => loadQuestionStat(context, questionId),
-  });
+  return useProgressQuery(['stat', questionId], (context) => loadQuestionStat(context, questionId));
 }
 
 /** Returns the submitted exams loaded so far, newest first. */
 export function useExamHistory(isEnabled: boolean): UseInfiniteQueryResult<ExamRecord[]> {
   const context = useServiceContext();
   return useInfiniteQuery({
-    queryKey: useProgressKey('history'),
+    queryKey: [QUERY_SCOPES.examHistory],
     enabled: isEnabled,
     queryFn: ({ pageParam }) => loadExamHistoryPage(context, pageParam),
     initialPageParam: undefined as number | undefined,
@@ -101,15 +108,20 @@ export function useExamHistory(isEnabled: boolean): UseInfiniteQueryResult<ExamR
   });
 }
 
+/** The estimate and the retests depend on the date, and timers stop while the app is in the background. */
+export function useForegroundRefresh(): void {
+  const queryClient = useQueryClient();
+  useAppStateChange((appState) => {
+    if (appState === 'active') void queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress] });
+  });
+}
+
 export function useResetProgress(): UseMutationResult<void, Error, void> {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => resetProgress(context),
-    onSuccess: async () => {
-      queryClient.removeQueries({ queryKey: [QUERY_SCOPES.session] });
-      await queryClient.resetQueries({ queryKey: [QUERY_SCOPES.progress] });
-      await queryClient.resetQueries({ queryKey: [QUERY_SCOPES.savedQuestions] });
-    },
+    onSuccess: () =>
+      queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== QUERY_SCOPES.content }),
   });
 }

@@ -1,21 +1,12 @@
-import type { QueryKey } from '@tanstack/react-query';
-
-/** What both `useQuery` and `prefetchQuery` take. */
-export interface QueryDefinition<Data> {
-  queryKey: QueryKey;
-  queryFn: () => Promise<Data>;
-  gcTime?: number;
-}
-
 /** The first element of each query key, by what invalidates the query. */
 export const QUERY_SCOPES = {
   /** Constant while the app runs. */
   content: 'content',
   /** Updated in place by the mutations of that session. */
   session: 'session',
-  /** Invalidated by an answer, a submission, a new study session or a reset. */
+  /** Invalidated by an answer, a submission, a new study session and the passing of time. */
   progress: 'progress',
-  /** Removed when an exam starts. */
-  examDraft: 'examDraft',
+  /** Reset to its first page when an exam ends. */
+  examHistory: 'examHistory',
   savedQuestions: 'savedQuestions',
 } as const;

@@ -1,26 +1,21 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { useMutationRunner } from './mutationRunners';
-import { QUERY_SCOPES, type QueryDefinition } from './queryKeys';
+import { QUERY_SCOPES } from './queryKeys';
 import { useServiceContext } from '../context/LaunchContext';
 import { loadSavedQuestionIds, setQuestionSaved } from '../services/savedQuestionService';
-import type { ServiceContext } from '../services/serviceContext';
 
 const QUERY_KEY = [QUERY_SCOPES.savedQuestions];
 
-export function createSavedQuestionsQuery(context: ServiceContext): QueryDefinition<string[]> {
-  return { queryKey: QUERY_KEY, queryFn: () => loadSavedQuestionIds(context), gcTime: Infinity };
-}
-
 export function useSavedQuestionIds(): UseQueryResult<string[]> {
-  return useQuery(createSavedQuestionsQuery(useServiceContext()));
+  const context = useServiceContext();
+  return useQuery({ queryKey: QUERY_KEY, queryFn: () => loadSavedQuestionIds(context) });
 }
 
 export function useSetQuestionSaved(questionId: string): (isSaved: boolean) => void {
   const context = useServiceContext();
   const queryClient = useQueryClient();
-  return useMutationRunner({
+  return useMutation({
     mutationFn: (isSaved: boolean) => setQuestionSaved(context, questionId, isSaved),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  });
+  }).mutate;
 }

@@ -1,26 +1,31 @@
-import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { createQuestionsQuery } from './contentQueries';
 import { QUERY_SCOPES } from './queryKeys';
 import { useServiceContext } from '../context/LaunchContext';
 import type { QuestionDetail } from '../domain/content';
 import { EXAM_QUESTION_COUNT } from '../domain/exam';
-import { replaceItem, type SessionItem, type SessionWithItems } from '../domain/session';
+import {
+  replaceItem,
+  SessionUnavailableError,
+  type SessionItem,
+  type SessionWithItems,
+} from '../domain/session';
 import { loadSession } from '../services/progressService';
 
 /** Questions load a page at a time, so a long session starts as fast as a short one. An exam is one page. */
-const QUESTION_PAGE_SIZE = EXAM_QUESTION_COUNT;
+const SESSION_PAGE_SIZE = EXAM_QUESTION_COUNT;
 
 function listPageQuestionIds(session: SessionWithItems, position: number): string[] {
-  const start = position - (position % QUESTION_PAGE_SIZE);
-  return session.items.slice(start, start + QUESTION_PAGE_SIZE).map((item) => item.questionId);
+  const start = position - (position % SESSION_PAGE_SIZE);
+  return session.items.slice(start, start + SESSION_PAGE_SIZE).map((item) => item.questionId);
 }
 
-export function useSession(sessionId: string | undefined): UseQueryResult<SessionWithItems> {
+export function useSession(sessionId: string): UseQueryResult<SessionWithItems> {
   const context = useServiceContext();
   return useQuery({
     queryKey: [QUERY_SCOPES.session, sessionId],
-    queryFn: sessionId === undefined ? skipToken : () => loadSession(context, sessionId),
+    queryFn: () => loadSession(context, sessionId),
   });
 }
 
@@ -41,6 +46,8 @@ export interface SessionCache {
   storeNewSession: (session: SessionWithItems) => Promise<void>;
   storeItem: (sessionId: string, item: SessionItem) => void;
   invalidateProgress: () => void;
+  /** Reloads the open sessions if `error` says that one has ended or is gone. */
+  handleMutationError: (error: Error) => void;
 }
 
 export function useSessionCache(): SessionCache {
@@ -49,10 +56,6 @@ export function useSessionCache(): SessionCache {
 
   function storeSession(session: SessionWithItems): void {
     queryClient.setQueryData([QUERY_SCOPES.session, session.id], session);
-  }
-
-  function invalidateProgress(): void {
-    void queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress], refetchType: 'none' });
   }
 
   return {
@@ -67,6 +70,12 @@ export function useSessionCache(): SessionCache {
         (session) => session && replaceItem(session, item),
       );
     },
-    invalidateProgress,
+    invalidateProgress() {
+      void queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress] });
+    },
+    handleMutationError(error) {
+      if (error instanceof SessionUnavailableError)
+        void queryClient.resetQueries({ queryKey: [QUERY_SCOPES.session] });
+    },
   };
 }

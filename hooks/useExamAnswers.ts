@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
-import { useMutationRunner } from './mutationRunners';
 import { useSessionCache } from './sessionQueries';
 import { MOTION_DURATION_MS } from '../constants/theme';
 import { useServiceContext } from '../context/LaunchContext';
@@ -18,34 +18,33 @@ export interface ExamAnswers {
 export function useExamAnswers(exam: SessionWithItems): ExamAnswers {
   const context = useServiceContext();
   const cache = useSessionCache();
-  const recordAnswer = useMutationRunner({
+  const { mutate: recordAnswer } = useMutation({
     mutationFn: (input: AnswerInput) => recordExamAnswer(context, input),
     onSuccess: cache.storeSession,
+    onError: cache.handleMutationError,
   });
 
   const [{ position, shouldAdvance }, setCursor] = useState(() => ({
     position: exam.items.find(isBlank)?.position ?? 0,
     shouldAdvance: false,
   }));
-  // Stable, so that the memoised position chips do not all re-render at each answer.
-  const showQuestion = useCallback(
-    (targetPosition: number) => setCursor({ position: targetPosition, shouldAdvance: false }),
-    [],
-  );
   const givenAnswer = exam.items[position]?.givenAnswer ?? null;
   const advanceTarget =
     shouldAdvance && givenAnswer !== null ? findNextBlankPosition(exam.items, position) : null;
 
   useEffect(() => {
     if (advanceTarget === null) return;
-    const timeout = setTimeout(() => showQuestion(advanceTarget), MOTION_DURATION_MS);
+    const timeout = setTimeout(
+      () => setCursor({ position: advanceTarget, shouldAdvance: false }),
+      MOTION_DURATION_MS,
+    );
     return () => clearTimeout(timeout);
-  }, [advanceTarget, showQuestion]);
+  }, [advanceTarget]);
 
   return {
     position,
     givenAnswer,
-    showQuestion,
+    showQuestion: (targetPosition) => setCursor({ position: targetPosition, shouldAdvance: false }),
     answerQuestion(answer) {
       if (givenAnswer === null) setCursor({ position, shouldAdvance: true });
       recordAnswer({ sessionId: exam.id, position, givenAnswer: answer });

@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { EXAM_DRAFT_ID } from './examDraftQueries';
-import { useMutationRunner } from './mutationRunners';
-import { useSessionCache } from './sessionQueries';
+import { QUERY_SCOPES } from './queryKeys';
+import { useSession, useSessionCache } from './sessionQueries';
 import { useReturnHome } from './useReturnHome';
 import { useServiceContext } from '../context/LaunchContext';
-import type { Session } from '../domain/session';
+import { SessionUnavailableError } from '../domain/session';
 import { abandonExam, submitExam } from '../services/examService';
 
 export type ExamEndAction = 'submit' | 'abandon';
@@ -18,30 +18,34 @@ export interface ExamEnding {
   endExam: (action: ExamEndAction) => void;
 }
 
-/** Asks for confirmation on back, and leaves the screen once the exam has ended for any reason. */
-export function useExamEnding(exam: Session): ExamEnding {
+/** Asks for confirmation on back, also while the exam loads, and leaves the screen once the exam has ended. */
+export function useExamEnding(sessionId: string): ExamEnding {
   const context = useServiceContext();
+  const queryClient = useQueryClient();
   const cache = useSessionCache();
   const navigation = useNavigation();
   const returnHome = useReturnHome();
+  const { data: exam, error } = useSession(sessionId);
   const [pendingAction, setPendingAction] = useState<ExamEndAction | null>(null);
-  const runAction = useMutationRunner({
-    mutationFn: (action: ExamEndAction) => (action === 'submit' ? submitExam : abandonExam)(context, exam.id),
+  const { mutate: runAction } = useMutation({
+    mutationFn: (action: ExamEndAction) =>
+      (action === 'submit' ? submitExam : abandonExam)(context, sessionId),
     onSuccess: cache.storeSession,
+    onError: cache.handleMutationError,
   });
 
-  const isActive = exam.state === 'active';
-  // This hook registers in an insertion effect, which also runs in a hidden Activity.
-  usePreventRemove(isActive && exam.id !== EXAM_DRAFT_ID, () => setPendingAction('abandon'));
+  const hasEnded = exam ? exam.state !== 'active' : error instanceof SessionUnavailableError;
+  usePreventRemove(!hasEnded, () => setPendingAction('abandon'));
 
   const leaveScreen = useEffectEvent(() => {
     cache.invalidateProgress();
+    void queryClient.resetQueries({ queryKey: [QUERY_SCOPES.examHistory] });
     returnHome();
-    if (exam.state === 'submitted') navigation.navigate('ExamResult', { sessionId: exam.id });
+    if (exam?.state === 'submitted') navigation.navigate('ExamResult', { sessionId });
   });
   useEffect(() => {
-    if (!isActive) leaveScreen();
-  }, [isActive]);
+    if (hasEnded) leaveScreen();
+  }, [hasEnded]);
 
   return {
     pendingAction,

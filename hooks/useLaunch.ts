@@ -6,7 +6,7 @@ import { classifyLaunchError, launchApp, type LaunchFailure, type LaunchResult }
 export type LaunchState =
   | { status: 'opening' }
   | { status: 'importing'; importedCount: number }
-  | { status: 'failed'; failure: LaunchFailure; retry: () => void }
+  | { status: 'failed'; failure: LaunchFailure; retryLaunch: () => void }
   | { status: 'ready'; result: LaunchResult };
 
 /** Launches on mount and closes the database on unmount. */
@@ -16,7 +16,7 @@ export function useLaunch(): LaunchState {
   const [state, setState] = useState<LaunchState>({ status: 'opening' });
 
   useEffect(() => {
-    const retry = (): void => setAttemptNumber(attemptNumber + 1);
+    const retryLaunch = (): void => setAttemptNumber(attemptNumber + 1);
     const launch = launchApp(dependencies, (importedCount) =>
       setState({ status: 'importing', importedCount }),
     ).then(
@@ -24,7 +24,10 @@ export function useLaunch(): LaunchState {
         setState({ status: 'ready', result });
         return result.context.database;
       },
-      (error: unknown) => setState({ status: 'failed', failure: classifyLaunchError(error), retry }),
+      (error: unknown) => {
+        dependencies.logError(error);
+        setState({ status: 'failed', failure: classifyLaunchError(error), retryLaunch });
+      },
     );
     return () => void launch.then((database) => database?.close());
   }, [dependencies, attemptNumber]);

@@ -1,30 +1,20 @@
-import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 
 import { QUERY_SCOPES } from './queryKeys';
 import { useServiceContext } from '../context/LaunchContext';
-import type { QuestionDetail } from '../domain/content';
-import { loadQuestions, searchContent, type SearchResults } from '../services/contentService';
+import { searchContent, type SearchResults } from '../services/contentService';
 
-const PAGE_SIZE = 20;
+const DEBOUNCE_DELAY_MS = 150;
 
-/** `questions` holds the details of the first `questionIds`, as far as they are loaded. */
-export type LoadedSearchResults = SearchResults & { questions: QuestionDetail[] };
-
-export function useSearch(query: string): UseInfiniteQueryResult<LoadedSearchResults | undefined> {
+/** Searches when typing pauses. The previous results stay available until the new ones load. */
+export function useSearch(typedQuery: string): UseQueryResult<SearchResults> {
   const context = useServiceContext();
-  return useInfiniteQuery({
+  const [query] = useDebounce(typedQuery.trim(), DEBOUNCE_DELAY_MS);
+  return useQuery({
     queryKey: [QUERY_SCOPES.content, 'search', query],
-    queryFn: async ({ pageParam: offset }): Promise<LoadedSearchResults> => {
-      const results = await searchContent(context, query);
-      const questions = await loadQuestions(context, results.questionIds.slice(offset, offset + PAGE_SIZE));
-      return { ...results, questions };
-    },
-    initialPageParam: 0,
-    getNextPageParam: ({ questionIds }, _pages, offset) =>
-      offset + PAGE_SIZE < questionIds.length ? offset + PAGE_SIZE : undefined,
-    select: ({ pages }) => pages[0] && { ...pages[0], questions: pages.flatMap((page) => page.questions) },
+    queryFn: () => searchContent(context, query),
     placeholderData: keepPreviousData,
-    // Each keystroke is a new query.
     gcTime: 0,
   });
 }

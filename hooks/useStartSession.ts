@@ -1,57 +1,71 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getDraftQuestionIds, useExamPreload } from './examDraftQueries';
-import { useExclusiveMutationRunner } from './mutationRunners';
+import { QUERY_SCOPES } from './queryKeys';
 import { useSessionCache } from './sessionQueries';
 import { usePreferences } from './usePreferences';
+import { useStackReset } from './useStackReset';
 import { useServiceContext } from '../context/LaunchContext';
 import { getExamMinutes } from '../domain/examTime';
 import type { SessionWithItems } from '../domain/session';
+import type { StudyRequest } from '../domain/studyRequest';
 import { startExam } from '../services/examService';
-import { startStudySession, type StudyRequest } from '../services/studyService';
+import { startStudySession } from '../services/studyService';
 
-/** A new session takes the place of the screen that shows the outcome of the previous one. */
-const REPLACED_SCREEN_NAMES = ['ExamResult', 'Quiz'];
+const MUTATION_KEY = ['openSession'];
 
-/** The returned function ignores the second press of a double tap, both during the start and after it. */
-function useSessionStarter<Request>(
-  createSession: (request: Request) => Promise<SessionWithItems>,
+/** The screens that a new session closes: the stack holds one quiz and one exam result at most. */
+const CLOSED_SCREEN_NAMES = { Exam: ['ExamResult', 'Quiz', 'Step'], Quiz: ['Quiz'] } as const;
+
+/** The returned function is false while a session opens, and once another screen has the focus. */
+function useCanOpenSession(): () => boolean {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  return () => navigation.isFocused() && queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0;
+}
+
+function useSessionOpener<Request>(
+  getSession: (request: Request) => Promise<SessionWithItems>,
   screenName: 'Exam' | 'Quiz',
 ): (request: Request) => void {
-  const navigation = useNavigation();
-  const isReplaceable = REPLACED_SCREEN_NAMES.includes(useRoute().name);
+  const canOpenSession = useCanOpenSession();
+  const queryClient = useQueryClient();
   const cache = useSessionCache();
-  const startSession = useExclusiveMutationRunner({
-    mutationKey: ['startSession'],
-    mutationFn: createSession,
+  const resetStack = useStackReset();
+  const { mutate: openSession } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: getSession,
     onSuccess: async (session) => {
       await cache.storeNewSession(session);
-      // If the screen closed during the write, `replace` would remove the one below it.
-      const actionName = isReplaceable && navigation.isFocused() ? 'replace' : 'push';
-      navigation.dispatch(StackActions[actionName](screenName, { sessionId: session.id }));
-      // After navigating, so that the screen just covered does not refetch.
-      cache.invalidateProgress();
+      resetStack([...CLOSED_SCREEN_NAMES[screenName]], {
+        name: screenName,
+        params: { sessionId: session.id },
+      });
+      // The screen that is losing the focus reloads when it regains it.
+      await queryClient.invalidateQueries({ queryKey: [QUERY_SCOPES.progress], refetchType: 'none' });
     },
+    onError: cache.invalidateProgress,
   });
   return (request) => {
-    if (navigation.isFocused()) startSession(request);
+    if (canOpenSession()) openSession(request);
   };
 }
 
 export function useStartExam(): () => void {
   const context = useServiceContext();
   const { hasExtraTime } = usePreferences();
-  const queryClient = useQueryClient();
-  const startSession = useSessionStarter(
-    (minutes: number) => startExam(context, minutes, getDraftQuestionIds(queryClient)),
-    'Exam',
-  );
-  useExamPreload();
-  return () => startSession(getExamMinutes(hasExtraTime));
+  return useSessionOpener<void>(() => startExam(context, getExamMinutes(hasExtraTime)), 'Exam');
 }
 
 export function useStartStudySession(): (request: StudyRequest) => void {
   const context = useServiceContext();
-  return useSessionStarter((request: StudyRequest) => startStudySession(context, request), 'Quiz');
+  return useSessionOpener((request: StudyRequest) => startStudySession(context, request), 'Quiz');
+}
+
+export function useResumeStudySession(): (sessionId: string) => void {
+  const canOpenSession = useCanOpenSession();
+  const resetStack = useStackReset();
+  return (sessionId) => {
+    if (canOpenSession()) resetStack(['Quiz'], { name: 'Quiz', params: { sessionId } });
+  };
 }

@@ -33,6 +33,11 @@ export function formatTimestamp(timestamp: number): string {
   return timestampFormat.format(timestamp);
 }
 
+/** Returns "A, B e C". Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  return items.join(', ').replace(/, ([^,]*)$/, ' e $1');
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { TabRoutes } from './routes';
 import { Icon, type IconName } from '../components/Icon';
@@ -8,7 +9,6 @@ import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
 import { maxFontScale, radius, sizes, spacing } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
-import { useTranslator } from '../context/TranslationContext';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -18,23 +18,20 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const satisfies Record<keyof TabRoutes, IconName>;
 
-/** iOS has no accessibility trait for a tab. */
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
-
 interface TabProps {
   name: keyof TabRoutes;
   isSelected: boolean;
   onSelect: (name: keyof TabRoutes) => void;
 }
 
-const Tab = memo(function Tab({ name, isSelected, onSelect }: TabProps): ReactNode {
-  const t = useTranslator();
+function Tab({ name, isSelected, onSelect }: TabProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const color = isSelected ? 'accent' : 'tertiaryText';
   const label = t(`tabs.${name}`);
   return (
     <Touchable
-      role={TAB_ROLE}
+      role="tab"
       label={label}
       aria-selected={isSelected}
       onPress={() => onSelect(name)}
@@ -48,7 +45,7 @@ const Tab = memo(function Tab({ name, isSelected, onSelect }: TabProps): ReactNo
       </ThemedText>
     </Touchable>
   );
-});
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();

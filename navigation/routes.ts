@@ -4,19 +4,26 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Home: undefined;
-  Topics: { section: 'topics' | 'signs' } | undefined;
-  Review: { section: 'errors' | 'saved' } | undefined;
+  Topics: { section: 'topics' | 'signs' | 'guides' } | undefined;
+  Review: { section?: 'errors' | 'saved'; topicId?: string } | undefined;
   Stats: undefined;
   Settings: undefined;
 };
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Has no parameters while it is preloaded. */
-  Exam: { sessionId: string } | undefined;
+  Exam: { sessionId: string };
   ExamResult: { sessionId: string };
   Quiz: { sessionId: string };
   TopicDetail: { topicId: string };
+  Step: { topicId: string; sectionId: string };
+  Rule: { groupId: string };
+  Guide: { guideId: string };
+  Glossary: undefined;
+  FinalReview: undefined;
+  ErrorList: { topicId?: string };
+  Intersections: undefined;
+  Intersection: { figureId: string; mode?: 'watch' | 'practice' };
   SignDetail: { figureId: string };
   FigureViewer: { figureId: string };
   Question: { questionId: string };
