@@ -17,7 +17,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} color={foreground} size={14} />}
-      <ThemedText variant="control" color={foreground} maxFontSizeMultiplier={maxFontScale.pinned}>
+      <ThemedText
+        variant="control"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale.pinned}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </View>
@@ -32,7 +37,9 @@ export function OutcomeBadge({ label, isPositive }: { label: string; isPositive:
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

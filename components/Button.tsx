@@ -3,13 +3,14 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
-import { Touchable, type PressHandlers } from './Touchable';
+import { Touchable } from './Touchable';
 import { radius, sizes, spacing, tones } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
 
 const VARIANT_COLORS = {
   filled: { foreground: 'onFill', background: 'button' },
   neutral: { foreground: 'text', background: 'surfaceVariant' },
+  tonal: tones.accent,
   text: { foreground: 'accent', background: 'transparent' },
   destructive: { foreground: 'onFill', background: 'destructiveFill' },
   destructiveTonal: tones.error,
@@ -17,8 +18,9 @@ const VARIANT_COLORS = {
 
 const DISABLED_COLORS = { foreground: 'tertiaryText', background: 'surfaceVariant' } as const;
 
-export interface ButtonProps extends PressHandlers {
+export interface ButtonProps {
   label: string;
+  onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   leadingIcon?: IconName;
   trailingIcon?: IconName;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MessagePanel } from './MessagePanel';
-import { useTranslator } from '../context/TranslationContext';
 
 export interface ErrorPanelProps {
   kind: 'read' | 'render' | 'import' | 'unreadableDatabase' | 'newerDatabase';
@@ -9,7 +9,7 @@ export interface ErrorPanelProps {
 }
 
 export function ErrorPanel({ kind, onRetry }: ErrorPanelProps): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   return (
     <MessagePanel
       icon="alert-circle-outline"

@@ -35,7 +35,13 @@ export function IconButton({
   );
 }
 
+/** An icon button that stands beside a `Button`. */
+export function FooterIconButton(props: IconButtonProps): ReactNode {
+  return <IconButton color="text" background="surfaceVariant" {...props} style={styles.footerButton} />;
+}
+
 const styles = StyleSheet.create({
+  footerButton: { width: 60 },
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

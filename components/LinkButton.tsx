@@ -12,7 +12,7 @@ interface LinkButtonProps {
   onPress: () => void;
 }
 
-/** A left-aligned text with a chevron, which takes the free width of its row. */
+/** A left-aligned text with a chevron. */
 export function LinkButton({ label, color = 'accent', onPress }: LinkButtonProps): ReactNode {
   return (
     <Touchable label={label} onPress={onPress} style={styles.link}>
@@ -26,7 +26,6 @@ export function LinkButton({ label, color = 'accent', onPress }: LinkButtonProps
 
 const styles = StyleSheet.create({
   link: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -93,7 +93,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       accessible={false}
       role="none"
       label={undefined}
-      tabIndex={-1}
+      focusable={false}
       onPress={() => onChange(!value)}
       trailing={
         <Switch

@@ -5,10 +5,10 @@ import { Button, type ButtonProps } from './Button';
 import { Heading } from './Heading';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { maxFontScale, spacing, type Tone } from '../constants/theme';
 import { ScrollColumn } from './layout/Column';
-import { useIsCompactHeight } from './layout/windowSize';
 import { MaxFontScaleContext, ThemedText } from './ThemedText';
+import { maxFontScale, spacing, type Tone } from '../constants/theme';
+import { useIsCompactHeight } from '../hooks/windowSize';
 
 interface MessagePanelProps {
   icon: IconName;

@@ -1,45 +1,44 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 
-import { usePressGuard } from './usePressGuard';
+import { TouchArea } from './Touchable';
+import { GuardedLayer, PressGuard } from '../context/PressGuardContext';
 import { useColors, useMotionDuration } from '../context/ThemeContext';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
-  /** Called by Android's back button, VoiceOver's escape gesture and a tap on the scrim. */
+  /** Called by Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
-  style: StyleProp<ViewStyle>;
 }
 
-/** A modal layer over a scrim, visible while it is mounted. */
-export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactNode {
-  const backgroundColor = useColors().scrim;
-  // The second tap of a double tap lands on the scrim.
-  const guardPress = usePressGuard();
+/** A modal layer, visible while it is mounted. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
   const animationType = useMotionDuration() === 0 ? 'none' : 'fade';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={animationType}
-      onRequestClose={onDismiss}
-    >
-      <View onAccessibilityEscape={onDismiss} style={[styles.scrim, { backgroundColor }, style]}>
-        <Pressable
-          testID="scrim"
-          aria-hidden
-          tabIndex={-1}
-          {...guardPress(onDismiss)}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </View>
-    </Modal>
+    <GuardedLayer>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+        aria-label={label}
+        animationType={animationType}
+        onRequestClose={onDismiss}
+      >
+        <View onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+      </Modal>
+    </GuardedLayer>
   );
 }
 
-const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center' },
-});
+/** Guarded, because it receives the second tap of a double tap that opens the overlay. */
+export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  const backgroundColor = useColors().scrim;
+  return (
+    <PressGuard>
+      <TouchArea testID="scrim" onPress={onPress} style={[StyleSheet.absoluteFill, { backgroundColor }]} />
+    </PressGuard>
+  );
+}

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { ErrorPanel } from './ErrorPanel';
-import { useTranslator } from '../context/TranslationContext';
 import { Column } from './layout/Column';
 
 const SKELETON_DELAY_MS = 200;
@@ -15,7 +15,7 @@ export interface QueryStatus {
 }
 
 function DelayedSkeleton(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timeout = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);

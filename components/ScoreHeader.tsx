@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScale, spacing, type ColorName } from '../constants/theme';
-import { useTranslator } from '../context/TranslationContext';
 import { RingGauge } from './chart/RingGauge';
-import { useIsCompactHeight } from './layout/windowSize';
 import { MaxFontScaleContext, ThemedText } from './ThemedText';
+import { maxFontScale, spacing, type ColorName } from '../constants/theme';
+import { useIsCompactHeight } from '../hooks/windowSize';
 
 interface ScoreHeaderProps extends PropsWithChildren {
   correctCount: number;
@@ -15,7 +15,7 @@ interface ScoreHeaderProps extends PropsWithChildren {
 
 /** The score of a session in a ring, with the verdict (`children`) beside it. */
 export function ScoreHeader({ correctCount, questionCount, color, children }: ScoreHeaderProps): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <RingGauge

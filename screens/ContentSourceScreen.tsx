@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InfoRow } from '../components/InfoRow';
 import { ScrollColumn } from '../components/layout/Column';
 import { BottomInset } from '../components/layout/Footer';
+import { StackFrame } from '../components/layout/StackFrame';
 import { Note } from '../components/Note';
-import { useTranslator } from '../context/TranslationContext';
 import { useContentMeta } from '../hooks/contentQueries';
 import { formatIsoDate } from '../i18n/format';
-import { StackFrame } from './parts/StackFrame';
 
 export function ContentSourceScreen(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const { listVersion, questionTotal } = useContentMeta();
   const questionSource = listVersion
     ? t('source.officialQuestions', { total: questionTotal, date: formatIsoDate(listVersion) })

@@ -1,52 +1,47 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { Activity, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { ExamControls } from '../components/exam/ExamControls';
 import { ExamEndDialog } from '../components/exam/ExamEndDialog';
+import { ExamQuestionCard } from '../components/exam/ExamQuestionCard';
 import { PositionGrid, PositionStrip } from '../components/exam/PositionGrid';
 import { TimerBadge } from '../components/exam/TimerBadge';
-import { Heading } from '../components/Heading';
+import { NextFigurePreloader } from '../components/figure/NextFigurePreloader';
+import { BackButton } from '../components/layout/BackButton';
 import { ScrollColumn } from '../components/layout/Column';
 import { Footer } from '../components/layout/Footer';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
-import { useIsCompactHeight } from '../components/layout/windowSize';
+import { PendingFrame } from '../components/layout/StackFrame';
 import { QueryFallback } from '../components/QueryFallback';
 import { AnswerButtons } from '../components/question/AnswerButtons';
-import { ThemedText } from '../components/ThemedText';
-import { usePressGuard } from '../components/usePressGuard';
-import { maxFontScale, spacing } from '../constants/theme';
-import { useTranslator } from '../context/TranslationContext';
+import { TitleRow } from '../components/TitleRow';
+import { PressGuard } from '../context/PressGuardContext';
 import { isExtendedExam } from '../domain/examTime';
 import { isBlank, type Session, type SessionWithItems } from '../domain/session';
-import { useExamDraft } from '../hooks/examDraftQueries';
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
 import { useExamAnswers } from '../hooks/useExamAnswers';
-import { useExamEnding } from '../hooks/useExamEnding';
+import { useExamEnding, type ExamEnding } from '../hooks/useExamEnding';
 import { useRemainingTime } from '../hooks/useRemainingTime';
+import { useIsCompactHeight } from '../hooks/windowSize';
 import type { RootScreenProps } from '../navigation/routes';
-import { BackButton } from './parts/BackButton';
-import { ExamQuestionCard } from './parts/ExamQuestionCard';
-import { NextFigurePreloader } from './parts/NextFigurePreloader';
-import { PendingFrame } from './parts/StackFrame';
 
 /** A component of its own, so that a tick re-renders nothing else. */
 function Countdown({ exam, onExpire }: { exam: Session; onExpire: () => void }): ReactNode {
   return <TimerBadge remainingMs={useRemainingTime(exam, onExpire)} />;
 }
 
-function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
+function RunningExam({ exam, ending }: { exam: SessionWithItems; ending: ExamEnding }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const t = useTranslator();
+  const { t } = useTranslation();
   const PositionPicker = useIsCompactHeight() ? PositionStrip : PositionGrid;
   const { position, givenAnswer, showQuestion, answerQuestion } = useExamAnswers(exam);
-  const { pendingAction, setPendingAction, endExam } = useExamEnding(exam);
   const questionQuery = useSessionQuestion(exam, position);
-  const guardPress = usePressGuard(position);
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
-    // Shows that a long statement continues below the fold.
+    // Shows that a long statement extends past the viewport.
     scrollView.current?.flashScrollIndicators();
   }, [position]);
 
@@ -57,17 +52,13 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
     <ScreenFrame
       title={t('exam.title')}
       leading={<BackButton label={t('exam.leave')} icon="close" />}
-      trailing={<Countdown key={exam.id} exam={exam} onExpire={() => endExam('submit')} />}
+      trailing={<Countdown exam={exam} onExpire={() => ending.endExam('submit')} />}
     >
       <ScrollColumn ref={scrollView} persistentScrollbar>
-        <View style={styles.status}>
-          <Heading maxFontSizeMultiplier={maxFontScale.pinned}>
-            {t('exam.position', { value: position + 1, total: exam.size })}
-          </Heading>
-          <ThemedText variant="caption" color="tertiaryText" maxFontSizeMultiplier={maxFontScale.pinned}>
-            {t('exam.answeredCount', { count: exam.size - blankCount })}
-          </ThemedText>
-        </View>
+        <TitleRow
+          title={t('exam.position', { value: position + 1, total: exam.size })}
+          detail={t('exam.answeredCount', { count: exam.size - blankCount })}
+        />
         <PositionPicker items={exam.items} currentPosition={position} onSelect={showQuestion} />
         {question ? (
           <ExamQuestionCard key={question.id} question={question} isExtended={isExtendedExam(exam)} />
@@ -76,52 +67,43 @@ function RunningExam({ exam }: { exam: SessionWithItems }): ReactNode {
         )}
       </ScrollColumn>
       <Footer>
-        <AnswerButtons
-          givenAnswer={givenAnswer}
-          isLocked={!question}
-          getPressHandlers={(answer) => guardPress(() => answerQuestion(answer))}
-        />
+        <PressGuard resetKey={position}>
+          <AnswerButtons givenAnswer={givenAnswer} isLocked={!question} onAnswer={answerQuestion} />
+        </PressGuard>
         <ExamControls
           position={position}
           questionCount={exam.size}
           isComplete={blankCount === 0}
           onSelect={showQuestion}
-          onSubmit={() => setPendingAction('submit')}
+          onSubmit={() => ending.setPendingAction('submit')}
         />
       </Footer>
       <NextFigurePreloader session={exam} position={position} />
-      {pendingAction && (
-        <ExamEndDialog
-          action={pendingAction}
-          blankCount={blankCount}
-          onConfirm={() => endExam(pendingAction)}
-          onCancel={() => setPendingAction(null)}
-        />
-      )}
     </ScreenFrame>
   );
 }
 
 export function ExamScreen({ route }: RootScreenProps<'Exam'>): ReactNode {
-  const t = useTranslator();
-  const examQuery = useSession(route.params?.sessionId);
-  const isPreloaded = route.params === undefined;
-  const draft = useExamDraft(isPreloaded);
-  const exam = isPreloaded ? draft : examQuery.data;
-  // A hidden Activity renders at idle priority and runs no effects: no countdown, speech or keep-awake.
+  const { t } = useTranslation();
+  const examQuery = useSession(route.params.sessionId);
+  const ending = useExamEnding(route.params.sessionId);
+  const { pendingAction } = ending;
+  const exam = examQuery.data;
   return (
-    <Activity mode={isPreloaded ? 'hidden' : 'visible'}>
-      {exam ? <RunningExam exam={exam} /> : <PendingFrame title={t('exam.title')} query={examQuery} />}
-    </Activity>
+    <>
+      {exam ? (
+        <RunningExam exam={exam} ending={ending} />
+      ) : (
+        <PendingFrame title={t('exam.title')} query={examQuery} />
+      )}
+      {pendingAction && (
+        <ExamEndDialog
+          action={pendingAction}
+          blankCount={exam?.items.filter(isBlank).length ?? 0}
+          onConfirm={() => ending.endExam(pendingAction)}
+          onCancel={() => ending.setPendingAction(null)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});

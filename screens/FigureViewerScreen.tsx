@@ -1,21 +1,21 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ZoomableFigure } from '../components/figure/ZoomableFigure';
+import { BackButton } from '../components/layout/BackButton';
 import { Footer } from '../components/layout/Footer';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { QueryFallback } from '../components/QueryFallback';
 import { ThemedText } from '../components/ThemedText';
 import { useColors } from '../context/ThemeContext';
-import { useTranslator } from '../context/TranslationContext';
 import type { Size } from '../domain/zoom';
 import { useFigure } from '../hooks/contentQueries';
 import type { RootScreenProps } from '../navigation/routes';
-import { BackButton } from './parts/BackButton';
 
 /** The title is generic: the figure's name would give an exam answer away. */
 export function FigureViewerScreen({ route }: RootScreenProps<'FigureViewer'>): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const backgroundColor = useColors().figureBackground;
   const figureQuery = useFigure(route.params.figureId);
   const [viewport, setViewport] = useState<Size | null>(null);

@@ -1,55 +1,46 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { EstimateSheet } from '../components/home/EstimateSheet';
 import { ExamCard } from '../components/home/ExamCard';
+import { HomeShortcuts } from '../components/home/HomeShortcuts';
+import { NextStepCard } from '../components/home/NextStepCard';
 import { ReadinessCard } from '../components/home/ReadinessCard';
-import { ResumeCard } from '../components/home/ResumeCard';
 import { ScrollColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { Note } from '../components/Note';
 import { QueryFallback } from '../components/QueryFallback';
-import { useTranslator } from '../context/TranslationContext';
-import { getExamMinutes } from '../domain/examTime';
+import { SearchButton } from '../components/search/SearchButton';
 import { useContentMeta } from '../hooks/contentQueries';
-import { usePassEstimate, useProgressOverview } from '../hooks/progressQueries';
-import { usePreferences } from '../hooks/usePreferences';
-import { useStartExam } from '../hooks/useStartSession';
-import type { TabScreenProps } from '../navigation/routes';
-import { EstimateSheet } from './parts/EstimateSheet';
-import { HomeShortcuts } from './parts/HomeShortcuts';
-import { SearchButton } from './parts/SearchButton';
+import { useCourse, usePassEstimate, useProgressOverview } from '../hooks/progressQueries';
 
-export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
-  const t = useTranslator();
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
   const { listVersion } = useContentMeta();
-  const { hasExtraTime } = usePreferences();
   const overviewQuery = useProgressOverview();
+  const courseQuery = useCourse();
   const estimate = usePassEstimate().data;
-  const startExam = useStartExam();
   const [isEstimateOpen, setIsEstimateOpen] = useState(false);
   const overview = overviewQuery.data;
-  const activeSession = overview?.activeStudySession;
+  const course = courseQuery.data;
 
   return (
     <ScreenFrame hasLogo title={t('common.appName')} trailing={<SearchButton />}>
-      {overview ? (
+      {overview && course ? (
         <ScrollColumn>
           {listVersion === null && <Note text={t('common.unofficialQuestions')} tone="warning" />}
           <ReadinessCard
             estimate={estimate}
             recentVerdicts={overview.recentVerdicts}
+            course={course}
             onPress={() => setIsEstimateOpen(true)}
           />
-          <ExamCard minutes={getExamMinutes(hasExtraTime)} onPress={startExam} />
-          {activeSession && (
-            <ResumeCard
-              session={activeSession}
-              onPress={() => navigation.navigate('Quiz', { sessionId: activeSession.id })}
-            />
-          )}
-          <HomeShortcuts overview={overview} />
+          <NextStepCard nextStep={course.nextStep} />
+          <ExamCard />
+          <HomeShortcuts overview={overview} hasMissedRules={course.ruleCounts.retestPending > 0} />
         </ScrollColumn>
       ) : (
-        <QueryFallback query={overviewQuery} />
+        <QueryFallback query={overview ? courseQuery : overviewQuery} />
       )}
       {overview && isEstimateOpen && (
         <EstimateSheet topics={overview.topics} onDismiss={() => setIsEstimateOpen(false)} />

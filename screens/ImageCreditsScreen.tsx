@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '../components/Card';
 import { InfoRow } from '../components/InfoRow';
 import { ScrollColumn } from '../components/layout/Column';
 import { BottomInset } from '../components/layout/Footer';
+import { PendingFrame, StackFrame } from '../components/layout/StackFrame';
 import { ThemedText } from '../components/ThemedText';
 import { useImageCredits } from '../hooks/contentQueries';
-import { PendingFrame, StackFrame } from './parts/StackFrame';
-import { useTranslator } from '../context/TranslationContext';
 
 export function ImageCreditsScreen(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const creditsQuery = useImageCredits();
   if (!creditsQuery.data) return <PendingFrame title={t('settings.credits')} query={creditsQuery} />;
   return (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '../components/chart/ProgressBar';
@@ -8,11 +9,10 @@ import { ScrollColumn } from '../components/layout/Column';
 import { Sheet } from '../components/layout/Sheet';
 import { ThemedText } from '../components/ThemedText';
 import { spacing } from '../constants/theme';
-import { useTranslator } from '../context/TranslationContext';
 import { useContentMeta } from '../hooks/contentQueries';
 
 export function ImportScreen({ importedCount }: { importedCount: number }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const { questionTotal } = useContentMeta();
   return (
     <Sheet header={<BrandHeader />}>

@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../components/Card';
 import { Heading } from '../components/Heading';
 import { ScrollColumn } from '../components/layout/Column';
 import { BottomInset } from '../components/layout/Footer';
+import { PendingFrame, StackFrame } from '../components/layout/StackFrame';
 import { QueryFallback } from '../components/QueryFallback';
 import { AnswerRecord } from '../components/question/AnswerRecord';
+import { ExplanationText } from '../components/question/ExplanationText';
 import { getAnswerKey } from '../components/question/getAnswerKey';
-import { RuleText } from '../components/question/RuleText';
-import { ThemedText } from '../components/ThemedText';
+import { QuestionActions } from '../components/question/QuestionActions';
+import { QuestionLinks } from '../components/question/QuestionLinks';
+import { StudyQuestionCard } from '../components/question/StudyQuestionCard';
+import { SpeakerButton } from '../components/speech/SpeakerButton';
 import { spacing } from '../constants/theme';
 import { useQuestions } from '../hooks/contentQueries';
 import { useQuestionStat } from '../hooks/progressQueries';
 import type { RootScreenProps } from '../navigation/routes';
-import { BookmarkButton } from './parts/BookmarkButton';
-import { PendingFrame, StackFrame } from './parts/StackFrame';
-import { StudyQuestionCard } from './parts/StudyQuestionCard';
-import { useTranslator } from '../context/TranslationContext';
 
 export function QuestionScreen({ route }: RootScreenProps<'Question'>): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const { questionId } = route.params;
   const questionsQuery = useQuestions([questionId]);
   const statQuery = useQuestionStat(questionId);
@@ -29,21 +30,25 @@ export function QuestionScreen({ route }: RootScreenProps<'Question'>): ReactNod
   if (!question) return <PendingFrame title={title} query={questionsQuery} />;
 
   return (
-    <StackFrame title={title} trailing={<BookmarkButton questionId={questionId} color="onFill" />}>
+    <StackFrame title={title}>
       <ScrollColumn>
-        <StudyQuestionCard question={question} />
+        <StudyQuestionCard
+          question={question}
+          isAnswered
+          accessory={<SpeakerButton text={question.text} />}
+        />
         <Card fill="accentContainer" style={styles.textCard}>
           <Heading color="accent">
             {t('quiz.correctAnswer', { answer: t(getAnswerKey(question.answer)) })}
           </Heading>
-          {question.correction && <ThemedText>{question.correction}</ThemedText>}
-        </Card>
-        <Card style={styles.textCard}>
-          <ThemedText variant="overline" color="tertiaryText">
-            {t('question.rule')}
-          </ThemedText>
-          <Heading>{question.rule.title}</Heading>
-          <RuleText rule={question.rule} />
+          <ExplanationText question={question} color="text" />
+          <QuestionActions
+            question={question}
+            spokenText={question.explanation}
+            speakerLabel={t('speech.readExplanation')}
+          >
+            <QuestionLinks question={question} />
+          </QuestionActions>
         </Card>
         <Heading>{t('question.record')}</Heading>
         {statQuery.isSuccess ? <AnswerRecord stat={statQuery.data} /> : <QueryFallback query={statQuery} />}

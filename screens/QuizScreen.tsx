@@ -1,106 +1,88 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/Button';
 import { ProgressBar } from '../components/chart/ProgressBar';
+import { NextFigurePreloader } from '../components/figure/NextFigurePreloader';
 import { PinnedColumn } from '../components/layout/Column';
-import { Footer } from '../components/layout/Footer';
+import { HeaderCounter } from '../components/layout/HeaderCounter';
+import { PendingFrame, StackFrame } from '../components/layout/StackFrame';
+import { MessagePanel } from '../components/MessagePanel';
 import { QueryFallback } from '../components/QueryFallback';
-import { AnswerButtons } from '../components/question/AnswerButtons';
-import { ThemedText } from '../components/ThemedText';
-import { usePressGuard } from '../components/usePressGuard';
-import { maxFontScale, spacing } from '../constants/theme';
-import { useTranslator } from '../context/TranslationContext';
-import { isBlank, type SessionItem, type SessionWithItems } from '../domain/session';
-import { useTopicTitle } from '../hooks/progressQueries';
+import { QuizControls } from '../components/quiz/QuizControls';
+import { QuizQuestion } from '../components/quiz/QuizQuestion';
+import { QuizSummary } from '../components/quiz/QuizSummary';
+import { PressGuard } from '../context/PressGuardContext';
+import { isBlank, SessionUnavailableError, type SessionItem, type SessionWithItems } from '../domain/session';
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
+import { useQuizPosition } from '../hooks/useQuizPosition';
+import { useSessionTitle } from '../hooks/useSessionTitle';
 import { useStudyAnswer } from '../hooks/useStudyAnswer';
 import type { RootScreenProps } from '../navigation/routes';
-import { NextFigurePreloader } from './parts/NextFigurePreloader';
-import { QuizQuestion } from './parts/QuizQuestion';
-import { QuizSummary } from './parts/QuizSummary';
-import { PendingFrame, StackFrame } from './parts/StackFrame';
 
-interface QuizStepProps {
+interface RunningQuizProps {
   session: SessionWithItems;
   item: SessionItem;
-  onNext: () => void;
+  onSelect: (position: number) => void;
 }
 
-function QuizStep({ session, item, onNext }: QuizStepProps): ReactNode {
-  const t = useTranslator();
+function RunningQuiz({ session, item, onSelect }: RunningQuizProps): ReactNode {
   const { position } = item;
-  const isAnswered = !isBlank(item);
-  const topicTitle = useTopicTitle(session.topicId);
+  const title = useSessionTitle(session);
   const questionQuery = useSessionQuestion(session, position);
   const recordAnswer = useStudyAnswer();
-  const guardPress = usePressGuard(`${position} ${isAnswered}`);
   const question = questionQuery.data;
-  const counts = { value: position + 1, total: session.size };
 
   return (
-    <StackFrame
-      title={topicTitle ?? t(`study.modes.${session.mode}`)}
-      trailing={
-        <ThemedText
-          variant="control"
-          color="onFill"
-          maxFontSizeMultiplier={maxFontScale.fixed}
-          style={styles.counter}
-        >
-          {t('common.fraction', counts)}
-        </ThemedText>
-      }
-    >
+    <StackFrame title={title} trailing={<HeaderCounter value={position + 1} total={session.size} />}>
       <PinnedColumn>
-        <ProgressBar fraction={(isAnswered ? position + 1 : position) / session.size} />
+        <ProgressBar fraction={1 - session.items.filter(isBlank).length / session.size} />
       </PinnedColumn>
       {question ? (
         <QuizQuestion key={question.id} question={question} isCorrect={item.isCorrect} />
       ) : (
         <QueryFallback query={questionQuery} />
       )}
-      <Footer>
-        <AnswerButtons
-          givenAnswer={item.givenAnswer}
-          isLocked={isAnswered || !question}
-          correctAnswer={isAnswered ? question?.answer : undefined}
-          getPressHandlers={(givenAnswer) =>
-            guardPress(() => recordAnswer({ sessionId: session.id, position, givenAnswer }))
-          }
-        />
-        <Button
-          label={t(position + 1 === session.size ? 'quiz.summary' : 'quiz.next')}
-          trailingIcon="arrow-forward"
-          disabled={!isAnswered}
-          {...guardPress(onNext)}
-        />
-      </Footer>
+      <QuizControls
+        item={item}
+        correctAnswer={question?.answer}
+        isLast={position + 1 === session.size}
+        onAnswer={(givenAnswer) => recordAnswer({ sessionId: session.id, position, givenAnswer })}
+        onSelect={onSelect}
+      />
       <NextFigurePreloader session={session} position={position} />
     </StackFrame>
   );
 }
 
 function Quiz({ session }: { session: SessionWithItems }): ReactNode {
-  const [position, setPosition] = useState(() => session.items.find(isBlank)?.position ?? session.size);
+  const [position, setPosition] = useQuizPosition(session);
   const item = session.items[position];
-  return item ? (
-    <QuizStep session={session} item={item} onNext={() => setPosition(position + 1)} />
-  ) : (
-    <QuizSummary session={session} />
+  if (item) return <RunningQuiz session={session} item={item} onSelect={setPosition} />;
+  // A double tap on the back button must not also close the summary.
+  return (
+    <PressGuard>
+      <QuizSummary session={session} />
+    </PressGuard>
   );
 }
 
-export function QuizScreen({ route }: RootScreenProps<'Quiz'>): ReactNode {
-  const t = useTranslator();
+export function QuizScreen({ navigation, route }: RootScreenProps<'Quiz'>): ReactNode {
+  const { t } = useTranslation();
   const sessionQuery = useSession(route.params.sessionId);
-  return sessionQuery.data ? (
-    <Quiz session={sessionQuery.data} />
-  ) : (
-    <PendingFrame title={t('quiz.title')} query={sessionQuery} />
-  );
-}
+  const session = sessionQuery.data;
 
-const styles = StyleSheet.create({
-  counter: { marginRight: spacing.sm },
-});
+  if (session?.state === 'abandoned' || sessionQuery.error instanceof SessionUnavailableError) {
+    return (
+      <StackFrame title={t('quiz.title')}>
+        <MessagePanel
+          icon="flag-outline"
+          tone="neutral"
+          title={t('quiz.unavailableTitle')}
+          message={t('quiz.unavailableMessage')}
+          action={{ label: t('common.close'), onPress: () => navigation.goBack() }}
+        />
+      </StackFrame>
+    );
+  }
+  return session ? <Quiz session={session} /> : <PendingFrame title={t('quiz.title')} query={sessionQuery} />;
+}

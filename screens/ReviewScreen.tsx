@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PinnedColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { QueryFallback } from '../components/QueryFallback';
+import { ErrorReview } from '../components/review/ErrorReview';
+import { SavedQuestions } from '../components/review/SavedQuestions';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { useTranslator } from '../context/TranslationContext';
 import { sumProgress } from '../domain/topicProgress';
 import { useProgressOverview } from '../hooks/progressQueries';
 import { useSavedQuestionIds } from '../hooks/savedQuestionQueries';
 import type { TabScreenProps } from '../navigation/routes';
-import { ErrorReview } from './parts/ErrorReview';
-import { SavedQuestions } from './parts/SavedQuestions';
 
 export function ReviewScreen({ navigation, route }: TabScreenProps<'Review'>): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const overviewQuery = useProgressOverview();
   const savedQuery = useSavedQuestionIds();
   const topics = overviewQuery.data?.topics;
@@ -35,7 +35,11 @@ export function ReviewScreen({ navigation, route }: TabScreenProps<'Review'>): R
               onChange={(value) => navigation.setParams({ section: value })}
             />
           </PinnedColumn>
-          {section === 'errors' ? <ErrorReview topics={topics} /> : <SavedQuestions questionIds={savedIds} />}
+          {section === 'errors' ? (
+            <ErrorReview topics={topics} selectedTopicId={route.params?.topicId} />
+          ) : (
+            <SavedQuestions questionIds={savedIds} />
+          )}
         </>
       ) : (
         <QueryFallback query={topics ? savedQuery : overviewQuery} />

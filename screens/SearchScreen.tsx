@@ -1,29 +1,31 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
+import { BackButton } from '../components/layout/BackButton';
 import { BottomInset } from '../components/layout/Footer';
 import { Sheet } from '../components/layout/Sheet';
 import { MessagePanel } from '../components/MessagePanel';
 import { QueryFallback } from '../components/QueryFallback';
-import { SearchField } from '../components/SearchField';
+import { SearchField } from '../components/search/SearchField';
+import { SearchResultList } from '../components/search/SearchResultList';
 import { sizes, spacing } from '../constants/theme';
-import { useTranslator } from '../context/TranslationContext';
 import { useSearch } from '../hooks/useSearch';
-import { BackButton } from './parts/BackButton';
-import { SearchResultList } from './parts/SearchResultList';
 
 function SearchOutcome({ query, onClear }: { query: string; onClear: () => void }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const searchQuery = useSearch(query);
-  const results = searchQuery.data;
-  if (!results) return <QueryFallback query={searchQuery} />;
+  // A keystroke interrupts the rendering of new results.
+  const results = useDeferredValue(searchQuery.data);
+  const isFirstSearchPending = searchQuery.isPlaceholderData && results?.query === '';
+  if (!results || isFirstSearchPending) return <QueryFallback query={searchQuery} />;
 
-  if (results.terms.length === 0) {
+  if (results.query === '') {
     return (
       <MessagePanel icon="search-outline" title={t('search.introTitle')} message={t('search.introMessage')} />
     );
   }
-  if (results.questionIds.length + results.figures.length + results.glossaryEntries.length === 0) {
+  if (results.bestGroup === null) {
     return (
       <MessagePanel
         icon="help-outline"
@@ -35,18 +37,11 @@ function SearchOutcome({ query, onClear }: { query: string; onClear: () => void 
     );
   }
   // The key scrolls new results back to the top.
-  return (
-    <SearchResultList
-      key={results.terms.join(' ')}
-      results={results}
-      onEndReached={() => void searchQuery.fetchNextPage({ cancelRefetch: false })}
-    />
-  );
+  return <SearchResultList key={results.query} results={results} />;
 }
 
 export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const header = (
     <View style={styles.header}>
       <BackButton />
@@ -57,7 +52,7 @@ export function SearchScreen(): ReactNode {
     // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Sheet header={header}>
-        <SearchOutcome query={deferredQuery} onClear={() => setQuery('')} />
+        <SearchOutcome query={query} onClear={() => setQuery('')} />
         <BottomInset />
       </Sheet>
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../components/Card';
@@ -9,17 +10,16 @@ import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { ListRow } from '../components/ListRow';
 import { Note } from '../components/Note';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { AutoReadRow } from '../components/settings/AutoReadRow';
+import { ExamDurationRow } from '../components/settings/ExamDurationRow';
+import { ResetProgressButton } from '../components/settings/ResetProgressButton';
 import { ThemedText } from '../components/ThemedText';
 import { useDependencies } from '../context/DependencyContext';
-import { useTranslator } from '../context/TranslationContext';
 import { STUDY_CATEGORIES } from '../domain/preferences';
 import { useContentMeta } from '../hooks/contentQueries';
 import { usePreferences, useSavePreferences } from '../hooks/usePreferences';
 import { formatIsoDate } from '../i18n/format';
 import type { TabScreenProps } from '../navigation/routes';
-import { AutoReadRow } from './parts/AutoReadRow';
-import { ExamDurationRow } from './parts/ExamDurationRow';
-import { ResetProgressButton } from './parts/ResetProgressButton';
 
 const CATEGORY_OPTIONS = STUDY_CATEGORIES.map((category) => ({ value: category, label: category }));
 
@@ -27,7 +27,7 @@ const CATEGORY_OPTIONS = STUDY_CATEGORIES.map((category) => ({ value: category, 
 const SINGLE_ROW_MIN_WIDTH = 380;
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const { appVersion } = useDependencies();
   const { listVersion } = useContentMeta();
   const categoryColumnCount = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH ? 4 : undefined;

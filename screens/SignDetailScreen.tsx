@@ -1,27 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../components/Card';
 import { FigurePanel } from '../components/figure/FigurePanel';
 import { Heading } from '../components/Heading';
+import { WatchOrderButton } from '../components/intersection/WatchOrderButton';
 import { ListColumn } from '../components/layout/Column';
-import { BottomInset } from '../components/layout/Footer';
+import { BottomInset, Footer } from '../components/layout/Footer';
+import { PendingFrame, StackFrame } from '../components/layout/StackFrame';
 import { Note } from '../components/Note';
 import { QueryFallback } from '../components/QueryFallback';
+import { QuestionListCard } from '../components/question/QuestionListCard';
+import { StudyStartControls } from '../components/quiz/StudyStartControls';
 import { ThemedText } from '../components/ThemedText';
 import { spacing } from '../constants/theme';
-import { useTranslator } from '../context/TranslationContext';
 import { useFigure, useQuestions } from '../hooks/contentQueries';
 import type { RootScreenProps } from '../navigation/routes';
 import type { FigureDetail } from '../services/contentService';
-import { QuestionListCard } from './parts/QuestionListCard';
-import { PendingFrame, StackFrame } from './parts/StackFrame';
-import { StudyStartFooter } from './parts/StudyStartFooter';
 
 function SignDetail({ figure }: { figure: FigureDetail }): ReactNode {
-  const t = useTranslator();
-  const navigation = useNavigation();
+  const { t } = useTranslation();
   const questionsQuery = useQuestions(figure.questionIds);
   const questionCount = figure.questionIds.length;
   // The figure is at the top of the page, so the statements do not repeat it.
@@ -39,15 +38,13 @@ function SignDetail({ figure }: { figure: FigureDetail }): ReactNode {
         ListHeaderComponent={
           <>
             <Card style={styles.figureCard}>
-              <FigurePanel
-                figure={figure}
-                onEnlarge={(figureId) => navigation.navigate('FigureViewer', { figureId })}
-              />
+              <FigurePanel figure={figure} />
             </Card>
             <Heading variant="heading">{figure.name}</Heading>
             <ThemedText variant="reading" color="secondaryText">
               {figure.meaning}
             </ThemedText>
+            {figure.hasScene && <WatchOrderButton figureId={figure.id} />}
             {questionCount > 0 && (
               <Heading style={styles.listHeading}>{t('signs.statements', { count: questionCount })}</Heading>
             )}
@@ -55,10 +52,12 @@ function SignDetail({ figure }: { figure: FigureDetail }): ReactNode {
         }
       />
       {questionCount > 0 ? (
-        <StudyStartFooter
-          request={{ mode: 'figure', filter: { figureId: figure.id } }}
-          questionCount={questionCount}
-        />
+        <Footer>
+          <StudyStartControls
+            request={{ mode: 'figure', filter: { figureId: figure.id } }}
+            label={t('study.start', { count: questionCount })}
+          />
+        </Footer>
       ) : (
         <BottomInset />
       )}
@@ -67,12 +66,12 @@ function SignDetail({ figure }: { figure: FigureDetail }): ReactNode {
 }
 
 export function SignDetailScreen({ route }: RootScreenProps<'SignDetail'>): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const figureQuery = useFigure(route.params.figureId);
   return figureQuery.data ? (
     <SignDetail figure={figureQuery.data} />
   ) : (
-    <PendingFrame title={t('topics.signs')} query={figureQuery} />
+    <PendingFrame title={t('topics.sections.signs')} query={figureQuery} />
   );
 }
 

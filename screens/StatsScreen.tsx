@@ -1,18 +1,20 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { startTransition, useCallback, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { AccuracyChart } from '../components/chart/AccuracyChart';
-import { ExamErrorChart } from '../components/chart/ExamErrorChart';
-import { ExamHistoryRow } from '../components/exam/ExamHistoryRow';
-import { LIST_WINDOW_SIZE, RowListColumn } from '../components/layout/Column';
+import { RowListColumn } from '../components/layout/Column';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { getRowPlacement } from '../components/ListRow';
 import { MessagePanel } from '../components/MessagePanel';
 import { QueryFallback } from '../components/QueryFallback';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { OverallMetrics } from '../components/topic/OverallMetrics';
+import { AccuracyChart } from '../components/stats/AccuracyChart';
+import { DailyAnswerChart } from '../components/stats/DailyAnswerChart';
+import { ExamErrorChart } from '../components/stats/ExamErrorChart';
+import { ExamHistoryRow } from '../components/stats/ExamHistoryRow';
+import { OverallMetrics } from '../components/stats/OverallMetrics';
+import { RuleStateCard } from '../components/stats/RuleStateCard';
 import { TopicStatRow } from '../components/topic/TopicStatRow';
-import { useTranslator } from '../context/TranslationContext';
 import type { ExamRecord } from '../domain/exam';
 import { rankTopics, sumProgress, type TopicProgress } from '../domain/topicProgress';
 import { useExamHistory, useProgressOverview } from '../hooks/progressQueries';
@@ -21,7 +23,7 @@ import type { TabScreenProps } from '../navigation/routes';
 import type { ProgressOverview } from '../services/progressService';
 
 function NoExamsPanel(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const startExam = useStartExam();
   return (
     <MessagePanel
@@ -33,20 +35,12 @@ function NoExamsPanel(): ReactNode {
   );
 }
 
-/** Until the tab first opens, its list renders only the rows of the first screen. */
-function useListWindowSize(): number {
-  const [windowSize, setWindowSize] = useState(1);
-  useFocusEffect(useCallback(() => startTransition(() => setWindowSize(LIST_WINDOW_SIZE)), []));
-  return windowSize;
-}
-
 function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOverview }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Stats'>['navigation']>();
   const [section, setSection] = useState<'topics' | 'history'>('topics');
   const showsHistory = section === 'history';
   const historyQuery = useExamHistory(showsHistory);
-  const windowSize = useListWindowSize();
   const totals = sumProgress(topics);
 
   if (totals.answerCount === 0 && examTotals.examCount === 0) {
@@ -64,8 +58,7 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
   }
 
   function loadOlderExams(): void {
-    // Fetching a page marks the query fresh, which would cancel a pending invalidation of a hidden list.
-    if (navigation.isFocused()) void historyQuery.fetchNextPage({ cancelRefetch: false });
+    void historyQuery.fetchNextPage({ cancelRefetch: false });
   }
 
   const exams = historyQuery.data ?? [];
@@ -74,7 +67,6 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
     <RowListColumn
       data={rows}
       initialNumToRender={4}
-      windowSize={windowSize}
       onEndReached={showsHistory ? loadOlderExams : undefined}
       renderItem={({ item, index }) =>
         'passed' in item ? (
@@ -95,11 +87,9 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
       ListHeaderComponent={
         <>
           <OverallMetrics totals={totals} examTotals={examTotals} />
-          {showsHistory && exams.length > 0 ? (
-            <ExamErrorChart exams={exams} />
-          ) : (
-            <AccuracyChart topics={topics} />
-          )}
+          <AccuracyChart topics={topics} />
+          <RuleStateCard />
+          <DailyAnswerChart />
           <SegmentedControl
             label={t('stats.view')}
             options={[
@@ -109,6 +99,7 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
             value={section}
             onChange={setSection}
           />
+          {showsHistory && exams.length > 0 && <ExamErrorChart exams={exams} />}
         </>
       }
     />
@@ -116,7 +107,7 @@ function Statistics({ overview: { topics, examTotals } }: { overview: ProgressOv
 }
 
 export function StatsScreen(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const overviewQuery = useProgressOverview();
   return (
     <ScreenFrame title={t('tabs.Stats')}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
 import { InfoRow } from '../components/InfoRow';
@@ -7,13 +8,12 @@ import { ScrollColumn } from '../components/layout/Column';
 import { Footer } from '../components/layout/Footer';
 import { Sheet } from '../components/layout/Sheet';
 import { Note } from '../components/Note';
-import { useTranslator } from '../context/TranslationContext';
 import { useContentMeta } from '../hooks/contentQueries';
 import { useSavePreferences } from '../hooks/usePreferences';
 import { formatIsoDate } from '../i18n/format';
 
 export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const { listVersion, questionTotal } = useContentMeta();
   const { mutate: savePreferences } = useSavePreferences();
 

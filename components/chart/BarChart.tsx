@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 
-import { FullWidthSvg } from './FullWidthSvg';
 import { textStyles, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
+import { TouchArea } from '../Touchable';
 
 export interface Bar {
   value: number;
@@ -20,10 +20,12 @@ interface BarChartProps {
   slotCount: number;
   maxValue: number;
   /** The value of the dashed line. */
-  threshold: number;
+  threshold?: number;
   /** The values labelled on the vertical axis. */
   ticks: number[];
   formatTick: (value: number) => string;
+  selectedIndex?: number;
+  onSelect?: (index: number) => void;
 }
 
 const PLOT_TOP = 8;
@@ -45,15 +47,18 @@ export function BarChart({
   threshold,
   ticks,
   formatTick,
+  selectedIndex,
+  onSelect,
 }: BarChartProps): ReactNode {
   const colors = useColors();
+  const windowWidth = useWindowDimensions().width;
   const { fontFamily, fontSize } = textStyles.tab;
   const font = { fontFamily, fontSize, fill: colors.tertiaryText };
   const getY = (value: number): number => PLOT_TOP + PLOT_HEIGHT * (1 - value / maxValue);
   const getX = (slots: number): string => `${(PLOT_WIDTH_PERCENT * slots) / slotCount}%`;
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.chart}>
+    <View accessible role="figure" aria-label={label} style={styles.chart}>
       <Svg width={AXIS_WIDTH} height={CHART_HEIGHT}>
         {ticks.map((tick) => (
           <Text key={tick} {...font} x={AXIS_WIDTH - 6} y={getY(tick) + 4} textAnchor="end">
@@ -62,7 +67,19 @@ export function BarChart({
         ))}
       </Svg>
       <View style={styles.plot}>
-        <FullWidthSvg height={CHART_HEIGHT}>
+        {/* Native shapes keep their cached path when only the Svg resizes, so a new width remounts it. */}
+        <Svg key={windowWidth} width="100%" height={CHART_HEIGHT}>
+          {selectedIndex !== undefined && (
+            <Rect
+              x={getX(selectedIndex)}
+              y={1}
+              width={getX(1)}
+              height={getY(0) + 2}
+              rx={4}
+              fill={colors.accentContainer}
+              stroke={colors.accent}
+            />
+          )}
           {ticks.map((tick) => (
             <Line key={tick} x1={0} x2="100%" y1={getY(tick)} y2={getY(tick)} stroke={colors.divider} />
           ))}
@@ -81,14 +98,16 @@ export function BarChart({
               />
             );
           })}
-          <Line
-            x1={0}
-            x2="100%"
-            y1={getY(threshold)}
-            y2={getY(threshold)}
-            stroke={colors.secondaryText}
-            strokeDasharray="4 3"
-          />
+          {threshold !== undefined && (
+            <Line
+              x1={0}
+              x2="100%"
+              y1={getY(threshold)}
+              y2={getY(threshold)}
+              stroke={colors.secondaryText}
+              strokeDasharray="4 3"
+            />
+          )}
           {bars.map(
             ({ axisLabel }, index) =>
               axisLabel && (
@@ -97,7 +116,19 @@ export function BarChart({
                 </Text>
               ),
           )}
-        </FullWidthSvg>
+        </Svg>
+        {onSelect && (
+          <View style={styles.touchAreas}>
+            {bars.map((_bar, index) => (
+              <TouchArea
+                key={index}
+                testID={`bar-${index}`}
+                onPress={() => onSelect(index)}
+                style={styles.plot}
+              />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -106,4 +137,5 @@ export function BarChart({
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   plot: { flex: 1 },
+  touchAreas: { position: 'absolute', width: `${PLOT_WIDTH_PERCENT}%`, height: '100%', flexDirection: 'row' },
 });

@@ -2,11 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { AnimatedCircle } from './animatedShapes';
 import { maxFontScale, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { MaxFontScaleContext } from '../ThemedText';
-import { useAnimatedNumber } from '../useAnimatedNumber';
 
 const RING = { cx: 50, cy: 50, r: 45.5, strokeWidth: 9, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
@@ -21,22 +19,18 @@ interface RingGaugeProps extends PropsWithChildren {
 
 export function RingGauge({ fraction, size, color, trackColor, children }: RingGaugeProps): ReactNode {
   const colors = useColors();
-  const dashOffset = useAnimatedNumber(CIRCUMFERENCE * (1 - fraction), {
-    initialValue: CIRCUMFERENCE,
-    useNativeDriver: false,
-  });
   return (
     <View style={[styles.gauge, { width: size, height: size }]}>
       <View aria-hidden style={styles.ring}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle {...RING} stroke={colors[trackColor]} />
           {fraction > 0 && (
-            <AnimatedCircle
+            <Circle
               {...RING}
               stroke={colors[color]}
               strokeLinecap="round"
               strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-              strokeDashoffset={dashOffset}
+              strokeDashoffset={CIRCUMFERENCE * (1 - fraction)}
             />
           )}
         </Svg>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
-import { useTranslator } from '../../context/TranslationContext';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
+import { FooterIconButton } from '../IconButton';
 
 interface ExamControlsProps {
   position: number;
@@ -22,12 +22,10 @@ export function ExamControls({
   onSelect,
   onSubmit,
 }: ExamControlsProps): ReactNode {
-  const t = useTranslator();
-  const arrowProps = { color: 'text', background: 'surfaceVariant', style: styles.arrow } as const;
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <IconButton
-        {...arrowProps}
+      <FooterIconButton
         label={t('exam.previous')}
         icon="chevron-back"
         disabled={position === 0}
@@ -39,8 +37,7 @@ export function ExamControls({
         onPress={onSubmit}
         style={styles.submit}
       />
-      <IconButton
-        {...arrowProps}
+      <FooterIconButton
         label={t('exam.next')}
         icon="chevron-forward"
         disabled={position === questionCount - 1}
@@ -52,6 +49,5 @@ export function ExamControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  arrow: { width: 60 },
   submit: { flex: 1, minHeight: sizes.touchTarget, paddingHorizontal: 0 },
 });

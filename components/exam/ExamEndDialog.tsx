@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useTranslator } from '../../context/TranslationContext';
+import type { ExamEndAction } from '../../hooks/useExamEnding';
 import { Dialog } from '../Dialog';
 
 interface ExamEndDialogProps {
-  action: 'submit' | 'abandon';
+  action: ExamEndAction;
   blankCount: number;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 export function ExamEndDialog({ action, blankCount, onConfirm, onCancel }: ExamEndDialogProps): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   return action === 'submit' ? (
     <Dialog
       icon="paper-plane-outline"

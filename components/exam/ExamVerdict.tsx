@@ -1,27 +1,23 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { maxFontScale } from '../../constants/theme';
-import { useTranslator } from '../../context/TranslationContext';
 import { EXAM_MAX_ERROR_COUNT } from '../../domain/exam';
-import { getElapsedMs } from '../../domain/examTime';
+import { getElapsedMs, isExpired } from '../../domain/examTime';
 import { isBlank, isMissed, type SessionWithItems } from '../../domain/session';
 import { formatDuration } from '../../i18n/format';
+import { Card } from '../Card';
 import { Heading } from '../Heading';
-import { MetricCard } from '../MetricCard';
 import { ScoreHeader } from '../ScoreHeader';
 import { ThemedText } from '../ThemedText';
 
 export function ExamVerdict({ exam }: { exam: SessionWithItems }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const errorCount = exam.items.filter(isMissed).length;
   const blankCount = exam.items.filter(isBlank).length;
-  const wrongCount = errorCount - blankCount;
+  const endedAt = exam.endedAt ?? exam.startedAt;
   const color = exam.passed ? 'success' : 'error';
-  const details = [
-    errorCount === 0 && t('result.noErrors'),
-    wrongCount > 0 && t('result.wrongCount', { count: wrongCount }),
-    blankCount > 0 && t('result.blankCount', { count: blankCount }),
-  ];
 
   return (
     <>
@@ -29,25 +25,33 @@ export function ExamVerdict({ exam }: { exam: SessionWithItems }): ReactNode {
         <Heading variant="verdict" color={color} maxFontSizeMultiplier={maxFontScale.fixed}>
           {t(exam.passed ? 'result.passed' : 'result.failed')}
         </Heading>
-        {!exam.passed && (
-          <ThemedText variant="label">
-            {t('result.tooManyErrors', { value: errorCount, limit: EXAM_MAX_ERROR_COUNT })}
+        <ThemedText variant="label">
+          {t(exam.passed ? 'result.allowedErrors' : 'result.tooManyErrors', {
+            value: errorCount,
+            limit: EXAM_MAX_ERROR_COUNT,
+          })}
+        </ThemedText>
+        {blankCount > 0 && (
+          <ThemedText variant="caption" color="secondaryText">
+            {t('result.blankCount', { count: blankCount })}
           </ThemedText>
         )}
-        <ThemedText color="secondaryText">{details.filter(Boolean).join('\n')}</ThemedText>
+        <ThemedText variant="caption" color="tertiaryText">
+          {t('result.timeUsed', { time: formatDuration(getElapsedMs(exam, endedAt)) })}
+        </ThemedText>
       </ScoreHeader>
-      <MetricCard
-        metrics={[
-          {
-            label: t('result.errors'),
-            value: t('common.fraction', { value: errorCount, total: EXAM_MAX_ERROR_COUNT }),
-          },
-          {
-            label: t('result.timeUsed'),
-            value: formatDuration(getElapsedMs(exam, exam.endedAt ?? exam.startedAt)),
-          },
-        ]}
-      />
+      {isExpired(exam, endedAt) && (
+        <Card fill="warningContainer" style={styles.expiry}>
+          <Heading variant="label" color="warning">
+            {t('result.expiredTitle')}
+          </Heading>
+          <ThemedText>{t('result.expiredMessage')}</ThemedText>
+        </Card>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  expiry: { gap: 2 },
+});

@@ -1,9 +1,9 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { maxFontScale, radius, spacing, tones } from '../../constants/theme';
 import { useColors, useMotionDuration } from '../../context/ThemeContext';
-import { useTranslator } from '../../context/TranslationContext';
 import { splitIntoChunks } from '../../domain/collections';
 import { isBlank, type SessionItem } from '../../domain/session';
 import { ThemedText } from '../ThemedText';
@@ -26,13 +26,8 @@ interface PositionChipProps {
   onSelect: (position: number) => void;
 }
 
-const PositionChip = memo(function PositionChip({
-  position,
-  isAnswered,
-  isCurrent,
-  onSelect,
-}: PositionChipProps): ReactNode {
-  const t = useTranslator();
+function PositionChip({ position, isAnswered, isCurrent, onSelect }: PositionChipProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const answerState = isAnswered ? 'answered' : 'blank';
   const { foreground, background, border } = CHIP_COLORS[isCurrent ? 'current' : answerState];
@@ -52,7 +47,7 @@ const PositionChip = memo(function PositionChip({
       </ThemedText>
     </Touchable>
   );
-});
+}
 
 interface PositionGridProps extends Pick<PositionChipProps, 'onSelect'> {
   items: SessionItem[];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { maxFontScale, radius, spacing } from '../../constants/theme';
-import { useColors } from '../../context/ThemeContext';
-import { useTranslator } from '../../context/TranslationContext';
+import { useColors, useFontScale } from '../../context/ThemeContext';
 import { MINUTE_MS } from '../../domain/examTime';
 import { formatDuration } from '../../i18n/format';
 import { Icon } from '../Icon';
@@ -14,9 +14,9 @@ const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
 const TIME_WIDTH = 46;
 
 export function TimerBadge({ remainingMs }: { remainingMs: number }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const time = formatDuration(remainingMs);
-  const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, maxFontScale.pinned);
+  const timeWidth = TIME_WIDTH * Math.min(useFontScale(), maxFontScale.pinned);
   const isEnding = remainingMs <= WARNING_THRESHOLD_MS;
   const backgroundColor = useColors()[isEnding ? 'destructiveFill' : 'fillOverlay'];
   return (

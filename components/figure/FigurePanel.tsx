@@ -1,30 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { FigurePlaceholder } from './FigurePlaceholder';
-import { useFigureImage } from './useFigureImage';
 import { radius, sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
-import { useTranslator } from '../../context/TranslationContext';
 import type { QuestionFigure } from '../../domain/content';
+import { useFigureImage } from '../../hooks/useFigureImage';
 import { IconButton } from '../IconButton';
-
-interface FigurePanelProps {
-  figure: QuestionFigure;
-  onEnlarge: (figureId: string) => void;
-}
+import { TouchArea } from '../Touchable';
 
 /** A figure on white with its magnifier. It fills the height that its parent gives it. */
-export function FigurePanel({ figure, onEnlarge }: FigurePanelProps): ReactNode {
-  const t = useTranslator();
+export function FigurePanel({ figure }: { figure: QuestionFigure }): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
   const backgroundColor = useColors().figureBackground;
   const imageProps = useFigureImage(figure.assetName, 'full');
   if (!imageProps) return <FigurePlaceholder />;
 
-  const enlargeFigure = (): void => onEnlarge(figure.id);
+  const enlargeFigure = (): void => navigation.navigate('FigureViewer', { figureId: figure.id });
   return (
     <View style={[styles.panel, { backgroundColor }]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={enlargeFigure} style={styles.imageArea}>
+      <TouchArea onPress={enlargeFigure} style={styles.imageArea}>
         {/* A new key gives a new native view: a reused one shows its previous image until the next has decoded. */}
         <Image
           key={figure.id}
@@ -34,7 +32,7 @@ export function FigurePanel({ figure, onEnlarge }: FigurePanelProps): ReactNode 
           aria-label={figure.description}
           style={styles.image}
         />
-      </Pressable>
+      </TouchArea>
       <IconButton
         label={t('figure.enlarge')}
         icon="search"

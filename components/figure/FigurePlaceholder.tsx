@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useTranslator } from '../../context/TranslationContext';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { ThemedText } from '../ThemedText';
 
 export function FigurePlaceholder(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   return (
     <Card fill="surfaceVariant" style={styles.placeholder}>
       <Icon name="image-outline" color="tertiaryText" size={32} />

@@ -3,8 +3,8 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 
 import { radius, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
+import { useFigureImage } from '../../hooks/useFigureImage';
 import { Icon } from '../Icon';
-import { useFigureImage } from './useFigureImage';
 
 interface FigureThumbnailProps {
   assetName: string;

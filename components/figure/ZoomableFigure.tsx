@@ -4,11 +4,11 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { FigurePlaceholder } from './FigurePlaceholder';
-import { useFigureImage } from './useFigureImage';
 import { spacing } from '../../constants/theme';
 import { useMotionDuration } from '../../context/ThemeContext';
 import type { Figure } from '../../domain/content';
 import { DOUBLE_TAP_ZOOM, fitSize, MIN_ZOOM, panFigure, zoomFigure, type Size } from '../../domain/zoom';
+import { useFigureImage } from '../../hooks/useFigureImage';
 
 export function ZoomableFigure({ figure, viewport }: { figure: Figure; viewport: Size }): ReactNode {
   const imageProps = useFigureImage(figure.assetName, 'full');

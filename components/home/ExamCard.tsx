@@ -1,57 +1,45 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScale, radius } from '../../constants/theme';
-import { useColors } from '../../context/ThemeContext';
-import { useTranslator } from '../../context/TranslationContext';
+import { maxFontScale, spacing } from '../../constants/theme';
 import { EXAM_QUESTION_COUNT } from '../../domain/exam';
+import { getExamMinutes } from '../../domain/examTime';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useStartExam } from '../../hooks/useStartSession';
+import { useIsNarrow } from '../../hooks/windowSize';
 import { TouchableCard } from '../Card';
-import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
-import { useIsNarrow } from '../layout/windowSize';
 import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 
-export function ExamCard({ minutes, onPress }: { minutes: number; onPress: () => void }): ReactNode {
-  const t = useTranslator();
-  const colors = useColors();
+export function ExamCard(): ReactNode {
+  const { t } = useTranslation();
+  const startExam = useStartExam();
   const hasArrow = !useIsNarrow();
+  const minutes = getExamMinutes(usePreferences().hasExtraTime);
   const format = t('home.examFormat', { total: EXAM_QUESTION_COUNT, minutes });
   return (
     <TouchableCard
       label={t('study.modes.exam')}
       accessibilityHint={format}
-      fill="button"
-      onPress={onPress}
+      onPress={startExam}
       style={styles.card}
     >
-      <IconTile icon="timer-outline" tone="onFill" size={48} />
+      <IconTile icon="timer-outline" tone="filled" />
       <View style={styles.texts}>
         <MaxFontScaleContext value={maxFontScale.pinned}>
-          <ThemedText variant="title" color="onFill">
-            {t('study.modes.exam')}
-          </ThemedText>
-          <ThemedText variant="caption" color="onFill">
+          <ThemedText variant="title">{t('study.modes.exam')}</ThemedText>
+          <ThemedText variant="caption" color="tertiaryText">
             {format}
           </ThemedText>
         </MaxFontScaleContext>
       </View>
-      {hasArrow && (
-        <View style={[styles.arrow, { backgroundColor: colors.onFill }]}>
-          <Icon name="arrow-forward" color="button" size={20} />
-        </View>
-      )}
+      {hasArrow && <IconTile icon="arrow-forward" size={36} isRound />}
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   texts: { flex: 1 },
-  arrow: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
 });

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScale, spacing } from '../../constants/theme';
-import { useTranslator } from '../../context/TranslationContext';
-import type { PassEstimate } from '../../domain/readiness/estimatePassProbability';
-import { getPassPercent, getReadinessLevel } from '../../domain/readinessLevel';
-import { TouchableCard } from '../Card';
 import { ReadinessDots } from './ReadinessDots';
+import { maxFontScale, spacing } from '../../constants/theme';
+import { sumBy } from '../../domain/collections';
+import type { PassEstimate } from '../../domain/readiness/estimatePassProbability';
+import { useEstimateDisplay } from '../../hooks/useEstimateDisplay';
+import { useIsNarrow } from '../../hooks/windowSize';
+import type { Course } from '../../services/courseService';
+import { TouchableCard } from '../Card';
+import { ProgressBar } from '../chart/ProgressBar';
 import { RingGauge } from '../chart/RingGauge';
-import { useIsNarrow } from '../layout/windowSize';
 import { MaxFontScaleContext, ThemedText } from '../ThemedText';
 
 interface ReadinessCardProps {
@@ -16,49 +19,20 @@ interface ReadinessCardProps {
   estimate: PassEstimate | undefined;
   /** Newest first. */
   recentVerdicts: boolean[];
+  course: Course;
   onPress: () => void;
 }
 
-interface EstimateDisplay {
-  headline: string;
-  ringFraction: number;
-  value: string;
-  /** The estimate, or what it still needs, for screen readers. */
-  description?: string;
-}
-
-function useEstimateDisplay(estimate: PassEstimate | undefined): EstimateDisplay {
-  const t = useTranslator();
-  if (!estimate) return { headline: t('readiness.sheetTitle'), ringFraction: 0, value: t('common.noValue') };
-  if (estimate.status === 'insufficient') {
-    const count = estimate.missingAnswerCount;
-    return {
-      headline: t('readiness.remainingAnswers', { count }),
-      ringFraction: 1 - count / estimate.requiredAnswerCount,
-      value: t('readiness.unknownValue'),
-      description: t('readiness.missingAnswers', { count }),
-    };
-  }
-  const percent = getPassPercent(estimate.probability);
-  return {
-    headline: t(`readiness.headline.${getReadinessLevel(estimate.probability)}`),
-    ringFraction: percent / 100,
-    value: t('common.percent', { percent }),
-    description: t('readiness.estimateLabel', { percent }),
-  };
-}
-
-export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCardProps): ReactNode {
-  const t = useTranslator();
-  const { headline, ringFraction, value, description } = useEstimateDisplay(estimate);
-  const ringSize = useIsNarrow() ? 84 : 96;
+export function ReadinessCard({ estimate, recentVerdicts, course, onPress }: ReadinessCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { headline, detail, ringFraction, value, description } = useEstimateDisplay(estimate, recentVerdicts);
+  const ringSize = useIsNarrow() ? 76 : 84;
+  const { ruleCounts, learnedGain } = course;
+  const ruleCount = sumBy(Object.values(ruleCounts), (count) => count);
+  const learnedCount = t('home.learnedCount', { value: ruleCounts.learned, total: ruleCount });
   const examSummary =
     recentVerdicts.length === 0
-      ? t(
-          estimate?.status === 'insufficient' && ringFraction > 0
-            ? 'readiness.breadthHint'
-            : 'readiness.noExams',
-        )
+      ? t('readiness.noExams')
       : t('readiness.passedCount', {
           count: recentVerdicts.filter(Boolean).length,
           total: recentVerdicts.length,
@@ -66,36 +40,61 @@ export function ReadinessCard({ estimate, recentVerdicts, onPress }: ReadinessCa
 
   return (
     <TouchableCard
-      label={[headline, examSummary, description].join('. ')}
-      fill="hero"
+      label={[headline, detail, examSummary, description, learnedCount].filter(Boolean).join('. ')}
+      fill="readinessFill"
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.summary}>
-        <MaxFontScaleContext value={maxFontScale.heading}>
-          <ThemedText variant="title" color="onFill">
-            {headline}
+      <View style={styles.row}>
+        <View style={styles.summary}>
+          <MaxFontScaleContext value={maxFontScale.heading}>
+            <ThemedText variant="title" color="onFill">
+              {headline}
+            </ThemedText>
+            <ThemedText variant="caption" color="onFill">
+              {detail ?? examSummary}
+            </ThemedText>
+          </MaxFontScaleContext>
+          <ReadinessDots recentVerdicts={recentVerdicts} />
+        </View>
+        <RingGauge fraction={ringFraction} size={ringSize} color="onFill" trackColor="fillOverlay">
+          <ThemedText variant="heading" color="onFill" style={styles.value}>
+            {value}
           </ThemedText>
-          <ThemedText variant="caption" color="onFill">
-            {examSummary}
+          <ThemedText variant="tab" color="onFill" isCentered style={styles.caption}>
+            {t('readiness.estimate')}
           </ThemedText>
-        </MaxFontScaleContext>
-        <ReadinessDots recentVerdicts={recentVerdicts} />
+        </RingGauge>
       </View>
-      <RingGauge fraction={ringFraction} size={ringSize} color="onFill" trackColor="fillOverlay">
-        <ThemedText variant="heading" color="onFill" style={styles.value}>
-          {value}
-        </ThemedText>
-        <ThemedText variant="tab" color="onFill" isCentered style={styles.caption}>
-          {t('readiness.estimate')}
-        </ThemedText>
-      </RingGauge>
+      <View style={styles.rules}>
+        <View style={styles.ruleCounts}>
+          <MaxFontScaleContext value={maxFontScale.pinned}>
+            <ThemedText variant="caption" color="onFill">
+              {learnedCount}
+            </ThemedText>
+            {learnedGain > 0 && (
+              <ThemedText variant="caption" color="onFill">
+                {t('home.learnedGain', { value: learnedGain })}
+              </ThemedText>
+            )}
+          </MaxFontScaleContext>
+        </View>
+        <ProgressBar fraction={ruleCounts.learned / ruleCount} color="onFill" trackColor="fillOverlay" />
+      </View>
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  rules: { gap: spacing.xs },
+  ruleCounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   summary: { flex: 1, gap: 2 },
   value: { marginTop: -spacing.xs },
   caption: { lineHeight: 14 },

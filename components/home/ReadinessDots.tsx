@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
-import { useTranslator } from '../../context/TranslationContext';
 import { getReadinessDots } from '../../domain/exam';
 import { Icon } from '../Icon';
 
@@ -14,7 +14,7 @@ const DOT_APPEARANCES = {
 } as const;
 
 export function ReadinessDots({ recentVerdicts }: { recentVerdicts: boolean[] }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={styles.row}>

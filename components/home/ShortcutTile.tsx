@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScale, type Tone } from '../../constants/theme';
+import { maxFontScale, spacing, type Tone } from '../../constants/theme';
 import { TouchableCard } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -19,7 +19,7 @@ interface ShortcutTileProps {
 export function ShortcutTile({ icon, tone, title, hint, onPress }: ShortcutTileProps): ReactNode {
   return (
     <TouchableCard label={`${title}, ${hint}`} onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone={tone} size={36} />
       <View>
         <MaxFontScaleContext value={maxFontScale.pinned}>
           <ThemedText variant="label">{title}</ThemedText>
@@ -33,5 +33,5 @@ export function ShortcutTile({ icon, tone, title, hint, onPress }: ShortcutTileP
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, paddingVertical: spacing.md },
 });

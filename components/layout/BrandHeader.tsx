@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScale, spacing } from '../../constants/theme';
-import { useTranslator } from '../../context/TranslationContext';
+import { useIsCompactHeight } from '../../hooks/windowSize';
 import { Heading } from '../Heading';
 import { Logo } from '../Logo';
 import { ThemedText } from '../ThemedText';
-import { useIsCompactHeight } from './windowSize';
 
 export function BrandHeader(): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const isCompact = useIsCompactHeight();
   return (
     <View style={[styles.header, isCompact && styles.compact]}>

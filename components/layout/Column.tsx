@@ -14,7 +14,7 @@ import { sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 
 /** The length of a list's rendered rows, in screen heights. */
-export const LIST_WINDOW_SIZE = 5;
+const LIST_WINDOW_SIZE = 5;
 
 export function Column({ style, ...viewProps }: ViewProps): ReactNode {
   return <View {...viewProps} style={[styles.column, style]} />;
@@ -41,7 +41,7 @@ export function ListColumn<Item>({
   contentContainerStyle,
   ListHeaderComponentStyle,
   ...listProps
-}: FlatListProps<Item>): ReactNode {
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   return (
     <FlatList
       initialNumToRender={7}

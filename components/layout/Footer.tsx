@@ -2,10 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column } from './Column';
 import { maxFontScale, spacing } from '../../constants/theme';
+import { PressGuard } from '../../context/PressGuardContext';
 import { useColors } from '../../context/ThemeContext';
 import { MaxFontScaleContext } from '../ThemedText';
-import { Column } from './Column';
 
 /** Controls pinned below the content. Above the tab bar it needs no inset, because the tab bar has one. */
 export function Footer({
@@ -20,7 +21,10 @@ export function Footer({
       style={[styles.footer, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <MaxFontScaleContext value={maxFontScale.pinned}>
-        <Column style={styles.column}>{children}</Column>
+        {/* The previous screen's footer had a button at the same position. */}
+        <PressGuard>
+          <Column style={styles.column}>{children}</Column>
+        </PressGuard>
       </MaxFontScaleContext>
     </View>
   );

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getAnswerKey } from './getAnswerKey';
 import { radius, sizes, spacing, tones, type ColorName } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
-import { useTranslator } from '../../context/TranslationContext';
 import { Icon, type IconName } from '../Icon';
 import { ThemedText } from '../ThemedText';
-import { Touchable, type PressHandlers } from '../Touchable';
-import { getAnswerKey } from './getAnswerKey';
+import { Touchable } from '../Touchable';
 
 interface AnswerButtonsProps {
   givenAnswer: boolean | null;
   isLocked: boolean;
   /** Reveals the outcome. An exam never sets it. */
   correctAnswer?: boolean;
-  getPressHandlers: (answer: boolean) => PressHandlers;
+  onAnswer: (answer: boolean) => void;
 }
 
 interface Appearance {
@@ -36,7 +36,7 @@ function getAppearance(answer: boolean, { givenAnswer, correctAnswer }: AnswerBu
 }
 
 export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label={t('common.answer')} style={styles.row}>
@@ -50,7 +50,7 @@ export function AnswerButtons(props: AnswerButtonsProps): ReactNode {
             label={label}
             aria-checked={answer === props.givenAnswer}
             disabled={props.isLocked}
-            {...props.getPressHandlers(answer)}
+            onPress={() => props.onAnswer(answer)}
             style={[styles.button, { backgroundColor: colors[background], borderColor: colors[border] }]}
           >
             {icon && <Icon name={icon} color={foreground} />}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useTranslator } from '../../context/TranslationContext';
+import { getAnswerKey } from './getAnswerKey';
 import { REVIEW_EXIT_STREAK, type QuestionStat } from '../../domain/questionStat';
 import { MetricCard } from '../MetricCard';
 import { Note } from '../Note';
-import { getAnswerKey } from './getAnswerKey';
 
 /** The learner's record on one question. */
 export function AnswerRecord({ stat }: { stat: QuestionStat | null }): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   if (!stat || stat.lastAnswer === null) return <Note text={t('question.neverAnswered')} />;
 
   const metrics = [

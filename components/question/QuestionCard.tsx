@@ -1,46 +1,52 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { QuestionDetail } from '../../domain/content';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrow, useIsTablet } from '../../hooks/windowSize';
 import { Card } from '../Card';
-import { FadeIn } from '../FadeIn';
 import { FigurePanel } from '../figure/FigurePanel';
-import { useIsTablet } from '../layout/windowSize';
-import { useAnnouncement } from '../useAnnouncement';
+import { MarkedText, type TextMark } from '../MarkedText';
 
-interface QuestionCardProps extends PropsWithChildren {
+interface QuestionCardProps {
   question: QuestionDetail;
-  onEnlargeFigure: (figureId: string) => void;
+  marks?: TextMark[];
+  /** Without it, the figure takes the column's free height. */
+  figureHeight?: number;
   /** A control beside the statement. */
   accessory?: ReactNode;
+  onStatementLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /**
- * A figure above a statement (`children`), as direct children of a ScrollColumn. The card is two siblings so
- * that the figure's half can take the column's free height: it shrinks before the statement has to scroll.
+ * A figure above a statement, as direct children of a ScrollColumn. The card is two siblings so that the
+ * figure's half can take the column's free height: it shrinks before the statement has to scroll.
  */
 export function QuestionCard({
   question,
-  onEnlargeFigure,
+  marks = [],
+  figureHeight,
   accessory,
-  children,
+  onStatementLayout,
 }: QuestionCardProps): ReactNode {
   const { figure, text } = question;
+  const variant = useIsNarrow() ? 'narrowQuestion' : 'question';
+  const fixedHeight = figureHeight !== undefined && { minHeight: figureHeight, maxHeight: figureHeight };
   const isTablet = useIsTablet();
   // The screen reader's focus stays on the pinned buttons when the question changes.
   useAnnouncement(figure ? `${figure.description} ${text}` : text);
   return (
     <>
       {figure && (
-        <Card style={[styles.upperHalf, isTablet && styles.tabletUpperHalf]}>
-          <FigurePanel figure={figure} onEnlarge={onEnlargeFigure} />
+        <Card style={[styles.upperHalf, isTablet && styles.tabletUpperHalf, fixedHeight]}>
+          <FigurePanel figure={figure} />
         </Card>
       )}
-      <Card style={[styles.statementRow, figure && styles.lowerHalf]}>
-        <FadeIn testID={`statement-${question.id}`} style={styles.statement}>
-          {children}
-        </FadeIn>
+      <Card onLayout={onStatementLayout} style={[styles.statementRow, figure && styles.lowerHalf]}>
+        <View testID={`statement-${question.id}`} style={styles.statement}>
+          <MarkedText text={text} marks={marks} variant={variant} />
+        </View>
         {accessory && <View style={styles.accessory}>{accessory}</View>}
       </Card>
     </>

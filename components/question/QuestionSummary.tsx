@@ -1,51 +1,46 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fontFamilies, sizes, spacing } from '../../constants/theme';
-import type { QuestionFigure } from '../../domain/content';
+import { sizes, spacing } from '../../constants/theme';
+import type { QuestionDetail } from '../../domain/content';
+import { useHasLargeText } from '../../hooks/windowSize';
 import { FigureThumbnail } from '../figure/FigureThumbnail';
-import { HighlightedText } from '../HighlightedText';
+import { ThemedText } from '../ThemedText';
 import { Touchable } from '../Touchable';
 
-interface QuestionSummaryProps {
+interface QuestionSummaryProps extends PropsWithChildren {
+  question: QuestionDetail;
   overline: string;
-  text: string;
-  figure: QuestionFigure | null;
-  highlightedTerms?: string[];
-  onPress: () => void;
 }
 
+/** A thumbnail beside a statement (`children`). It opens the question's page. */
 export function QuestionSummary({
+  question: { id, text, figure },
   overline,
-  text,
-  figure,
-  highlightedTerms,
-  onPress,
+  children,
 }: QuestionSummaryProps): ReactNode {
+  const navigation = useNavigation();
   const label = [overline, text, figure?.description].filter(Boolean).join('. ');
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={label}
+      onPress={() => navigation.navigate('Question', { questionId: id })}
+      style={[styles.row, useHasLargeText() && styles.stacked]}
+    >
       {figure && <FigureThumbnail assetName={figure.assetName} size={68} />}
       <View style={styles.texts}>
-        <HighlightedText
-          text={overline}
-          terms={highlightedTerms?.filter(isNumeric)}
-          variant="overline"
-          color="tertiaryText"
-        />
-        <HighlightedText text={text} terms={highlightedTerms} style={styles.statement} />
+        <ThemedText variant="overline" color="tertiaryText">
+          {overline}
+        </ThemedText>
+        {children}
       </View>
     </Touchable>
   );
 }
 
-/** In the overline only the question code is searchable. */
-function isNumeric(term: string): boolean {
-  return /\d/.test(term);
-}
-
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1 },
-  statement: { fontFamily: fontFamilies.medium },
+  stacked: { flexDirection: 'column' },
+  texts: { flexShrink: 1 },
 });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { LEVEL_TONES } from './levelTones';
 import { sizes } from '../../constants/theme';
-import { useTranslator } from '../../context/TranslationContext';
 import { getTopicLevel, type TopicProgress } from '../../domain/topicProgress';
+import { useAccuracyLabel } from '../../hooks/useAccuracyLabel';
 import { Badge } from '../Badge';
 import { FigureThumbnail } from '../figure/FigureThumbnail';
 import { ListRow, type RowPlacement } from '../ListRow';
-import { LEVEL_TONES } from './levelTones';
-import { useAccuracyLabel } from './useAccuracyLabel';
 
 interface TopicStatRowProps extends RowPlacement {
   topic: TopicProgress;
@@ -15,9 +15,14 @@ interface TopicStatRowProps extends RowPlacement {
 }
 
 export function TopicStatRow({ topic, ...rowProps }: TopicStatRowProps): ReactNode {
-  const t = useTranslator();
+  const { t } = useTranslation();
   const accuracy = useAccuracyLabel(topic);
-  const errors = t('common.errorCount', { count: topic.wrongCount });
+  const level = getTopicLevel(topic);
+  const errorCount = t('common.errorCount', { count: topic.wrongCount });
+  const errors =
+    topic.answerCount > 0
+      ? t('stats.errorsInAnswers', { errors: errorCount, count: topic.answerCount })
+      : errorCount;
   const counts = t('stats.topicCounts', { value: topic.seenCount, total: topic.questionCount, errors });
   return (
     <ListRow
@@ -26,7 +31,7 @@ export function TopicStatRow({ topic, ...rowProps }: TopicStatRowProps): ReactNo
       leading={<FigureThumbnail assetName={topic.thumbnailAssetName} size={sizes.touchTarget} />}
       title={topic.title}
       subtitle={counts}
-      trailing={<Badge label={accuracy} tone={LEVEL_TONES[getTopicLevel(topic)]} />}
+      trailing={<Badge label={accuracy} tone={LEVEL_TONES[level]} />}
     />
   );
 }

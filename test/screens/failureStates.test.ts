@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createDevice, renderApp, restartApp, selectValues } from './support/app';
 import { SMALL_TOPIC } from './support/createTables';
 import { getButton, getHeading, getOption, openTab, pressButton, selectOption } from './support/interactions';
-import { launchIntoExam, listAnsweredPositions, SESSION_MODES } from './support/sessions';
+import { launchIntoExam, listAnsweredPositions, SESSION_MODES, startExam } from './support/sessions';
 import { storeTopicSession } from './support/storedProgress';
 import { createMemoryPreferenceStore } from '../../dev/stand-ins/createMemoryPreferenceStore';
 import { failStatement } from '../../dev/stand-ins/interceptStatements';
@@ -97,7 +97,7 @@ describe.each(SESSION_MODES)('in $mode', ({ launchIntoSession }) => {
   });
 
   test('a failed read of the questions locks the answers until a retry', async () => {
-    device.setInterceptor(failEveryStatement(/^select .*"correction"/s));
+    device.setInterceptor(failEveryStatement(/^select .*"key_phrase"/s));
     await launchIntoSession(device);
     expect(getHeading('Lettura non riuscita')).toBeOnTheScreen();
     expect(getOption('Vero')).toBeDisabled();
@@ -134,11 +134,16 @@ test('recovery from a render error resumes the exam', async () => {
 });
 
 describe('preferences', () => {
-  test('Welcome appears only until "Continua" is pressed', async () => {
+  test('Welcome shows the disclaimer and the category note', async () => {
     device.dependencies.preferenceStore = createMemoryPreferenceStore();
     await renderApp(device);
     expect(screen.getByText(/non è un’app ufficiale/)).toBeOnTheScreen();
     expect(screen.getByText(/casco, motocicli e ciclomotori/)).toBeOnTheScreen();
+  });
+
+  test('Welcome appears only until "Continua" is pressed', async () => {
+    device.dependencies.preferenceStore = createMemoryPreferenceStore();
+    await renderApp(device);
 
     await pressButton('Continua');
     await restartApp(device);
@@ -178,16 +183,43 @@ describe('preferences', () => {
   });
 });
 
-test.each([
+describe.each([
   { content: 'sample questions are', listVersion: null, expectedCount: 1 },
   { content: 'the official list is not', listVersion: '2025-04-23', expectedCount: 0 },
-])('$content declared unofficial on Welcome, Home and Settings', async ({ listVersion, expectedCount }) => {
-  device.dependencies.content = createContentSource(device.tables, { listVersion });
-  device.dependencies.preferenceStore = createMemoryPreferenceStore();
+])('$content declared unofficial', ({ listVersion, expectedCount }) => {
+  beforeEach(() => {
+    device.dependencies.content = createContentSource(device.tables, { listVersion });
+  });
+
+  test('on Welcome', async () => {
+    device.dependencies.preferenceStore = createMemoryPreferenceStore();
+    await renderApp(device);
+    expect(screen.queryAllByText(UNOFFICIAL_NOTICE)).toHaveLength(expectedCount);
+  });
+
+  test.each(['Home', 'Impostazioni'])('on the tab "%s"', async (tabName) => {
+    await renderApp(device);
+    await openTab(tabName);
+    expect(screen.queryAllByText(UNOFFICIAL_NOTICE)).toHaveLength(expectedCount);
+  });
+});
+
+test.each([
+  ['migration', /^CREATE TABLE/],
+  ['read', /^select .* from "sessions" left join/s],
+])('the cause of a failed %s is logged', async (_kind, pattern) => {
+  device.setInterceptor(failEveryStatement(pattern));
   await renderApp(device);
-  expect(screen.queryAllByText(UNOFFICIAL_NOTICE)).toHaveLength(expectedCount);
-  await pressButton('Continua');
-  expect(screen.queryAllByText(UNOFFICIAL_NOTICE)).toHaveLength(expectedCount);
-  await openTab('Impostazioni');
-  expect(screen.queryAllByText(UNOFFICIAL_NOTICE)).toHaveLength(expectedCount);
+  expect(device.dependencies.logError).toHaveBeenCalledWith(
+    expect.objectContaining({ cause: expect.any(Error) }),
+  );
+});
+
+test('the cause of a failed write is logged', async () => {
+  await renderApp(device);
+  device.setInterceptor(failStatement(/^commit/));
+  await startExam();
+  expect(device.dependencies.logError).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining('Injected') }),
+  );
 });

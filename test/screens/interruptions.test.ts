@@ -18,7 +18,7 @@ import {
   SESSION_MODES,
   submitExam,
 } from './support/sessions';
-import { type TestDevice } from '../support/createTestDevice';
+import type { TestDevice } from '../support/createTestDevice';
 
 let device: TestDevice;
 

@@ -1,17 +1,28 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { advanceClock, createDevice, renderApp, restartApp, SECOND_MS } from './support/app';
 import { listCurrentScreenImageUris } from './support/figures';
-import { listLabels, openTab, pressButton, selectOption, type ScreenElement } from './support/interactions';
+import {
+  advancePastPressGuard,
+  listLabels,
+  openTab,
+  pressButton,
+  pressElement,
+  selectOption,
+  type ScreenElement,
+} from './support/interactions';
 import {
   answerQuestion,
   getShownQuestion,
   launchIntoExam,
   SESSION_MODES,
   startExam,
+  submitExam,
 } from './support/sessions';
 import { storeExam } from './support/storedProgress';
-import { type TestDevice } from '../support/createTestDevice';
+import { EXAM_HISTORY_PAGE_SIZE } from '../../services/progressService';
+import type { TestDevice } from '../support/createTestDevice';
 
 /** Returns the host elements that `action` re-renders: each render gives an element a new props object. */
 async function listRerenderedElements(action: () => Promise<unknown>): Promise<ScreenElement[]> {
@@ -73,6 +84,27 @@ test.each([
 
   expect(statements[0]).toMatch(/^begin/);
   expect(statements.slice(statements.indexOf('commit'))).toEqual(['commit']);
+});
+
+test('returning to Stats after an exam reads one page of the history, however many were loaded', async () => {
+  for (let index = 0; index <= EXAM_HISTORY_PAGE_SIZE; index += 1) await storeExam(device, []);
+  await renderApp(device);
+  const pageStatements: string[] = [];
+  await openTab('Statistiche');
+  device.setInterceptor((sql) => void (sql.includes('"sequence" < ?') && pageStatements.push(sql)));
+  await selectOption('Storico esami');
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  await advancePastPressGuard();
+  expect(pageStatements).toHaveLength(2);
+
+  await pressElement(screen.getAllByRole('button', { name: /^Bocciato/ })[0]);
+  await pressButton('Nuovo esame');
+  await submitExam();
+  await pressButton('Home');
+  await openTab('Statistiche');
+
+  // Home's overview reads its five verdicts with the same statement.
+  expect(pageStatements).toHaveLength(2 + 1 + 1);
 });
 
 test.each(SESSION_MODES)(

@@ -3,16 +3,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { blockCommit, createDevice, renderApp, selectValues } from './support/app';
 import { SMALL_TOPIC } from './support/createTables';
 import {
+  advancePastPressGuard,
   advanceTimers,
   beginPress,
   endPress,
   getButton,
   getHeading,
   getOption,
+  getTab,
   pressButton,
+  pressFirstOfDoubleTap,
   pressWithoutWaiting,
   selectOption,
-  waitUntilIdle,
 } from './support/interactions';
 import {
   answerQuestion,
@@ -26,7 +28,8 @@ import {
   submitExam,
 } from './support/sessions';
 import { MOTION_DURATION_MS } from '../../constants/theme';
-import { type TestDevice } from '../support/createTestDevice';
+import { createMemoryPreferenceStore } from '../../dev/stand-ins/createMemoryPreferenceStore';
+import type { TestDevice } from '../support/createTestDevice';
 
 const PRESS_GUARD_MS = 300;
 /** Long enough for an answer to commit and render. */
@@ -84,17 +87,17 @@ describe('in an exam', () => {
   test('a press held from the previous question does not answer the next one', async () => {
     pressWithoutWaiting(getOption('Vero'));
     beginPress(getOption('Falso'));
-    await waitUntilIdle();
+    await advancePastPressGuard();
     expect(getHeading('Domanda 2 di 30')).toBeOnTheScreen();
 
     endPress(getOption('Falso'));
-    await waitUntilIdle();
+    await advancePastPressGuard();
     expect(listAnsweredPositions(device)).toEqual([0]);
   });
 
   test('a screen reader activation, which has no press-in, answers the question', async () => {
     fireEvent.press(getOption('Vero'));
-    await waitUntilIdle();
+    await advancePastPressGuard();
     expect(listAnsweredPositions(device)).toEqual([0]);
   });
 });
@@ -121,9 +124,25 @@ describe('in a quiz', () => {
     expect(getHeading('Tutte giuste!')).toBeOnTheScreen();
   });
 
-  test('the second tap of a double tap does not close the rule', async () => {
-    await answerQuestion(device, 'correct');
-    pressWithoutWaiting(getButton('Leggi la regola'));
+  test('a double tap on the X of a sheet does not answer the question below it', async () => {
+    fireEvent.press(screen.getByRole('link'));
+    await advancePastPressGuard();
+    await pressFirstOfDoubleTap(getButton('Chiudi'));
+
+    await selectOption('Falso');
+    expect(listAnsweredPositions(device)).toEqual([]);
+  });
+
+  test('a double tap on the X of the figure viewer does not leave the quiz', async () => {
+    await pressButton('Ingrandisci la figura');
+    await pressFirstOfDoubleTap(getButton('Chiudi'));
+
+    await pressButton('Indietro');
+    expect(getOption('Vero')).toBeOnTheScreen();
+  });
+
+  test('a double tap on a glossary word does not close its sheet', async () => {
+    fireEvent.press(screen.getByRole('link'));
     await advanceTimers(100);
 
     fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
@@ -144,10 +163,10 @@ describe('in a quiz', () => {
   test('a press held since the question appeared does not answer it', async () => {
     await advanceQuiz();
     beginPress(getOption('Falso'));
-    await waitUntilIdle();
+    await advancePastPressGuard();
 
     endPress(getOption('Falso'));
-    await waitUntilIdle();
+    await advancePastPressGuard();
     expect(listAnsweredPositions(device)).toEqual([0]);
   });
 });
@@ -157,6 +176,35 @@ test('a double tap on "Simulazione esame" opens one exam', async () => {
   pressWithoutWaiting(getButton('Simulazione esame'));
   await startExam();
   expect(screen.getAllByRole('timer', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+describe('the control of Home below a double tap does not fire', () => {
+  async function openWelcome() {
+    device.dependencies.preferenceStore = createMemoryPreferenceStore();
+    await renderApp(device);
+  }
+
+  async function openResult() {
+    await launchIntoExam(device);
+    await submitExam();
+  }
+
+  async function openAbandonDialog() {
+    await launchIntoExam(device);
+    await pressButton('Esci dall’esame');
+  }
+
+  test.each([
+    ['Continua', openWelcome],
+    ['Home', openResult],
+    ['Esci', openAbandonDialog],
+  ])('on "%s"', async (label, openScreen) => {
+    await openScreen();
+    await pressFirstOfDoubleTap(getButton(label));
+
+    await pressButton(/^Ripasso errori/);
+    expect(getTab('Home')).toBeSelected();
+  });
 });
 
 test('a double tap on "Fine" does not start another quiz', async () => {

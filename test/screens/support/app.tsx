@@ -2,7 +2,13 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 import { createTables } from './createTables';
-import { advanceTimers, openTab, pressButton, pressDialogButton, waitUntilIdle } from './interactions';
+import {
+  advanceTimers,
+  openTab,
+  pressButton,
+  pressDialogButton,
+  advancePastPressGuard,
+} from './interactions';
 import { App } from '../../../App';
 import { createTestDevice, type TestDevice } from '../../support/createTestDevice';
 
@@ -15,7 +21,7 @@ export function createDevice(tables = createTables()) {
 
 export async function renderApp(device: TestDevice) {
   render(<App dependencies={device.dependencies} />);
-  await waitUntilIdle();
+  await advancePastPressGuard();
 }
 
 export async function launchOnNewDevice(tables = createTables()) {
@@ -35,11 +41,11 @@ export async function restartApp(device: TestDevice, downtimeMs = 0) {
 export async function advanceClock(device: TestDevice, durationMs: number) {
   device.clock.now += durationMs;
   await advanceTimers(SECOND_MS);
-  await waitUntilIdle();
+  await advancePastPressGuard();
 }
 
 /** The preset's AppState is a mock that emits nothing, so this calls the listeners that are still subscribed. */
-function emitAppState(state: AppStateStatus) {
+export function emitAppState(state: AppStateStatus) {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   calls.forEach(([eventType, listener], index) => {
     const isSubscribed = results[index]?.value.remove.mock.calls.length === 0;
@@ -53,24 +59,33 @@ export async function suspendApp(device: TestDevice, durationMs: number) {
   jest.clearAllTimers();
   device.clock.now += durationMs;
   emitAppState('active');
-  await waitUntilIdle();
+  await advancePastPressGuard();
 }
 
 export async function rotateDevice() {
   const { width, height, ...scales } = Dimensions.get('window');
   const window = { ...scales, width: height, height: width };
   act(() => Dimensions.set({ window, screen: window }));
-  await waitUntilIdle();
+  await advancePastPressGuard();
+}
+
+export function setFontScale(fontScale: number) {
+  const window = { ...Dimensions.get('window'), fontScale };
+  Dimensions.set({ window, screen: window });
 }
 
 /** Blocks the next commit until the returned function is called. */
 export function blockCommit(device: TestDevice) {
-  let resolveCommit: () => void;
-  const commit = new Promise<void>((resolve) => (resolveCommit = resolve));
-  device.setInterceptor((sql) => (sql === 'commit' ? commit : undefined));
+  return blockStatements(device, (sql) => sql === 'commit');
+}
+
+export function blockStatements(device: TestDevice, isBlocked: (sql: string) => boolean) {
+  let releaseStatements: () => void;
+  const release = new Promise<void>((resolve) => (releaseStatements = resolve));
+  device.setInterceptor((sql) => (isBlocked(sql) ? release : undefined));
   return () => {
-    resolveCommit();
-    return waitUntilIdle();
+    releaseStatements();
+    return advancePastPressGuard();
   };
 }
 

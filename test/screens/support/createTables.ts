@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../../domain/collections';
 import type { ContentTables, Figure, Question } from '../../../domain/content';
 
 /** Topic numbers, by the size of the topic. */
@@ -24,7 +25,8 @@ function createQuestion(topicNumber: number, index: number): Question {
     text: `La frase ${id} parla della carreggiata.`,
     answer,
     figureId: id,
-    correction: answer ? null : `Correzione ${id}`,
+    explanation: `Motivo ${id}`,
+    keyPhrase: 'La',
     duplicateOfId: null,
   };
 }
@@ -38,6 +40,7 @@ function createFigure({ id, topicId }: Question): Figure {
     creditId: 'test',
     family: topicId === String(SMALL_TOPIC) ? 'priority' : 'danger',
     name: `Segnale ${id}`,
+    aliases: [],
     description: `Disegno ${id}`,
     meaning: `Significato ${id}`,
   };
@@ -46,6 +49,7 @@ function createFigure({ id, topicId }: Question): Figure {
 /**
  * Returns 134 questions in 25 topics. The ids of topic 3 are 10300, 10301 and 10302; even ids are true.
  * Each question has a group and a figure of its own, whose texts end with the question's id.
+ * A step has up to five groups.
  */
 export function createTables(): ContentTables {
   const questions = TOPIC_NUMBERS.flatMap((topicNumber) =>
@@ -54,6 +58,29 @@ export function createTables(): ContentTables {
   return {
     questions,
     figures: questions.map(createFigure),
+    lessonSections: TOPIC_NUMBERS.flatMap((number) => {
+      const topicId = String(number);
+      const groupIds = questions
+        .filter((question) => question.topicId === topicId)
+        .map(({ groupId }) => groupId);
+      return splitIntoChunks(groupIds, 5).map((chunk, index) => ({
+        id: `${number}-${index + 1}`,
+        topicId,
+        title: `Capitolo ${number}.${index + 1}`,
+        body: `Lezione ${number}`,
+        groupIds: chunk,
+      }));
+    }),
+    guides: [
+      {
+        id: 'numbers',
+        title: 'Guida di prova',
+        summary: 'Sommario',
+        body: '## Parte\n\n| Strada | Limite |\n| - | - |\n| Extraurbana | 90 km/h |',
+        questionIds: ['10400', '10401'],
+      },
+    ],
+    intersections: [],
     questionGroups: questions.map(({ id, topicId }) => ({
       id,
       topicId,
@@ -66,6 +93,7 @@ export function createTables(): ContentTables {
       number,
       title: `Tema ${number}`,
       explanation: `## Capitolo ${number}\n\nLezione ${number}`,
+      keyPoints: `- Punto ${number}`,
       questionCount: countQuestions(number),
       thumbnailFigureId: createQuestion(number, 0).id,
     })),
@@ -74,7 +102,16 @@ export function createTables(): ContentTables {
       questionsPerExam: TWO_QUESTION_TOPICS.includes(number) ? 2 : 1,
     })),
     imageCredits: [{ id: 'test', text: 'Credito di prova' }],
-    glossary: [{ term: 'carreggiata', forms: ['carreggiate'], definition: 'Definizione di prova' }],
+    glossary: [
+      {
+        term: 'carreggiata',
+        forms: ['carreggiate'],
+        definition: 'Definizione di prova',
+        testedIn: [],
+        excludedFrom: [],
+        isStatementOnly: false,
+      },
+    ],
   };
 }
 

@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { pressButton, waitUntilIdle, type ScreenElement } from './interactions';
+import { pressButton, advancePastPressGuard, type ScreenElement } from './interactions';
 
 export const VIEWPORT = { width: 400, height: 600 };
 export const VIEWPORT_CENTER = { x: VIEWPORT.width / 2, y: VIEWPORT.height / 2 };
@@ -14,7 +14,7 @@ export function listImageUris(container: ScreenElement = screen.UNSAFE_root): st
   return container.findAllByType(Image).map((image: ScreenElement) => image.props.source.uri);
 }
 
-/** Includes an invisible preloader, but not the images of a hidden screen such as the exam draft. */
+/** Includes an invisible preloader, but not the images of a hidden screen such as Home. */
 export function listCurrentScreenImageUris(): string[] {
   return screen
     .UNSAFE_getAllByType(Image)
@@ -25,7 +25,7 @@ export function listCurrentScreenImageUris(): string[] {
 export async function openFigureViewer() {
   await pressButton('Ingrandisci la figura');
   fireEvent(screen.getByTestId('figure-viewport'), 'layout', { nativeEvent: { layout: VIEWPORT } });
-  await waitUntilIdle();
+  await advancePastPressGuard();
 }
 
 export function getFigureTransform(): { scale: number; translateX: number; translateY: number } {
@@ -41,7 +41,7 @@ export function pinchFigure(scale: number) {
     { ...focalPoint, scale },
     { ...focalPoint, state: State.END, scale },
   ]);
-  return waitUntilIdle();
+  return advancePastPressGuard();
 }
 
 export function panFigure(translationX: number, translationY: number) {
@@ -51,10 +51,10 @@ export function panFigure(translationX: number, translationY: number) {
     { translationX, translationY },
     { state: State.END, translationX, translationY },
   ]);
-  return waitUntilIdle();
+  return advancePastPressGuard();
 }
 
 export function doubleTapFigure(point = VIEWPORT_CENTER) {
   fireGestureHandler(getByGestureTestId('double-tap'), [{ ...point, state: State.END }]);
-  return waitUntilIdle();
+  return advancePastPressGuard();
 }

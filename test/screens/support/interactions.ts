@@ -1,12 +1,12 @@
 import { act, fireEvent, isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { DeviceEventEmitter, FlatList, Platform } from 'react-native';
 
 export type ScreenElement = ReturnType<typeof screen.getByText>;
 type Name = string | RegExp;
 
 const TIMER_STEP_MS = 50;
 /** Covers a write, the exam's automatic advance and the press guard that follows it. */
-const IDLE_DELAY_MS = 700;
+const ACTION_DURATION_MS = 700;
 
 /** Advances the fake timers, not the device's clock. React renders after each step, which can start timers. */
 export async function advanceTimers(durationMs: number) {
@@ -15,8 +15,8 @@ export async function advanceTimers(durationMs: number) {
   }
 }
 
-export function waitUntilIdle() {
-  return advanceTimers(IDLE_DELAY_MS);
+export function advancePastPressGuard() {
+  return advanceTimers(ACTION_DURATION_MS);
 }
 
 function createTouchEvent() {
@@ -40,7 +40,18 @@ export function pressWithoutWaiting(element: ScreenElement) {
 
 export async function pressElement(element: ScreenElement) {
   pressWithoutWaiting(element);
-  await waitUntilIdle();
+  await advancePastPressGuard();
+}
+
+/** Presses `element`, and returns when the second tap of a double tap would follow. */
+export async function pressFirstOfDoubleTap(element: ScreenElement) {
+  pressWithoutWaiting(element);
+  await advanceTimers(200);
+}
+
+export function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  return advancePastPressGuard();
 }
 
 export function getButton(name: Name) {
@@ -48,7 +59,7 @@ export function getButton(name: Name) {
 }
 
 export function getOption(name: Name) {
-  return screen.getByRole('radio', { name });
+  return screen.getByRole(Platform.OS === 'ios' ? 'button' : 'radio', { name });
 }
 
 export function getHeading(name: Name) {
@@ -88,5 +99,5 @@ export async function showAllRows() {
     fireEvent(list, 'layout', { nativeEvent: { layout: size } });
     fireEvent(list, 'contentSizeChange', size.width, size.height);
   }
-  await waitUntilIdle();
+  await advancePastPressGuard();
 }

@@ -1,9 +1,0 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
-/** Has the screen reader speak `message` each time it changes. */
-export function useAnnouncement(message: string): void {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
