@@ -49,7 +49,20 @@ async function createDependenciesWithHistory(profile: HistoryProfile): Promise<A
   return dependencies;
 }
 
-async function createDependenciesWithFigures(getFigureUri: () => null): Promise<AppDependencies> {
+/** Every question answered correctly, and no exam yet. */
+async function createDependenciesWithCompleteCourse(): Promise<AppDependencies> {
+  const dependencies = await createMemoryDependencies();
+  const { context } = await launchApp(dependencies);
+  await seedHistory(
+    { ...context, random: () => 0 },
+    { ...TWO_WEEKS_OF_STUDY, examCount: 0, studiedFraction: 1 },
+  );
+  return dependencies;
+}
+
+async function createDependenciesWithFigures(
+  getFigureUri: AppDependencies['content']['getFigureUri'],
+): Promise<AppDependencies> {
   return { ...(await createMemoryDependencies()), content: { ...deviceDependencies.content, getFigureUri } };
 }
 
@@ -75,17 +88,19 @@ export const SCENARIOS: Record<string, () => Promise<AppDependencies>> = {
     preferenceStore: createMemoryPreferenceStore(),
   }),
   'two-weeks': () => createDependenciesWithHistory(TWO_WEEKS_OF_STUDY),
+  'course-complete': createDependenciesWithCompleteCourse,
   'heavy-history': () => createDependenciesWithHistory(HEAVY_HISTORY),
   'slow-import': () => createMemoryDependencies(delayStatements(/into "questions"/, 1)),
   'slow-read': () => createMemoryDependencies(delayStatements(/^select .* from "topics"/)),
   'failing-import': () => createMemoryDependencies(failStatement(/into "questions"/, 2)),
-  'failing-read': () => createMemoryDependencies(failStatement(/^select "explanation"/)),
+  'failing-read': () => createMemoryDependencies(failStatement(/^select "title", "key_points"/)),
   'failing-write': () => createMemoryDependencies(failStatement(/^update "session_items"/)),
   'unreadable-database': () => createMemoryDependencies(failStatement(/^pragma user_version/)),
   'newer-database': createDependenciesWithNewerDatabase,
   'missing-figure': () => createDependenciesWithFigures(() => null),
   'render-error': () =>
-    createDependenciesWithFigures(() => {
+    createDependenciesWithFigures((_assetName, resolution) => {
+      if (resolution !== 'full') return null;
       throw new Error('Injected failure while rendering a figure.');
     }),
 };

@@ -2,8 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Question } from '../../domain/content';
 
-/** Longer than the app's double-tap guard. */
-const READING_TIME_MS = 400;
+/** Longer than the interval of the app's PressGuard. */
+export const PRESS_DELAY_MS = 330;
 const SCROLL_STEP = 200;
 const MAX_SCROLL_STEPS = 500;
 const STATEMENT_TEST_ID = /^statement-/;
@@ -34,31 +34,35 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
   }
 
-  async press(name: string | RegExp, role?: ControlRole): Promise<void> {
-    await this.getControl(name, role).click();
+  /** Waits until `control` has been actionable for PRESS_DELAY_MS. */
+  async waitUntilPressable(control: Locator): Promise<void> {
+    await control.click({ trial: true });
+    await this.page.waitForTimeout(PRESS_DELAY_MS);
   }
 
-  /** Presses a control that ignores presses for a moment after it appears. */
-  async pressAfterReading(name: string | RegExp, role?: ControlRole): Promise<void> {
-    await this.getControl(name, role).click({ trial: true });
-    await this.page.waitForTimeout(READING_TIME_MS);
-    await this.press(name, role);
+  async pressLocator(control: Locator): Promise<void> {
+    await this.waitUntilPressable(control);
+    await control.click();
   }
 
-  async pressInDialog(name: string): Promise<void> {
-    await this.getDialogButton(name).click();
+  async pressControl(name: string | RegExp, role?: ControlRole): Promise<void> {
+    await this.pressLocator(this.getControl(name, role));
+  }
+
+  async pressDialogButton(name: string): Promise<void> {
+    await this.pressLocator(this.getDialogButton(name));
   }
 
   /** Opens the production entry point for the first time and passes the welcome page. */
   async completeFirstLaunch(): Promise<void> {
     await this.page.goto(this.origin);
-    await this.press('Continua');
+    await this.pressControl('Continua');
     await this.getControl('Simulazione esame').waitFor();
   }
 
   async openScenario(scenarioName: string): Promise<void> {
     await this.page.goto(this.origin);
-    await this.press(new RegExp(`^${scenarioName}$`, 'i'));
+    await this.pressControl(new RegExp(`^${scenarioName}$`, 'i'));
   }
 
   async readCurrentQuestion(): Promise<Question> {
@@ -73,7 +77,7 @@ export class AppDriver {
 
   async answerQuestion(isCorrect: boolean): Promise<Question> {
     const question = await this.readCurrentQuestion();
-    await this.pressAfterReading(question.answer === isCorrect ? 'Vero' : 'Falso', 'radio');
+    await this.pressControl(question.answer === isCorrect ? 'Vero' : 'Falso', 'radio');
     return question;
   }
 
@@ -88,13 +92,23 @@ export class AppDriver {
 
   async advanceQuiz(): Promise<void> {
     const question = await this.readCurrentQuestion();
-    await this.pressAfterReading(/^(Avanti|Riepilogo)$/);
+    await this.pressControl(/^(Avanti|Riepilogo)$/);
     await this.waitUntilReplaced(question);
   }
 
+  /** From an answered question, answers the remaining ones correctly and opens the summary. */
+  async finishQuiz(): Promise<void> {
+    await this.readCurrentQuestion();
+    while (await this.getControl('Avanti').isVisible()) {
+      await this.advanceQuiz();
+      await this.answerQuestion(true);
+    }
+    await this.advanceQuiz();
+  }
+
   async submitExam(): Promise<void> {
-    await this.press('Consegna');
-    await this.pressInDialog('Consegna');
+    await this.pressControl('Consegna');
+    await this.pressDialogButton('Consegna');
   }
 
   async enterQuery(query: string): Promise<void> {

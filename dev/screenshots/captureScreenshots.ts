@@ -1,4 +1,4 @@
-/** Usage: npm run screenshots -- [--device name]... [--scheme light|dark]... [--tour name]... [--skip-export] */
+/** Usage: npm run screenshots -- [--device name]... [--scheme light|dark]... [--flow name]... [--skip-export] */
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -7,8 +7,9 @@ import { chromium, type Browser, type Page } from '@playwright/test';
 import { Semaphore } from 'async-mutex';
 
 import { emulateFontScale } from './emulateFontScale';
-import { SAMPLE_TOURS, SETTLE_TIME_MS, type Tour } from './sampleTours';
-import { tourLongestTexts } from './tourLongestTexts';
+import { SAMPLE_FLOWS } from './sampleFlows';
+import { CAPTURE_DELAY_MS, type ScreenFlow } from './screenFlow';
+import { visitLongestTexts } from './visitLongestTexts';
 import { readGeneratedContent } from '../../scripts/content/generatedContent';
 import { OUTPUT_DIRECTORY } from '../../scripts/paths';
 import { runCommand } from '../../scripts/runCommand';
@@ -27,16 +28,16 @@ const DEVICES = {
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 }, fontScale: 1 },
 };
 const SCHEMES = { light: 'light', dark: 'dark' } as const;
-const TOURS: Record<EntryPointName, Record<string, Tour>> = {
-  sample: SAMPLE_TOURS,
-  official: { official: tourLongestTexts },
+const FLOWS: Record<EntryPointName, Record<string, ScreenFlow>> = {
+  sample: SAMPLE_FLOWS,
+  official: { official: visitLongestTexts },
 };
 
 const { values: options } = parseArgs({
   options: {
     device: { type: 'string', multiple: true },
     scheme: { type: 'string', multiple: true },
-    tour: { type: 'string', multiple: true },
+    flow: { type: 'string', multiple: true },
     'skip-export': { type: 'boolean' },
   },
 });
@@ -58,15 +59,15 @@ async function openPage(
 }
 
 async function captureEntryPoint(browser: Browser, entryPointName: EntryPointName): Promise<void> {
-  const tours = selectEntries(TOURS[entryPointName], options.tour);
-  if (tours.length === 0) return;
+  const flows = selectEntries(FLOWS[entryPointName], options.flow);
+  if (flows.length === 0) return;
   if (!options['skip-export']) await exportForWeb(entryPointName);
   const origin = await serveWebExport(entryPointName);
   const { questions } = readGeneratedContent(ENTRY_POINTS[entryPointName].generatedDirectory).tables;
 
-  async function captureTour(tour: Tour, page: Page, outputDirectory: string): Promise<void> {
-    await tour(new AppDriver(page, origin, questions), async (stateName) => {
-      await page.waitForTimeout(SETTLE_TIME_MS);
+  async function captureFlow(runFlow: ScreenFlow, page: Page, outputDirectory: string): Promise<void> {
+    await runFlow(new AppDriver(page, origin, questions), async (stateName) => {
+      await page.waitForTimeout(CAPTURE_DELAY_MS);
       await page.screenshot({ path: path.join(outputDirectory, `${stateName}.png`) });
     });
     await page.close();
@@ -75,11 +76,11 @@ async function captureEntryPoint(browser: Browser, entryPointName: EntryPointNam
   const semaphore = new Semaphore(availableParallelism());
   const captures = selectEntries(DEVICES, options.device).flatMap(([deviceName, device]) =>
     selectEntries(SCHEMES, options.scheme).flatMap(([, scheme]) =>
-      tours.map(([tourName, tour]) =>
+      flows.map(([flowName, runFlow]) =>
         semaphore.runExclusive(async () => {
           const outputDirectory = path.join(OUTPUT_DIRECTORY, 'screenshots', `${deviceName}-${scheme}`);
-          await captureTour(tour, await openPage(browser, device, scheme), outputDirectory);
-          console.log(`Captured ${tourName} in ${outputDirectory}`);
+          await captureFlow(runFlow, await openPage(browser, device, scheme), outputDirectory);
+          console.log(`Captured ${flowName} in ${outputDirectory}`);
         }),
       ),
     ),

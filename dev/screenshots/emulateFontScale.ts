@@ -3,14 +3,19 @@ import type { Page } from '@playwright/test';
 interface ReactFiber {
   return: ReactFiber | null;
   type: unknown;
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 }
 
-/**
- * Scales text as a phone's accessibility setting does, up to each text's `maxFontSizeMultiplier`.
- * react-native-web drops that prop, so it is read from the React fibers above the element.
- */
+/** Emulates a phone's text size setting, which a browser lacks: the window's `fontScale`, and the scaling of text. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.route('**/index-*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale:1,', `fontScale:${fontScale},`),
+    });
+  });
+  // react-native-web drops `allowFontScaling`, so it is read from the React fibers above the element.
   await page.addInitScript((scale) => {
     const visitedElements = new WeakSet<Element>();
     new MutationObserver(() => {
@@ -23,10 +28,10 @@ export async function emulateFontScale(page: Page, fontScale: number): Promise<v
         while (fiber && typeof fiber.type !== 'string' && !fiber.memoizedProps?.maxFontSizeMultiplier) {
           fiber = fiber.return;
         }
-        const multiplier = Math.min(scale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? 1);
+        if (!fiber?.memoizedProps?.allowFontScaling) continue;
         const { fontSize, lineHeight } = getComputedStyle(element);
-        element.style.fontSize = `${parseFloat(fontSize) * multiplier}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * multiplier}px`;
+        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
       }
     }).observe(document, { childList: true, subtree: true });
   }, fontScale);

@@ -20,8 +20,9 @@ export function createNodeDependencies(
     getCurrentTime: () => Date.now(),
     random: createSeededRandom(1),
     generateId: randomUUID,
-    speech: { hasItalianVoice: () => Promise.resolve(false), speak: () => {}, stop: () => {} },
+    speech: { hasItalianVoice: () => Promise.resolve(false), speak: () => Promise.resolve(), stop: () => {} },
     playAnswerHaptic: () => {},
+    logError: console.error,
     appVersion: '',
   };
 }

@@ -13,7 +13,7 @@ test('the welcome page states the official list', async ({ app, page }) => {
 test('a whole exam, reloaded halfway, passes with three errors', async ({ app, page }) => {
   const wrongNumbers = [2, 14, 22];
   await app.completeFirstLaunch();
-  await app.press('Simulazione esame');
+  await app.pressControl('Simulazione esame');
   for (let number = 1; number <= 15; number += 1)
     await app.answerExamQuestion(!wrongNumbers.includes(number));
 
@@ -25,15 +25,15 @@ test('a whole exam, reloaded halfway, passes with three errors', async ({ app, p
   await app.submitExam();
 
   await expect(app.getText('Promosso')).toBeVisible();
-  await expect(app.getText('3/3')).toBeVisible();
-  await app.pressAfterReading('Home');
+  await expect(app.getText('3/3 errori')).toBeVisible();
+  await app.pressControl('Home');
   await expect(app.getText('1 simulazione superata su 1')).toBeVisible();
   await expect(app.getText('3 da ripassare')).toBeVisible();
 });
 
 test('an exam that expires while the app is closed opens on its result', async ({ app, page }) => {
   await app.completeFirstLaunch();
-  await app.press('Simulazione esame');
+  await app.pressControl('Simulazione esame');
   await app.answerExamQuestion(true);
 
   await page.goto('about:blank');
@@ -41,18 +41,18 @@ test('an exam that expires while the app is closed opens on its result', async (
   await page.goto(app.origin);
 
   await expect(app.getText('29 errori (massimo 3)')).toBeVisible();
-  await expect(app.getText('20:00')).toBeVisible();
+  await expect(app.getText('Tempo scaduto')).toBeVisible();
 });
 
 test('a press held across the advance does not answer the next question', async ({ app, page }) => {
   await app.completeFirstLaunch();
-  await app.press('Simulazione esame');
-  await app.pressAfterReading('Vero', 'radio');
+  await app.pressControl('Simulazione esame');
+  await app.pressControl('Vero', 'radio');
   await page.mouse.down();
   await expect(app.getText('Domanda 2 di 30')).toBeVisible();
   await page.waitForTimeout(500);
   await page.mouse.up();
 
-  await app.press('Consegna');
+  await app.pressControl('Consegna');
   await expect(app.getText(/^Ci sono 29 domande senza risposta/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-import type { Tour } from './sampleTours';
+import type { ScreenFlow } from './screenFlow';
 import { drawExamQuestions } from '../../domain/drawExamQuestions';
 import { EXAM_QUESTION_COUNT } from '../../domain/exam';
 import { MINUTE_MS, STANDARD_EXAM_MINUTES } from '../../domain/examTime';
@@ -12,8 +12,8 @@ import { launchApp } from '../../services/launchApp';
 import { installDatabase } from '../browser/installDatabase';
 import { createNodeDependencies } from '../stand-ins/createNodeDependencies';
 
-/** The longest statement, the longest with a figure, and an intersection. */
-const QUESTION_IDS = ['23892', '20985', '23105'];
+/** The longest statement, one of the longest rule, the longest with a figure, and an intersection. */
+const QUESTION_IDS = ['23892', '23499', '20985', '23105'];
 const LONGEST_TITLE_TOPIC_ID = '17';
 
 /** Returns a database with a running exam and an active study session that both begin with QUESTION_IDS. */
@@ -39,34 +39,34 @@ async function createDatabaseFile(): Promise<Uint8Array> {
   return sqlite.export();
 }
 
-export const tourLongestTexts: Tour = async (app, capture) => {
+export const visitLongestTexts: ScreenFlow = async (app, captureState) => {
   await app.page.goto(app.origin);
   await app.getControl('Continua').waitFor();
-  await capture('official-welcome');
-  await app.press('Continua');
-  await app.press('Impostazioni', 'tab');
-  await capture('official-settings');
+  await captureState('official-welcome');
+  await app.pressControl('Continua');
+  await app.pressControl('Impostazioni', 'tab');
+  await captureState('official-settings');
 
   await installDatabase(app.page, await createDatabaseFile());
   await app.page.goto(app.origin);
   for (const questionId of QUESTION_IDS) {
     await app.readCurrentQuestion();
-    await capture(`official-exam-${questionId}`);
+    await captureState(`official-exam-${questionId}`);
     await app.answerExamQuestion(false);
   }
   await app.submitExam();
-  await capture('official-result');
-  await app.pressAfterReading('Home');
-  await capture('official-home');
-  await app.press(/^Continua/);
+  await captureState('official-result');
+  await app.pressControl('Home');
+  await captureState('official-home');
+  await app.pressControl(/^Continua/);
   for (const questionId of QUESTION_IDS) {
     await app.answerQuestion(false);
-    await capture(`official-quiz-${questionId}`);
+    await captureState(`official-quiz-${questionId}`);
     await app.advanceQuiz();
   }
-  await app.press('Indietro');
-  await app.press('Argomenti', 'tab');
+  await app.pressControl('Indietro');
+  await app.pressControl('Argomenti', 'tab');
   await app.scrollToControl(/^17\. /);
-  await app.press(/^17\. /);
-  await capture('official-longest-title');
+  await app.pressControl(/^17\. /);
+  await captureState('official-longest-title');
 };
