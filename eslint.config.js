@@ -19,9 +19,9 @@ const APP_LAYERS = [
 const ALLOWED_IMPORTS = {
   navigation: ['screens', 'hooks', 'context', 'components', 'constants'],
   screens: ['hooks', 'context', 'components', 'i18n', 'constants', 'domain'],
-  hooks: ['context', 'services', 'constants', 'domain'],
-  context: ['components', 'i18n', 'constants'],
-  components: ['context', 'i18n', 'constants', 'domain'],
+  hooks: ['context', 'services', 'i18n', 'constants', 'domain'],
+  context: ['constants', 'domain'],
+  components: ['hooks', 'context', 'i18n', 'constants', 'domain'],
   services: ['domain'],
   i18n: [],
   constants: [],
