@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 
 import { LEARNER_MODELS, RULE_MODEL, type LearnerModel } from './learnerModels';
-import { loadOfficialIndex } from './loadOfficialIndex';
+import { loadOfficialCourse } from './loadOfficialCourse';
 import { canReachTarget, MAX_ANSWER_COUNT, simulateStudy, type StudyResult } from './simulateStudy';
-import { addPeriodicExams, STUDY_STRATEGIES } from './studyStrategies';
+import { addPeriodicExams, createNextStepStrategy, STUDY_STRATEGIES } from './studyStrategies';
 import {
   meetsCalibrationTargets,
   summarizeCalibration,
@@ -21,7 +21,8 @@ const OPTIONS = {
   'learner-count': { type: 'string', default: '12' },
   model: { type: 'string' },
 } as const;
-const RULE_MODEL_TARGET_RATIO = 2;
+const RULE_MODEL_MIN_RANDOM_RATIO = 2;
+const RULE_MODEL_MAX_NEXT_STEP_RATIO = 1.1;
 
 function parsePositiveInteger(name: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text)) throw new RangeError(`--${name} is "${text}", expected a positive integer.`);
@@ -49,13 +50,16 @@ function computeMeanAnswerCount(results: StudyResult[]): number {
 
 function createEfficiencyRow(model: LearnerModel, results: StrategyResults): TableRow {
   const getAnswerCount = (strategy: string): number => computeMeanAnswerCount(results.get(strategy) ?? []);
-  const ratio = getAnswerCount('random') / getAnswerCount('targeted');
+  const randomRatio = getAnswerCount('random') / getAnswerCount('targeted');
+  const nextStepRatio = getAnswerCount('nextStep') / getAnswerCount('targeted');
   return {
     model: model.name,
     ...Object.fromEntries([...results.keys()].map((strategy) => [strategy, getAnswerCount(strategy)])),
-    'random / targeted': Number(ratio.toFixed(2)),
     'unfinished runs': [...results.values()].flat().filter((run) => run.answerCountToTarget === null).length,
-    'target met': ratio >= (model === RULE_MODEL ? RULE_MODEL_TARGET_RATIO : 1),
+    'random / targeted': Number(randomRatio.toFixed(2)),
+    'minimum met': randomRatio >= (model === RULE_MODEL ? RULE_MODEL_MIN_RANDOM_RATIO : 1),
+    'nextStep / targeted': Number(nextStepRatio.toFixed(2)),
+    ...(model === RULE_MODEL && { 'maximum met': nextStepRatio <= RULE_MODEL_MAX_NEXT_STEP_RATIO }),
   };
 }
 
@@ -71,14 +75,15 @@ function formatCalibration(summary: CalibrationSummary): TableRow {
 
 async function runSimulation(): Promise<void> {
   const { seeds, models } = parseOptions();
-  const index = await loadOfficialIndex();
+  const { index, outlines } = await loadOfficialCourse();
+  const strategies = { nextStep: createNextStepStrategy(outlines), ...STUDY_STRATEGIES };
   const efficiencyRows: TableRow[] = [];
   const calibrationRows: TableRow[] = [];
 
   for (const model of models) {
     console.log(`Simulating the ${model.name} model, seeds ${seeds[0]} to ${seeds.at(-1)}`);
     const results: StrategyResults = new Map();
-    for (const [strategy, createSelector] of Object.entries(STUDY_STRATEGIES)) {
+    for (const [strategy, createSelector] of Object.entries(strategies)) {
       // Only an exam can have blanks, so without one no estimate could observe them.
       const modelStrategy = model.leavesBlanks ? addPeriodicExams(createSelector) : createSelector;
       const runs = seeds.map((seed) => simulateStudy(index, model, modelStrategy, seed));

@@ -49,6 +49,7 @@ export function simulateStudy(
   const state = createLearnerState();
   const stats = new Map<string, QuestionStat>();
   const samples: CalibrationSample[] = [];
+  let lastExamEndedAt: number | null = null;
   let answerCount = 0;
   let answerCountToTarget: number | null = null;
   let answerLimit = canReachTarget(model) ? MAX_ANSWER_COUNT : FIXED_ANSWER_COUNT;
@@ -57,7 +58,7 @@ export function simulateStudy(
   const getDay = (): number => Math.floor(answerCount / ANSWERS_PER_DAY);
 
   while (answerCount < answerLimit) {
-    const { mode, questionIds } = selectSession({ state, stats }, getNow());
+    const { mode, questionIds } = selectSession({ state, stats, lastExamEndedAt }, getNow());
     for (const questionId of questionIds) {
       const isCorrect = learner.answerQuestion(questionId, mode, getDay());
       const answeredAt = getNow();
@@ -68,6 +69,7 @@ export function simulateStudy(
       const answer = { questionId, givenAnswer: isCorrect, isCorrect, answeredAt };
       stats.set(questionId, applyAnswer(stats.get(questionId), answer));
     }
+    if (mode === 'exam') lastExamEndedAt = getNow();
 
     const isTargetPending = canReachTarget(model) && answerCountToTarget === null;
     if (isTargetPending && learner.getTruePassProbability(getDay()) >= TARGET_PROBABILITY) {

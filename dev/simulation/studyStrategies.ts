@@ -1,12 +1,22 @@
+import {
+  computeStepProgress,
+  createRuleFinder,
+  selectNextStep,
+  selectStepQuestions,
+  type StepOutline,
+} from '../../domain/course';
 import { drawExamQuestions } from '../../domain/drawExamQuestions';
-import type { LearnerState } from '../../domain/learnerState';
+import { mapRuleProgress, type LearnerState } from '../../domain/learnerState';
 import { getStatementId, type QuestionIndex } from '../../domain/questionIndex';
 import type { QuestionStat } from '../../domain/questionStat';
 import { pickRandomItem, shuffleItems, type RandomSource } from '../../domain/random';
 import { selectTargetedQuestions } from '../../domain/readiness/selectTargetedQuestions';
+import { selectRetestQuestions } from '../../domain/ruleSelection';
+import { listDueGroupIds } from '../../domain/ruleSummary';
 import type { SessionMode } from '../../domain/session';
 import {
   DEFAULT_SESSION_SIZE,
+  MAX_RETEST_SESSION_SIZE,
   selectStudyQuestions,
   TARGETED_SESSION_SIZE,
 } from '../../domain/studySelection';
@@ -15,6 +25,7 @@ import {
 export interface StoredProgress {
   state: LearnerState;
   stats: Map<string, QuestionStat>;
+  lastExamEndedAt: number | null;
 }
 
 /** Returns the next session. */
@@ -84,6 +95,39 @@ function createTopicSelector(index: QuestionIndex, random: RandomSource): Sessio
       random,
     );
     return { mode: 'topic', questionIds };
+  };
+}
+
+/** Always takes the next step that Home offers. Reading a lesson teaches the learner nothing. */
+export function createNextStepStrategy(outlines: StepOutline[]): StudyStrategy {
+  return (index, random) => {
+    const findRules = createRuleFinder(index);
+    const selectTargetedQuiz = createTargetedSelector(index, random);
+    let lastExamQuestionIds: string[] = [];
+    return (progress, now) => {
+      const { state, lastExamEndedAt } = progress;
+      const rules = mapRuleProgress(index, state.rules);
+      const steps = computeStepProgress(outlines, index, rules);
+      const dueRetestCount = listDueGroupIds(rules, now).length;
+      const nextStep = selectNextStep({ activeSession: null, dueRetestCount, steps, lastExamEndedAt }, now);
+      switch (nextStep.kind) {
+        case 'retest': {
+          const options = { count: MAX_RETEST_SESSION_SIZE, now, random };
+          return { mode: 'retest', questionIds: selectRetestQuestions(index, state.rules, options) };
+        }
+        case 'step': {
+          const stepRules = findRules(nextStep.step.groupIds);
+          return { mode: 'step', questionIds: selectStepQuestions(stepRules, state.rules, random) };
+        }
+        case 'exam':
+          lastExamQuestionIds = drawExamQuestions(index, new Set(lastExamQuestionIds), random);
+          return { mode: 'exam', questionIds: lastExamQuestionIds };
+        case 'targeted':
+          return selectTargetedQuiz(progress, now);
+        case 'resume':
+          throw new Error('nextStep.kind is resume, although activeSession is null.');
+      }
+    };
   };
 }
 
