@@ -15,9 +15,9 @@ import { runCommand } from '../../scripts/runCommand';
 type TableRow = Record<string, string | number | boolean>;
 type StrategyResults = Map<string, StudyResult[]>;
 
-/** Seeds from 5001 are reserved for reporting: tune on those below 2001. */
+/** Seeds from 7001 are reserved for reporting: tune on those below 2001. */
 const OPTIONS = {
-  'first-seed': { type: 'string', default: '5001' },
+  'first-seed': { type: 'string', default: '7001' },
   'learner-count': { type: 'string', default: '12' },
   model: { type: 'string' },
 } as const;

@@ -1,9 +1,14 @@
 import { createExamIndex } from './support/studyFixtures';
 import { RULE_MODEL } from '../../../dev/simulation/learnerModels';
 import { simulateStudy, type CalibrationSample } from '../../../dev/simulation/simulateStudy';
-import { STUDY_STRATEGIES, type StudyStrategy } from '../../../dev/simulation/studyStrategies';
+import {
+  createNextStepStrategy,
+  STUDY_STRATEGIES,
+  type StudyStrategy,
+} from '../../../dev/simulation/studyStrategies';
 import { meetsCalibrationTargets, summarizeCalibration } from '../../../dev/simulation/summarizeCalibration';
 import { sumBy } from '../../../domain/collections';
+import type { SessionMode } from '../../../domain/session';
 
 const index = createExamIndex(3, 4);
 
@@ -19,6 +24,37 @@ test('targeted quizzes need fewer answers than random ones', () => {
       (seed) => simulateStudy(index, RULE_MODEL, strategy, seed).answerCountToTarget ?? Infinity,
     );
   expect(countAnswers(STUDY_STRATEGIES.targeted)).toBeLessThan(countAnswers(STUDY_STRATEGIES.random));
+});
+
+describe('the next step strategy', () => {
+  const outlines = index.map(({ id, rules }) => ({
+    id,
+    topicId: id,
+    title: id,
+    groupIds: rules.map(({ groupId }) => groupId),
+    wordCount: 0,
+  }));
+  const modes: SessionMode[] = [];
+
+  beforeAll(() => {
+    const recordingStrategy: StudyStrategy = (_index, random) => {
+      const selectSession = createNextStepStrategy(outlines)(index, random);
+      return (progress, now) => {
+        const session = selectSession(progress, now);
+        modes.push(session.mode);
+        return session;
+      };
+    };
+    simulateStudy(index, RULE_MODEL, recordingStrategy, 1);
+  });
+
+  test('takes each step once before the first exam', () => {
+    expect(modes.slice(0, modes.indexOf('exam')).filter((mode) => mode === 'step')).toHaveLength(25);
+  });
+
+  test('takes steps, retests, exams and targeted quizzes', () => {
+    expect(new Set(modes)).toEqual(new Set(['step', 'retest', 'exam', 'targeted']));
+  });
 });
 
 describe('calibration targets', () => {
