@@ -18,15 +18,8 @@ function countRequiredAnswers({ questions }: IndexedTopic): number {
 }
 
 function countMissingAnswers(topic: IndexedTopic, { rules }: LearnerState): number {
-  const count = sumBy(
-    topic.rules,
-    ({ groupId }) => getRuleRecord(rules, groupId).evidence.statementIds.length,
-  );
-  return Math.max(countRequiredAnswers(topic) - count, 0);
-}
-
-function computeExpectedErrorCount(risks: TopicRisk[]): number {
-  return sumBy(risks, (risk) => risk.questionsPerExam * risk.errorProbability);
+  const seenIds = topic.rules.flatMap(({ groupId }) => getRuleRecord(rules, groupId).evidence.statementIds);
+  return Math.max(countRequiredAnswers(topic) - seenIds.length, 0);
 }
 
 /** Estimates the outcome of a blueprint exam at `now`. docs/estimate.md explains the method. */
@@ -43,16 +36,18 @@ export function estimatePassProbability(
   }
 
   const topics = index.map((topic) => ({ ...topic, errors: estimateTopicErrors(topic, index, state, now) }));
-  /** Returns the least loss that the estimates give, but no less than that of the floor. */
-  function combineLosses(computeLoss: (risks: TopicRisk[]) => number): number {
+  /** Returns the loss of the topics' rates, clamped between those of their floors and ceilings. */
+  function clampLoss(computeLoss: (risks: TopicRisk[]) => number): number {
     const getLoss = (key: keyof TopicErrorEstimate): number =>
       computeLoss(topics.map((topic) => ({ ...topic, errorProbability: topic.errors[key] })));
-    return Math.max(Math.min(getLoss('byRule'), getLoss('withRecall'), getLoss('ceiling')), getLoss('floor'));
+    return Math.max(Math.min(getLoss('rate'), getLoss('ceiling')), getLoss('floor'));
   }
   return {
     status: 'available',
-    probability: 1 - combineLosses((risks) => 1 - computePassProbability(risks)),
-    expectedErrorCount: combineLosses(computeExpectedErrorCount),
+    probability: 1 - clampLoss((risks) => 1 - computePassProbability(risks)),
+    expectedErrorCount: clampLoss((risks) =>
+      sumBy(risks, (risk) => risk.questionsPerExam * risk.errorProbability),
+    ),
     riskTopics,
   };
 }

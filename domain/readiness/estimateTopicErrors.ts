@@ -2,59 +2,46 @@ import { sumBy } from '../collections';
 import { getRuleRecord, type LearnerState } from '../learnerState';
 import { DAY_MS } from '../localDay';
 import type { IndexedTopic, QuestionIndex } from '../questionIndex';
-import { EMPTY_TALLY, type Stratum, type TopicEvidence } from './evidence';
+import { EMPTY_TALLY, getTallyKey, type Stratum, type Tally, type TallyKey } from './evidence';
 
-/** Estimates of the probability of an error on a random question of a topic. */
-export interface TopicErrorEstimate {
-  /** Every statement has the rate of its rule's stratum. */
-  byRule: number;
-  /** The same, except that practiced statements have the rate of repetitions. */
-  withRecall: number;
-  /** The limits that recent exams allow. */
-  floor: number;
-  ceiling: number;
-}
+/** The probability of an error on a random question of a topic, and the limits that recent exams allow. */
+export type TopicErrorEstimate = Record<'rate' | 'floor' | 'ceiling', number>;
 
-type RateEstimator = (key: keyof TopicEvidence, fallbackRate: number) => number;
-
-/** A beginner's error rate, assumed as far as there is no evidence. */
-const PRIOR_ERROR_RATE = 0.3;
+/** The error rate of guessing, assumed as far as there is no evidence. */
+const PRIOR_ERROR_RATE = 0.5;
 /** In a topic's tally, the rate of all topics counts as this many items. */
-const POOLED_ITEM_COUNT = 4;
-/** In that rate, the evidence that a topic lacks counts at the fallback rate, with this weight. */
+const POOLED_ITEM_COUNT = 8;
+/** In that rate, a topic with this many items has half the greatest weight. */
+const HALF_WEIGHT_ITEM_COUNT = 1;
+/** This share of the weight that a topic lacks goes to the fallback rate. */
 const FALLBACK_WEIGHT = 0.5;
+/** Step quizzes move most rules into this stratum before it is measured, so its improvement is limited. */
+const COMPLETED_STEP_KEY = getTallyKey({ level: 2, hasError: false, isSeen: false });
+const MIN_COMPLETED_STEP_RATE = 0.08;
 /** Chance explains no greater ratio between the error rate of recent exams and the true one. */
-const MAX_EXAM_RATIO = 1.25;
-/** A few exams alone never give more than about 90%. */
+const MAX_EXAM_RATIO = 1.2;
+/** The ceiling alone never gives more than about 90%. */
 const MIN_CEILING_RATE = 0.06;
-/** This long after its last correct answer, a rule starts to return to the 'unseen' rate. */
+/** This long after its last correct answer, a rule starts to return to the rate of unseen rules. */
 const RETENTION_DAYS = 14;
 const HALF_LIFE_DAYS = 180;
 
-function createRateEstimator(topicId: string, index: QuestionIndex, { topics }: LearnerState): RateEstimator {
-  return (key, fallbackRate) => {
-    const tallies = index.map(({ id }) => topics.get(id)?.[key] ?? EMPTY_TALLY);
-    // A topic's weight is below 1 however many items it has, so it moves the other topics only a little.
-    const weight = sumBy(tallies, ({ itemCount }) => itemCount / (itemCount + POOLED_ITEM_COUNT));
-    const errorWeight = sumBy(tallies, (tally) => tally.errorCount / (tally.itemCount + POOLED_ITEM_COUNT));
-    const fallbackWeight = FALLBACK_WEIGHT * (index.length - weight);
-    const pooledRate = (errorWeight + fallbackWeight * fallbackRate) / (weight + fallbackWeight);
-    const { itemCount, errorCount } = topics.get(topicId)?.[key] ?? EMPTY_TALLY;
-    return (errorCount + POOLED_ITEM_COUNT * pooledRate) / (itemCount + POOLED_ITEM_COUNT);
-  };
+function poolRate(tally: Tally, allTallies: Tally[], fallbackRate: number, blankRate: number): number {
+  // A study answer cannot be blank, so a correct one counts as `blankRate` of an error.
+  const countErrors = (counts: Tally): number => counts.errorCount + blankRate * counts.studyCorrectCount;
+  const getItemWeight = (counts: Tally): number => 1 / (counts.itemCount + HALF_WEIGHT_ITEM_COUNT);
+  const weight = sumBy(allTallies, (counts) => getItemWeight(counts) * counts.itemCount);
+  const errorWeight = sumBy(allTallies, (counts) => getItemWeight(counts) * countErrors(counts));
+  const fallbackWeight = FALLBACK_WEIGHT * (allTallies.length - weight);
+  const pooledRate = (errorWeight + fallbackWeight * fallbackRate) / (weight + fallbackWeight);
+  return (countErrors(tally) + POOLED_ITEM_COUNT * pooledRate) / (tally.itemCount + POOLED_ITEM_COUNT);
 }
 
-/** Each stratum falls back to the one before it, so practice lowers a rate only where that was observed. */
-function estimateStratumRates(estimateRate: RateEstimator): Record<Stratum, number> {
-  const unseen = estimateRate('unseen', PRIOR_ERROR_RATE);
-  const missed = estimateRate('missed', unseen);
-  const recovered = estimateRate('recovered', missed);
-  const streak1 = estimateRate('streak1', unseen);
-  const streak2 = estimateRate('streak2', streak1);
-  const streak3 = estimateRate('streak3', streak2);
-  const streak4 = estimateRate('streak4', streak3);
-  const streak5 = estimateRate('streak5', streak4);
-  return { unseen, missed, recovered, streak1, streak2, streak3, streak4, streak5 };
+/** Each stratum falls back to one with less practice, so practice lowers a rate only where that was observed. */
+function getFallbackStratum(stratum: Stratum): Stratum | null {
+  if (stratum.isSeen) return { ...stratum, isSeen: false };
+  if (stratum.level > 0) return { ...stratum, level: stratum.level - 1 };
+  return stratum.hasError ? { ...stratum, hasError: false } : null;
 }
 
 function getForgottenShare(lastCorrectAt: number, now: number): number {
@@ -67,30 +54,46 @@ export function estimateTopicErrors(
   state: LearnerState,
   now: number,
 ): TopicErrorEstimate {
-  const estimateRate = createRateEstimator(topic.id, index, state);
-  const rates = estimateStratumRates(estimateRate);
+  const evidence = state.topics.get(topic.id) ?? {};
+  function estimateRate(key: TallyKey, fallbackRate: number, blankRate = 0): number {
+    const allTallies = index.map(({ id }) => state.topics.get(id)?.[key] ?? EMPTY_TALLY);
+    return poolRate(evidence[key] ?? EMPTY_TALLY, allTallies, fallbackRate, blankRate);
+  }
+  const blankRate = estimateRate('blank', 0);
+  const cachedRates: Partial<Record<TallyKey, number>> = {};
+  function getStratumRate(stratum: Stratum | null): number {
+    if (!stratum) return PRIOR_ERROR_RATE;
+    const key = getTallyKey(stratum);
+    if (cachedRates[key] === undefined) {
+      const fallbackRate = getStratumRate(getFallbackStratum(stratum));
+      const minRate = key === COMPLETED_STEP_KEY ? Math.min(fallbackRate, MIN_COMPLETED_STEP_RATE) : 0;
+      cachedRates[key] = Math.max(estimateRate(key, fallbackRate, blankRate), minRate);
+    }
+    return cachedRates[key];
+  }
+
   const rules = topic.rules.map(({ groupId, questions }) => {
-    const { evidence } = getRuleRecord(state.rules, groupId);
-    return {
-      share: questions.length / topic.questions.length,
-      practicedShare: evidence.practicedStatementCount / topic.questions.length,
-      // An error never lowers the rate of its rule.
-      rate: Math.max(rates[evidence.stratum], evidence.hasError ? rates.missed : 0),
-      forgottenShare: getForgottenShare(evidence.lastCorrectAt ?? now, now),
-    };
+    const { statementIds, level, hasError, lastCorrectAt } = getRuleRecord(state.rules, groupId).evidence;
+    // An error never lowers a rate: while it is recent, the rates from before it count if they are higher.
+    const recentErrorCount = statementIds.filter((id) => evidence.recentErrorIds?.includes(id)).length;
+    const errorFlags = recentErrorCount > 0 ? [false, true] : [hasError];
+    const getRate = (isSeen: boolean): number =>
+      Math.max(...errorFlags.map((flag) => getStratumRate({ level, hasError: flag, isSeen })));
+    const errorCount =
+      (questions.length - statementIds.length) * getRate(false) +
+      (statementIds.length - recentErrorCount) * getRate(true) +
+      recentErrorCount * Math.max(getRate(false), getRate(true));
+    return { errorCount, forgottenCount: questions.length * getForgottenShare(lastCorrectAt ?? now, now) };
   });
 
-  const ruleRate = sumBy(rules, (rule) => rule.share * rule.rate);
-  const practicedShare = sumBy(rules, (rule) => rule.practicedShare);
-  const practicedRate = sumBy(rules, (rule) => rule.practicedShare * rule.rate) / (practicedShare || 1);
-  const recallChange = practicedShare * (estimateRate('repeated', practicedRate) - practicedRate);
-  const ceilingRate = estimateRate('ceiling', ruleRate) * MAX_EXAM_RATIO;
-  const forgottenShare = sumBy(rules, (rule) => rule.share * rule.forgottenShare);
-  const applyForgetting = (rate: number): number => rate + forgottenShare * Math.max(rates.unseen - rate, 0);
+  const topicRate = sumBy(rules, (rule) => rule.errorCount) / topic.questions.length;
+  const forgottenShare = sumBy(rules, (rule) => rule.forgottenCount) / topic.questions.length;
+  const unseenRate = getStratumRate({ level: 0, hasError: false, isSeen: false });
+  const applyForgetting = (rate: number): number => rate + forgottenShare * Math.max(unseenRate - rate, 0);
+  const ceilingRate = estimateRate('ceiling', topicRate) * MAX_EXAM_RATIO;
   return {
-    byRule: applyForgetting(ruleRate),
-    withRecall: applyForgetting(ruleRate + recallChange),
-    floor: applyForgetting(estimateRate('floor', ruleRate + recallChange) / MAX_EXAM_RATIO),
+    rate: applyForgetting(topicRate),
+    floor: applyForgetting(estimateRate('floor', topicRate) / MAX_EXAM_RATIO),
     ceiling: applyForgetting(Math.min(Math.max(ceilingRate, MIN_CEILING_RATE), 1)),
   };
 }

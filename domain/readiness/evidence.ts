@@ -1,41 +1,29 @@
 /** The counts that the estimate reads. They are stored: a change here needs a migration that derives them again. */
 import type { SessionMode } from '../session';
 
-/** Rules with the same recent answers form a stratum. This maps each to the one after a correct answer. */
-const NEXT_STRATUM = {
-  unseen: 'streak1',
-  missed: 'recovered',
-  recovered: 'streak2',
-  streak1: 'streak2',
-  streak2: 'streak3',
-  streak3: 'streak4',
-  streak4: 'streak5',
-  streak5: 'streak5',
-} as const;
-
-export type Stratum = keyof typeof NEXT_STRATUM;
-
 export interface RuleEvidence {
   /** The statements met so far, the most recent last. */
   statementIds: string[];
-  /** Whether the last item was an error. An error leaves the fields below as they were. */
+  /** Rises by 1 with each correct answer, after falling by ERROR_LEVEL_PENALTY if `hasError`. */
+  level: number;
+  /** Whether the last counted item was an error. */
   hasError: boolean;
-  stratum: Stratum;
-  practicedStatementCount: number;
   lastCorrectAt: number | null;
 }
 
-/** Weighted counts, in which older items weigh less. */
-export interface Tally {
-  itemCount: number;
-  errorCount: number;
-}
+/** The statements of a topic that are in one stratum have the same estimated error rate. */
+export type Stratum = Pick<RuleEvidence, 'level' | 'hasError'> & { isSeen: boolean };
 
-/**
- * A new statement counts under its rule's stratum, and any other under 'repeated'. Exam items also count under
- * 'floor' and 'ceiling', which study only widens: a correct answer lowers one, and an error raises the other.
- */
-export type TopicEvidence = Partial<Record<Stratum | 'repeated' | 'floor' | 'ceiling', Tally>>;
+/** Weighted counts, in which older items weigh less. */
+export type Tally = Record<'itemCount' | 'errorCount' | 'studyCorrectCount', number>;
+
+/** 'blank', 'floor' and 'ceiling' count exam items. Study can only lower 'floor' and raise 'ceiling'. */
+export type TallyKey = `${number},${boolean},${boolean}` | 'blank' | 'floor' | 'ceiling';
+
+export type TopicEvidence = Partial<Record<TallyKey, Tally>> & {
+  /** The statements that were missed since the topic's last correct answer. */
+  recentErrorIds?: string[];
+};
 
 export interface Observation {
   statementId: string;
@@ -45,17 +33,18 @@ export interface Observation {
   answeredAt: number;
 }
 
-export const EMPTY_TALLY: Tally = { itemCount: 0, errorCount: 0 };
+export const EMPTY_TALLY: Tally = { itemCount: 0, errorCount: 0, studyCorrectCount: 0 };
 export const UNSEEN_RULE_EVIDENCE: RuleEvidence = {
   statementIds: [],
+  level: 0,
   hasError: false,
-  stratum: 'unseen',
-  practicedStatementCount: 0,
   lastCorrectAt: null,
 };
 
-/** A tally spans about 30 items. */
-const DECAY_FACTOR = 0.97;
+const MAX_LEVEL = 8;
+const ERROR_LEVEL_PENALTY = 3;
+/** A tally spans about 10 items. */
+const DECAY_FACTOR = 0.9;
 /** 'floor' and 'ceiling' span about three exams. */
 const EXAM_DECAY_FACTOR = 0.7;
 /** About 35 correct study answers in a topic halve its 'floor'. */
@@ -63,39 +52,52 @@ const FLOOR_DECAY_FACTOR = 0.98;
 /** In the other modes a learner can repeat a few chosen statements, which measures only their recall. */
 const SAMPLING_MODES: SessionMode[] = ['exam', 'topic', 'targeted', 'retest'];
 
+export function getTallyKey({ level, hasError, isSeen }: Stratum): TallyKey {
+  return `${level},${hasError},${isSeen}`;
+}
+
 /** Only a correct answer decays a tally, so an error never displaces an earlier one. */
-function addItem({ itemCount, errorCount }: Tally = EMPTY_TALLY, isError: boolean, decay: number): Tally {
-  if (isError) return { itemCount: itemCount + 1, errorCount: errorCount + 1 };
-  return { itemCount: itemCount * decay + 1, errorCount: errorCount * decay };
+function addItem({ mode, isCorrect }: Observation, decayFactor: number, tally = EMPTY_TALLY): Tally {
+  if (!isCorrect) return { ...tally, itemCount: tally.itemCount + 1, errorCount: tally.errorCount + 1 };
+  return {
+    itemCount: tally.itemCount * decayFactor + 1,
+    errorCount: tally.errorCount * decayFactor,
+    studyCorrectCount: tally.studyCorrectCount * decayFactor + (mode === 'exam' ? 0 : 1),
+  };
+}
+
+function countItem(topic: TopicEvidence, key: TallyKey, item: Observation): TopicEvidence {
+  const counted = { ...topic, [key]: addItem(item, DECAY_FACTOR, topic[key]) };
+  if (item.mode === 'exam') {
+    if (item.isCorrect !== false) counted.blank = addItem(item, DECAY_FACTOR, topic.blank);
+    counted.floor = addItem(item, EXAM_DECAY_FACTOR, topic.floor);
+    counted.ceiling = addItem(item, EXAM_DECAY_FACTOR, topic.ceiling);
+  } else if (!item.isCorrect) {
+    counted.ceiling = addItem(item, EXAM_DECAY_FACTOR, topic.ceiling);
+  } else if (topic.floor) {
+    counted.floor = { ...topic.floor, errorCount: topic.floor.errorCount * FLOOR_DECAY_FACTOR };
+  }
+  return counted;
 }
 
 export function applyEvidence(
   rule: RuleEvidence,
-  topic: TopicEvidence,
-  { statementId, mode, isCorrect, answeredAt }: Observation,
+  previousTopic: TopicEvidence,
+  item: Observation,
 ): { rule: RuleEvidence; topic: TopicEvidence } {
-  const hasError = !isCorrect;
-  const stratum = rule.hasError ? 'missed' : rule.stratum;
-  const isRepeated = rule.statementIds.includes(statementId);
-  if (isRepeated && !SAMPLING_MODES.includes(mode)) {
-    return { rule: hasError ? { ...rule, hasError } : { ...rule, hasError, stratum }, topic };
+  const hasError = !item.isCorrect;
+  const errorIds = new Set(previousTopic.recentErrorIds).add(item.statementId);
+  const topic = { ...previousTopic, recentErrorIds: hasError ? [...errorIds] : [] };
+  const isSeen = rule.statementIds.includes(item.statementId);
+  if (isSeen && !SAMPLING_MODES.includes(item.mode)) {
+    return { rule: hasError ? { ...rule, hasError } : rule, topic };
   }
 
-  const key = isRepeated ? 'repeated' : stratum;
-  const statementIds = [...rule.statementIds.filter((id) => id !== statementId), statementId];
-  const gains = {
-    stratum: NEXT_STRATUM[stratum],
-    practicedStatementCount: statementIds.length,
-    lastCorrectAt: answeredAt,
+  const statementIds = [...rule.statementIds.filter((id) => id !== item.statementId), item.statementId];
+  const baseLevel = rule.hasError ? Math.max(rule.level - ERROR_LEVEL_PENALTY, 0) : rule.level;
+  const gains = { level: Math.min(baseLevel + 1, MAX_LEVEL), lastCorrectAt: item.answeredAt };
+  return {
+    rule: { ...(hasError ? rule : gains), statementIds, hasError },
+    topic: countItem(topic, getTallyKey({ ...rule, isSeen }), item),
   };
-  const tallies = { ...topic, [key]: addItem(topic[key], hasError, DECAY_FACTOR) };
-  if (mode === 'exam') {
-    tallies.floor = addItem(topic.floor, hasError, EXAM_DECAY_FACTOR);
-    tallies.ceiling = addItem(topic.ceiling, hasError, EXAM_DECAY_FACTOR);
-  } else if (hasError) {
-    tallies.ceiling = addItem(topic.ceiling, hasError, 1);
-  } else if (topic.floor) {
-    tallies.floor = { ...topic.floor, errorCount: topic.floor.errorCount * FLOOR_DECAY_FACTOR };
-  }
-  return { rule: { ...(hasError ? rule : gains), statementIds, hasError }, topic: tallies };
 }

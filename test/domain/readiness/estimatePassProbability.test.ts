@@ -87,6 +87,30 @@ test('credits memorized statements once exams show that they are recalled', () =
   expect(history.getProbability()).toBeGreaterThan(0.8);
 });
 
+describe('after five exams with 4 blanks', () => {
+  beforeEach(() => history.recordExams(5, 4, null));
+
+  test('still expects 3 errors after 3,500 correct study answers', () => {
+    history.recordAnswers(
+      listQuestionIds(index).filter((id) => /[0-4]$/.test(id)),
+      true,
+    );
+    expect(history.getFigures().expectedErrorCount).toBeGreaterThan(3);
+  });
+
+  test('exceeds 90% after ten complete and correct exams', () => {
+    history.recordExams(10, 0);
+    expect(history.getProbability()).toBeGreaterThan(0.9);
+  });
+});
+
+test('stays below 90% when three perfect exams follow step quizzes at 88%', () => {
+  const stepQuestionIds = listQuestionIds(index).filter((id) => /[01]$/.test(id));
+  for (const id of stepQuestionIds) history.recordAnswers([id], history.random() < 0.88, 'step');
+  history.recordExams(3, 0);
+  expect(history.getProbability()).toBeLessThan(0.9);
+});
+
 test('follows a recent improvement', () => {
   history.recordExams(30, 9);
   history.recordExams(10, 1);

@@ -60,6 +60,18 @@ test('a wrong answer never raises the probability', () => {
   });
 });
 
+test('a wrong answer never raises the probability of a learner who always recovers from an error', () => {
+  checkPlans(({ seed }) => {
+    const history = createHistory({ seed, phases: [] });
+    for (const { questions } of index.flatMap(({ rules }) => rules)) {
+      const isKnown = history.random() < 0.85;
+      history.recordAnswers([questions[0].id], isKnown);
+      history.recordAnswers([questions[1].id], !isKnown || history.random() < 0.85);
+    }
+    expect(Math.max(...measureAnswerEffects(history, false))).toBeLessThan(ROUNDING_TOLERANCE);
+  });
+});
+
 test('a correct answer never lowers the probability by half a point', () => {
   checkPlans((plan) => {
     expect(Math.min(...measureAnswerEffects(createHistory(plan), true))).toBeGreaterThan(-0.005);
@@ -77,7 +89,7 @@ describe('answering a whole topic at 25%', () => {
   function measureTopicEffects(history: StudyHistory) {
     const topics = shuffleItems(index, history.random);
     const getRates = () =>
-      topics.map((topic) => estimateTopicErrors(topic, index, history.state, history.now).withRecall);
+      topics.map((topic) => estimateTopicErrors(topic, index, history.state, history.now).rate);
     const initialRates = getRates();
     for (const id of shuffleItems(listQuestionIds(topics.slice(0, 1)), history.random)) {
       history.recordAnswers([id], history.random() < 0.25);
