@@ -24,6 +24,9 @@ const MAX_EXAM_RATIO = 1.2;
 const MIN_CEILING_RATE = 0.06;
 /** This long after its last correct answer, a rule starts to return to the rate of unseen rules. */
 const RETENTION_DAYS = 14;
+/** This long after its last correct answer, a whole topic starts to return to BEGINNER_ERROR_RATE. */
+const TOPIC_RETENTION_DAYS = 60;
+const BEGINNER_ERROR_RATE = 0.3;
 const HALF_LIFE_DAYS = 180;
 
 function poolRate(tally: Tally, allTallies: Tally[], fallbackRate: number, blankRate: number): number {
@@ -44,8 +47,12 @@ function getFallbackStratum(stratum: Stratum): Stratum | null {
   return stratum.hasError ? { ...stratum, hasError: false } : null;
 }
 
-function getForgottenShare(lastCorrectAt: number, now: number): number {
-  return 1 - 0.5 ** (Math.max((now - lastCorrectAt) / DAY_MS - RETENTION_DAYS, 0) / HALF_LIFE_DAYS);
+function getForgottenShare(elapsedMs: number, retentionDays: number): number {
+  return 1 - 0.5 ** (Math.max(elapsedMs / DAY_MS - retentionDays, 0) / HALF_LIFE_DAYS);
+}
+
+function raiseRate(rate: number, targetRate: number, share: number): number {
+  return rate + share * Math.max(targetRate - rate, 0);
 }
 
 export function estimateTopicErrors(
@@ -83,13 +90,17 @@ export function estimateTopicErrors(
       (questions.length - statementIds.length) * getRate(false) +
       (statementIds.length - recentErrorCount) * getRate(true) +
       recentErrorCount * Math.max(getRate(false), getRate(true));
-    return { errorCount, forgottenCount: questions.length * getForgottenShare(lastCorrectAt ?? now, now) };
+    const forgottenCount = questions.length * getForgottenShare(now - (lastCorrectAt ?? now), RETENTION_DAYS);
+    return { errorCount, forgottenCount, lastCorrectAt };
   });
 
   const topicRate = sumBy(rules, (rule) => rule.errorCount) / topic.questions.length;
   const forgottenShare = sumBy(rules, (rule) => rule.forgottenCount) / topic.questions.length;
   const unseenRate = getStratumRate({ level: 0, hasError: false, isSeen: false });
-  const applyForgetting = (rate: number): number => rate + forgottenShare * Math.max(unseenRate - rate, 0);
+  const lastCorrectAt = Math.max(...rules.map((rule) => rule.lastCorrectAt ?? 0)) || now;
+  const inactiveShare = getForgottenShare(now - lastCorrectAt, TOPIC_RETENTION_DAYS);
+  const applyForgetting = (rate: number): number =>
+    raiseRate(raiseRate(rate, unseenRate, forgottenShare), BEGINNER_ERROR_RATE, inactiveShare);
   const ceilingRate = estimateRate('ceiling', topicRate) * MAX_EXAM_RATIO;
   return {
     rate: applyForgetting(topicRate),

@@ -40,6 +40,12 @@ describe('evidence threshold', () => {
   });
 });
 
+test('a learner without any error is no longer ready after 180 days', () => {
+  history.recordExams(10, 0);
+  history.now += 180 * DAY_MS;
+  expect(history.getProbability()).toBeLessThan(0.65);
+});
+
 test.each([
   { errorsPerExam: 1, min: 0.9, max: 0.99 },
   { errorsPerExam: 3, min: 0.45, max: 0.7 },
