@@ -1,9 +1,10 @@
+import { computePassProbability, type TopicRisk } from './computePassProbability';
+import { createRateEstimator } from './createRateEstimator';
+import { estimateTopicErrors, type TopicErrorEstimate } from './estimateTopicErrors';
 import { sumBy } from '../collections';
 import { computeTopicCounts, getRuleRecord, type LearnerState } from '../learnerState';
 import type { IndexedTopic, QuestionIndex } from '../questionIndex';
 import { listRiskTopics, type RiskTopic } from '../riskTopics';
-import { computePassProbability, type TopicRisk } from './computePassProbability';
-import { estimateTopicErrors, type TopicErrorEstimate } from './estimateTopicErrors';
 
 export type PassEstimate = { riskTopics: RiskTopic[] } & (
   | { status: 'insufficient'; missingAnswerCount: number; requiredAnswerCount: number }
@@ -18,8 +19,11 @@ function countRequiredAnswers({ questions }: IndexedTopic): number {
 }
 
 function countMissingAnswers(topic: IndexedTopic, { rules }: LearnerState): number {
-  const seenIds = topic.rules.flatMap(({ groupId }) => getRuleRecord(rules, groupId).evidence.statementIds);
-  return Math.max(countRequiredAnswers(topic) - seenIds.length, 0);
+  const seenCount = sumBy(
+    topic.rules,
+    ({ groupId }) => getRuleRecord(rules, groupId).evidence.statementIds.length,
+  );
+  return Math.max(countRequiredAnswers(topic) - seenCount, 0);
 }
 
 /** Estimates the outcome of a blueprint exam at `now`. docs/estimate.md explains the method. */
@@ -35,7 +39,11 @@ export function estimatePassProbability(
     return { status: 'insufficient', missingAnswerCount, requiredAnswerCount, riskTopics };
   }
 
-  const topics = index.map((topic) => ({ ...topic, errors: estimateTopicErrors(topic, index, state, now) }));
+  const estimateRate = createRateEstimator(index.map(({ id }) => state.topics.get(id) ?? {}));
+  const topics = index.map((topic) => ({
+    ...topic,
+    errors: estimateTopicErrors(topic, state, estimateRate, now),
+  }));
   /** Returns the loss of the topics' rates, clamped between those of their floors and ceilings. */
   function clampLoss(computeLoss: (risks: TopicRisk[]) => number): number {
     const getLoss = (key: keyof TopicErrorEstimate): number =>

@@ -17,8 +17,8 @@ export type Stratum = Pick<RuleEvidence, 'level' | 'hasError'> & { isSeen: boole
 /** Weighted counts, in which older items weigh less. */
 export type Tally = Record<'itemCount' | 'errorCount' | 'studyCorrectCount', number>;
 
-/** 'blank', 'floor' and 'ceiling' count exam items. Study can only lower 'floor' and raise 'ceiling'. */
-export type TallyKey = `${number},${boolean},${boolean}` | 'blank' | 'floor' | 'ceiling';
+/** A number is a stratum. The others count exam items; study can only lower 'floor' and raise 'ceiling'. */
+export type TallyKey = number | 'blank' | 'floor' | 'ceiling';
 
 export type TopicEvidence = Partial<Record<TallyKey, Tally>> & {
   /** The statements that were missed since the topic's last correct answer. */
@@ -53,7 +53,7 @@ const FLOOR_DECAY_FACTOR = 0.98;
 const SAMPLING_MODES: SessionMode[] = ['exam', 'topic', 'targeted', 'retest'];
 
 export function getTallyKey({ level, hasError, isSeen }: Stratum): TallyKey {
-  return `${level},${hasError},${isSeen}`;
+  return 4 * level + 2 * Number(hasError) + Number(isSeen);
 }
 
 /** Only a correct answer decays a tally, so an error never displaces an earlier one. */
