@@ -1,6 +1,6 @@
 import type { StepOutline } from '../../domain/course';
 import { createIndexedTopic, type QuestionIndex } from '../../domain/questionIndex';
-import { countWords } from '../../domain/textRanges';
+import { countWords } from '../../domain/text';
 import { buildOfficialContent } from '../../scripts/content/buildOfficialContent';
 import { readGeneratedContent } from '../../scripts/content/generatedContent';
 import { GENERATED_DIRECTORY } from '../../scripts/paths';
