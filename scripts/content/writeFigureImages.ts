@@ -20,8 +20,8 @@ const THUMBNAIL_SIZE = 320;
  */
 const PNG_OPTIONS = { palette: true, quality: 90, dither: 0, effort: 3, compressionLevel: 9 };
 
-/** Bounds the memory in use; each render holds about 25 MB. */
-const MAX_CONCURRENT_RENDERS = 4;
+/** Keeps a cold build under 1 GB of memory. */
+const MAX_CONCURRENT_RENDERS = 2;
 const PROGRESS_INTERVAL = 50;
 
 export interface ImageAsset extends ImageSource {
