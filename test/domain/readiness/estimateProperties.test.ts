@@ -5,6 +5,7 @@ import { createSeededRandom } from '../../../dev/createSeededRandom';
 import { createItemRecorder } from '../../../dev/simulation/createItemRecorder';
 import { sumBy } from '../../../domain/collections';
 import { pickRandomItem, shuffleItems } from '../../../domain/random';
+import { createRateEstimator } from '../../../domain/readiness/createRateEstimator';
 import { estimateTopicErrors } from '../../../domain/readiness/estimateTopicErrors';
 import type { SessionMode } from '../../../domain/session';
 
@@ -88,8 +89,10 @@ describe('answering a whole topic at 25%', () => {
   /** Returns the change in error probability of that topic, and the mean change of the others. */
   function measureTopicEffects(history: StudyHistory) {
     const topics = shuffleItems(index, history.random);
-    const getRates = () =>
-      topics.map((topic) => estimateTopicErrors(topic, index, history.state, history.now).rate);
+    function getRates() {
+      const estimateRate = createRateEstimator([...history.state.topics.values()]);
+      return topics.map((topic) => estimateTopicErrors(topic, history.state, estimateRate, history.now).rate);
+    }
     const initialRates = getRates();
     for (const id of shuffleItems(listQuestionIds(topics.slice(0, 1)), history.random)) {
       history.recordAnswers([id], history.random() < 0.25);
