@@ -2,6 +2,8 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import {
   FlatList,
+  InteractionManager,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -15,6 +17,10 @@ import { useColors } from '../../context/ThemeContext';
 
 /** The length of a list's rendered rows, in screen heights. */
 const LIST_WINDOW_SIZE = 5;
+const FRAME_MS = 16;
+
+// Without a deadline, react-native-web renders further rows in an idle callback, which Chromium can postpone indefinitely.
+if (Platform.OS === 'web') InteractionManager.setDeadline(FRAME_MS);
 
 export function Column({ style, ...viewProps }: ViewProps): ReactNode {
   return <View {...viewProps} style={[styles.column, style]} />;
