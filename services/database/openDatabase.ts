@@ -16,6 +16,7 @@ async function migrateDatabase(database: Database): Promise<void> {
   if (storedVersion > FORMAT_VERSION) {
     throw new NewerDatabaseError(`user_version is ${storedVersion}, expected at most ${FORMAT_VERSION}.`);
   }
+  if (storedVersion < 0) throw new RangeError(`user_version is ${storedVersion}, expected at least 0.`);
   if (storedVersion === FORMAT_VERSION) return;
 
   const statements = [...migrations.slice(storedVersion).flat(), `pragma user_version = ${FORMAT_VERSION}`];
