@@ -2,6 +2,7 @@ import { sumBy } from './collections';
 import type { LessonSection } from './content';
 import type { RuleRecords } from './learnerState';
 import { getLocalDay } from './localDay';
+import { clampNumber } from './math';
 import type { IndexedRule, QuestionIndex } from './questionIndex';
 import type { RandomSource } from './random';
 import { selectRuleQuestions } from './ruleSelection';
@@ -50,7 +51,7 @@ export function createRuleFinder(index: QuestionIndex): (groupIds: string[]) => 
 }
 
 export function getStepQuizSize(rules: IndexedRule[]): number {
-  const size = Math.min(Math.max(QUESTIONS_PER_RULE * rules.length, MIN_STEP_QUIZ_SIZE), MAX_STEP_QUIZ_SIZE);
+  const size = clampNumber(QUESTIONS_PER_RULE * rules.length, MIN_STEP_QUIZ_SIZE, MAX_STEP_QUIZ_SIZE);
   return Math.min(
     size,
     sumBy(rules, ({ questions }) => questions.length),

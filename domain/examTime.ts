@@ -1,3 +1,4 @@
+import { clampNumber } from './math';
 import type { Session } from './session';
 
 export const MINUTE_MS = 60_000;
@@ -18,7 +19,7 @@ function getDurationMs({ startedAt, deadlineAt }: ExamTimes): number {
 
 /** Returns the time used at `now`, clamped to the exam's duration because the device clock can jump. */
 export function getElapsedMs(exam: ExamTimes, now: number): number {
-  return Math.min(Math.max(now - exam.startedAt, 0), getDurationMs(exam));
+  return clampNumber(now - exam.startedAt, 0, getDurationMs(exam));
 }
 
 export function getRemainingMs(exam: ExamTimes, now: number): number {

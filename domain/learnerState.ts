@@ -1,11 +1,18 @@
 import type { IndexedTopic, QuestionIndex } from './questionIndex';
 import {
-  applyEvidence,
+  addRuleObservation,
+  computeRiskFactors,
+  listSeenStatementIds,
   UNSEEN_RULE_EVIDENCE,
   type Observation,
   type RuleEvidence,
+} from './readiness/ruleEvidence';
+import {
+  addTopicObservation,
+  isRepresentative,
+  UNSEEN_TOPIC_EVIDENCE,
   type TopicEvidence,
-} from './readiness/evidence';
+} from './readiness/topicEvidence';
 import type { TopicCounts } from './riskTopics';
 import { applyRuleAnswer, UNSEEN_RULE_PROGRESS, type RuleProgress } from './ruleProgress';
 import type { RuleProgressMap } from './ruleSummary';
@@ -46,15 +53,24 @@ export function getRuleRecord(records: RuleRecords, groupId: string): RuleRecord
   return records.get(groupId) ?? UNSEEN_RULE_RECORD;
 }
 
+export function getTopicEvidence({ topics }: LearnerState, topicId: string): TopicEvidence {
+  return topics.get(topicId) ?? UNSEEN_TOPIC_EVIDENCE;
+}
+
 /** Replaces the entries of the item's rule and topic in `state`, and reads no others. */
 export function applyGradedItem(state: LearnerState, item: GradedItem): void {
   const { topicId, groupId, isCorrect } = item;
   const { progress, evidence } = getRuleRecord(state.rules, groupId);
-  const { rule, topic } = applyEvidence(evidence, state.topics.get(topicId) ?? {}, item);
-  state.topics.set(topicId, topic);
+  const topic = getTopicEvidence(state, topicId);
+  const isEvidence = isRepresentative(topic, evidence, item);
+  if (isEvidence) {
+    const isSeen = listSeenStatementIds(evidence).includes(item.statementId);
+    const risks = computeRiskFactors(evidence, Number(isSeen), item.answeredAt);
+    state.topics.set(topicId, addTopicObservation(topic, item, risks));
+  }
   state.rules.set(groupId, {
     progress: isCorrect === null ? progress : applyRuleAnswer(progress, { ...item, isCorrect }),
-    evidence: rule,
+    evidence: isEvidence ? addRuleObservation(evidence, item) : evidence,
   });
 }
 

@@ -21,7 +21,7 @@ function orderRuleQuestions(
   { random, prefersUnseen }: RuleSelectionOptions,
 ): IndexedQuestion[] {
   const avoidedIds = [
-    ...(prefersUnseen ? evidence.statementIds : []),
+    ...(prefersUnseen ? shuffleItems(evidence.statementIds, random) : []),
     progress.lastStatementId,
     progress.retest?.missedStatementId,
   ];

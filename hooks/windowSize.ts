@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { maxFontScale, sizes, spacing } from '../constants/theme';
 import { useFontScale } from '../context/ThemeContext';
+import { clampNumber } from '../domain/math';
 
 /** Whether the window is short for the current text size. */
 export function useIsCompactHeight(): boolean {
@@ -15,7 +16,7 @@ export function useColumnWidth(): number {
 
 /** The narrowest figure tile that holds the longest word of a sign's name, and how many fit in a row. */
 export function useFigureTileLayout(): { tileWidth: number; columnCount: number } {
-  const tileWidth = sizes.figureTileWidth * Math.min(Math.max(useFontScale(), 1), maxFontScale.pinned);
+  const tileWidth = sizes.figureTileWidth * clampNumber(useFontScale(), 1, maxFontScale.pinned);
   const columnCount = Math.floor((useColumnWidth() + spacing.md) / (tileWidth + spacing.md));
   return { tileWidth, columnCount: Math.max(columnCount, 1) };
 }

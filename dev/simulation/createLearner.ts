@@ -52,15 +52,13 @@ export function createLearner(index: QuestionIndex, model: LearnerModel, random:
     },
     getTruePassProbability: (day) =>
       computePassProbability(
-        topics.map(({ questionsPerExam, statements }) => {
+        topics.flatMap(({ questionsPerExam, statements }) => {
           const wrongProbability =
             sumBy(statements, ({ memory, statementIndex }) =>
               memory.getErrorProbability(statementIndex, day),
             ) / statements.length;
-          return {
-            questionsPerExam,
-            errorProbability: blankProbability + (1 - blankProbability) * wrongProbability,
-          };
+          const errorProbability = blankProbability + (1 - blankProbability) * wrongProbability;
+          return new Array<number>(questionsPerExam).fill(errorProbability);
         }),
       ),
   };

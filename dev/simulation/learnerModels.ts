@@ -16,7 +16,7 @@ export interface RuleParameters {
   slipProbability: number;
   /** The probability that the feedback on a wrong answer teaches the rule. */
   learningRate: number;
-  /** The error probability of the constant model. */
+  /** The error probability of the constant model, and of the plateau model's known rules. */
   constantErrorProbability: number;
   /** Whether the rule is in one of the GUESSED_TOPIC_COUNT topics that the uneven model guesses. */
   isInGuessedTopic: boolean;
@@ -24,8 +24,8 @@ export interface RuleParameters {
 
 export interface LearnerModel {
   name: string;
-  /** Its error probabilities never change, so it studies for a fixed number of answers. */
-  isStatic?: true;
+  /** It may stop improving before it is ready, so it studies for a fixed number of answers. */
+  hasPlateau?: true;
   /** It leaves exam questions blank, with the learner's `blankProbability`. */
   leavesBlanks?: true;
   createRuleMemory(parameters: RuleParameters, random: RandomSource): RuleMemory;
@@ -147,13 +147,19 @@ export const LEARNER_MODELS: LearnerModel[] = [
   { name: 'gradual', createRuleMemory: createGradualMemory },
   { name: 'blanks', leavesBlanks: true, createRuleMemory: createRuleBasedMemory },
   {
+    name: 'plateau',
+    hasPlateau: true,
+    createRuleMemory: (parameters, random) =>
+      createRuleBasedMemory({ ...parameters, slipProbability: parameters.constantErrorProbability }, random),
+  },
+  {
     name: 'constant',
-    isStatic: true,
+    hasPlateau: true,
     createRuleMemory: ({ constantErrorProbability }) => createStaticMemory(constantErrorProbability),
   },
   {
     name: 'uneven',
-    isStatic: true,
+    hasPlateau: true,
     createRuleMemory: ({ isInGuessedTopic }) =>
       createStaticMemory(isInGuessedTopic ? GUESS_ERROR_PROBABILITY : UNEVEN_SLIP_PROBABILITY),
   },

@@ -15,10 +15,10 @@ import { runCommand } from '../../scripts/runCommand';
 type TableRow = Record<string, string | number | boolean>;
 type StrategyResults = Map<string, StudyResult[]>;
 
-/** Seeds from 7001 are reserved for reporting: tune on those below 2001. */
+/** Seeds from 9001 are reserved for reporting: tune on those below 2001. */
 const OPTIONS = {
-  'first-seed': { type: 'string', default: '7001' },
-  'learner-count': { type: 'string', default: '12' },
+  'first-seed': { type: 'string', default: '9001' },
+  'learner-count': { type: 'string', default: '40' },
   model: { type: 'string' },
 } as const;
 const RULE_MODEL_MIN_RANDOM_RATIO = 2;

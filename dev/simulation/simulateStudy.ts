@@ -32,7 +32,7 @@ const STUDY_EXTENSION_FACTOR = 1.25;
 const START_TIME = new Date(2027, 0, 1).getTime();
 
 export function canReachTarget(model: LearnerModel): boolean {
-  return !model.isStatic && !model.leavesBlanks;
+  return !model.hasPlateau && !model.leavesBlanks;
 }
 
 /** Simulates one learner. Equal seeds give the same initial learner under every strategy. */

@@ -1,7 +1,7 @@
-import { computePassProbability, type TopicRisk } from './computePassProbability';
-import { createRateEstimator } from './createRateEstimator';
-import { estimateTopicErrors, type TopicErrorEstimate } from './estimateTopicErrors';
+import { computePassProbability } from './computePassProbability';
+import { estimateErrorRate } from './estimateErrorRate';
 import { sumBy } from '../collections';
+import { EXAM_QUESTION_COUNT } from '../exam';
 import { computeTopicCounts, getRuleRecord, type LearnerState } from '../learnerState';
 import type { IndexedTopic, QuestionIndex } from '../questionIndex';
 import { listRiskTopics, type RiskTopic } from '../riskTopics';
@@ -26,7 +26,7 @@ function countMissingAnswers(topic: IndexedTopic, { rules }: LearnerState): numb
   return Math.max(countRequiredAnswers(topic) - seenCount, 0);
 }
 
-/** Estimates the outcome of a blueprint exam at `now`. docs/estimate.md explains the method. */
+/** Estimates the outcome of a blueprint exam at `now`. */
 export function estimatePassProbability(
   index: QuestionIndex,
   state: LearnerState,
@@ -39,23 +39,11 @@ export function estimatePassProbability(
     return { status: 'insufficient', missingAnswerCount, requiredAnswerCount, riskTopics };
   }
 
-  const estimateRate = createRateEstimator(index.map(({ id }) => state.topics.get(id) ?? {}));
-  const topics = index.map((topic) => ({
-    ...topic,
-    errors: estimateTopicErrors(topic, state, estimateRate, now),
-  }));
-  /** Returns the loss of the topics' rates, clamped between those of their floors and ceilings. */
-  function clampLoss(computeLoss: (risks: TopicRisk[]) => number): number {
-    const getLoss = (key: keyof TopicErrorEstimate): number =>
-      computeLoss(topics.map((topic) => ({ ...topic, errorProbability: topic.errors[key] })));
-    return Math.max(Math.min(getLoss('rate'), getLoss('ceiling')), getLoss('floor'));
-  }
+  const errorRate = estimateErrorRate(index, state, now);
   return {
     status: 'available',
-    probability: 1 - clampLoss((risks) => 1 - computePassProbability(risks)),
-    expectedErrorCount: clampLoss((risks) =>
-      sumBy(risks, (risk) => risk.questionsPerExam * risk.errorProbability),
-    ),
+    probability: computePassProbability(new Array<number>(EXAM_QUESTION_COUNT).fill(errorRate)),
+    expectedErrorCount: EXAM_QUESTION_COUNT * errorRate,
     riskTopics,
   };
 }

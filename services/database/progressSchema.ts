@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm/sql';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RuleRecord } from '../../domain/learnerState';
-import type { TopicEvidence } from '../../domain/readiness/evidence';
+import type { TopicEvidence } from '../../domain/readiness/topicEvidence';
 import type { SessionMode, SessionOrder, SessionState } from '../../domain/session';
 
 export const sessions = sqliteTable(

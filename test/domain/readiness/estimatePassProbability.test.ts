@@ -1,6 +1,7 @@
 import { createExamIndex, createTopic, listQuestionIds, StudyHistory } from './support/studyFixtures';
 import { createItemRecorder } from '../../../dev/simulation/createItemRecorder';
 import { DAY_MS } from '../../../domain/localDay';
+import { shuffleItems } from '../../../domain/random';
 
 const index = createExamIndex();
 const recordItem = createItemRecorder(index);
@@ -40,10 +41,33 @@ describe('evidence threshold', () => {
   });
 });
 
-test('a learner without any error is no longer ready after 180 days', () => {
-  history.recordExams(10, 0);
-  history.now += 180 * DAY_MS;
-  expect(history.getProbability()).toBeLessThan(0.65);
+describe('180 days after ten perfect exams', () => {
+  beforeEach(() => {
+    history.recordExams(10, 0);
+    history.now += 180 * DAY_MS;
+  });
+
+  test('the probability is below 65%', () => {
+    expect(history.getProbability()).toBeLessThan(0.65);
+  });
+
+  test('a failed exam lowers it further', () => {
+    const initialProbability = history.getProbability();
+    history.recordExams(1, 6);
+    expect(history.getProbability()).toBeLessThan(initialProbability);
+  });
+});
+
+test('is within 15 points of the truth although targeted quizzes prefer the weak rules', () => {
+  const trueProbability = history.simulateTargetedQuizzes(100);
+  expect(Math.abs(history.getProbability() - trueProbability)).toBeLessThan(0.15);
+});
+
+test('is below 50% when five exams with 6 errors follow 1,000 study answers at 97%', () => {
+  for (const id of shuffleItems(listQuestionIds(index), history.random).slice(0, 1000))
+    history.recordAnswers([id], history.random() < 0.97);
+  history.recordExams(5, 6);
+  expect(history.getProbability()).toBeLessThan(0.5);
 });
 
 test.each([

@@ -1,9 +1,12 @@
 import { createSeededRandom } from '../../../../dev/createSeededRandom';
 import { createItemRecorder, type ItemRecorder } from '../../../../dev/simulation/createItemRecorder';
+import { createLearner } from '../../../../dev/simulation/createLearner';
+import { RULE_MODEL } from '../../../../dev/simulation/learnerModels';
 import { drawExamQuestions } from '../../../../domain/drawExamQuestions';
 import { createLearnerState } from '../../../../domain/learnerState';
 import { createIndexedTopic, type IndexedTopic, type QuestionIndex } from '../../../../domain/questionIndex';
 import { estimatePassProbability } from '../../../../domain/readiness/estimatePassProbability';
+import { selectTargetedQuestions } from '../../../../domain/readiness/selectTargetedQuestions';
 import type { SessionMode } from '../../../../domain/session';
 
 /** The id "a.1.2" is statement 2 of rule 1 in topic a. Even statements are true. */
@@ -61,6 +64,17 @@ export class StudyHistory {
       this.recordAnswers(questionIds.slice(0, errorsPerExam), errorGrade, 'exam');
       this.recordAnswers(questionIds.slice(errorsPerExam), true, 'exam');
     }
+  }
+
+  /** Returns the true pass probability of the simulated rule learner who answered the quizzes. */
+  simulateTargetedQuizzes(quizCount: number) {
+    const { index, state, now, random } = this;
+    const learner = createLearner(index, RULE_MODEL, random);
+    for (let quizIndex = 0; quizIndex < quizCount; quizIndex += 1) {
+      for (const id of selectTargetedQuestions(index, state.rules, { count: 20, now, random }))
+        this.recordAnswers([id], learner.answerQuestion(id, 'targeted', 0), 'targeted');
+    }
+    return learner.getTruePassProbability(0);
   }
 
   getEstimate() {
