@@ -1,18 +1,7 @@
 import type { IndexedTopic, QuestionIndex } from './questionIndex';
-import {
-  addRuleObservation,
-  computeRiskFactors,
-  listSeenStatementIds,
-  UNSEEN_RULE_EVIDENCE,
-  type Observation,
-  type RuleEvidence,
-} from './readiness/ruleEvidence';
-import {
-  addTopicObservation,
-  isRepresentative,
-  UNSEEN_TOPIC_EVIDENCE,
-  type TopicEvidence,
-} from './readiness/topicEvidence';
+import { applyObservation } from './readiness/applyObservation';
+import { UNSEEN_RULE_EVIDENCE, type Observation, type RuleEvidence } from './readiness/ruleEvidence';
+import { UNSEEN_TOPIC_EVIDENCE, type TopicEvidence } from './readiness/topicEvidence';
 import type { TopicCounts } from './riskTopics';
 import { applyRuleAnswer, UNSEEN_RULE_PROGRESS, type RuleProgress } from './ruleProgress';
 import type { RuleProgressMap } from './ruleSummary';
@@ -36,7 +25,7 @@ export interface RuleRecord {
 /** By group id. A rule without graded items has no entry. */
 export type RuleRecords = Map<string, RuleRecord>;
 
-/** What the graded items add up to. Its size is bounded by the list, not by the history. */
+/** The aggregate of the graded items. Its size is bounded by the list, not by the history. */
 export interface LearnerState {
   rules: RuleRecords;
   /** By topic id. */
@@ -61,16 +50,11 @@ export function getTopicEvidence({ topics }: LearnerState, topicId: string): Top
 export function applyGradedItem(state: LearnerState, item: GradedItem): void {
   const { topicId, groupId, isCorrect } = item;
   const { progress, evidence } = getRuleRecord(state.rules, groupId);
-  const topic = getTopicEvidence(state, topicId);
-  const isEvidence = isRepresentative(topic, evidence, item);
-  if (isEvidence) {
-    const isSeen = listSeenStatementIds(evidence).includes(item.statementId);
-    const risks = computeRiskFactors(evidence, Number(isSeen), item.answeredAt);
-    state.topics.set(topicId, addTopicObservation(topic, item, risks));
-  }
+  const [ruleEvidence, topicEvidence] = applyObservation(evidence, getTopicEvidence(state, topicId), item);
+  state.topics.set(topicId, topicEvidence);
   state.rules.set(groupId, {
     progress: isCorrect === null ? progress : applyRuleAnswer(progress, { ...item, isCorrect }),
-    evidence: isEvidence ? addRuleObservation(evidence, item) : evidence,
+    evidence: ruleEvidence,
   });
 }
 

@@ -2,9 +2,12 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-/** Returns 0 for no values. */
-export function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value / values.length, 0);
+export function sumNumbers(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function interpolateNumbers(start: number, end: number, share: number): number {
+  return start + share * (end - start);
 }
 
 /** Returns `a + scale * b`. A missing element counts as 0, so `[]` is the zero vector of any length. */
@@ -20,6 +23,6 @@ export function computeDotProduct(a: number[], b: number[]): number {
   return a.reduce((sum, value, index) => sum + value * (b[index] ?? 0), 0);
 }
 
-export function interpolateVectors(start: number[], end: number[], weight: number): number[] {
-  return addVectors(start, subtractVectors(end, start), weight);
+export function interpolateVectors(start: number[], end: number[], share: number): number[] {
+  return addVectors(start, subtractVectors(end, start), share);
 }

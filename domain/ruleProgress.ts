@@ -9,7 +9,7 @@ export interface PendingRetest {
   intervalDays: number;
 }
 
-/** What the answers to a rule's statements add up to. A blank is not an answer. */
+/** The aggregate of the answers to a rule's statements. A blank is not an answer. */
 export interface RuleProgress {
   state: RuleState;
   answerCount: number;

@@ -21,7 +21,7 @@ export function useEstimateDisplay(
   const { t } = useTranslation();
   if (!estimate) return { headline: t('readiness.sheetTitle'), ringFraction: 0, value: t('common.noValue') };
   if (estimate.status === 'insufficient') {
-    const hasAnswers = estimate.missingAnswerCount < estimate.requiredAnswerCount;
+    const { hasAnswers } = estimate;
     return {
       headline: t(hasAnswers ? 'readiness.headline.pending' : 'readiness.headline.start'),
       detail: hasAnswers && recentVerdicts.length === 0 ? t('readiness.breadthHint') : undefined,

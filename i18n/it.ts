@@ -132,7 +132,7 @@ export const it = {
       'Ne servono almeno due per ogni argomento: fai prima con le simulazioni o con il quiz mirato.',
     sheetTitle: 'La tua stima',
     explanation:
-      'È la probabilità di fare al massimo 3 errori se l’esame fosse oggi, calcolata dalle tue risposte: contano di più quelle recenti e pesa anche ciò che non hai ancora visto. Una domanda lasciata in bianco vale come un errore. È solo una stima, non una garanzia.',
+      'È la probabilità di fare al massimo 3 errori se l’esame fosse oggi, calcolata da simulazioni, quiz mirati, quiz per argomento e ricontrolli: gli altri quiz sono allenamento. Contano di più le risposte recenti. Una domanda lasciata in bianco vale come un errore. È solo una stima, non una garanzia.',
     riskTopics: 'Dove rischi più errori',
     risks: {
       weakAccuracy: 'Da rinforzare: {{percent}}% corrette',

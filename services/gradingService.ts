@@ -39,9 +39,10 @@ async function updateLearnerState(executor: Executor, { items, mode, answeredAt 
     rules: await selectRuleRecords(executor, groupIds),
     topics: await selectTopicEvidence(executor, topicIds),
   };
+  const blankCount = items.filter(({ isCorrect }) => isCorrect === null).length;
   for (const { questionId, isCorrect } of items) {
     const grouping = groupings.get(questionId);
-    if (grouping) applyGradedItem(state, { ...grouping, mode, isCorrect, answeredAt });
+    if (grouping) applyGradedItem(state, { ...grouping, mode, isCorrect, answeredAt, blankCount });
   }
   await upsertLearnerState(executor, state);
 }

@@ -15,9 +15,9 @@ import { runCommand } from '../../scripts/runCommand';
 type TableRow = Record<string, string | number | boolean>;
 type StrategyResults = Map<string, StudyResult[]>;
 
-/** Seeds from 9001 are reserved for reporting: tune on those below 2001. */
+/** Seeds from 13001 are reserved for reporting: tune on those below 2001. */
 const OPTIONS = {
-  'first-seed': { type: 'string', default: '9001' },
+  'first-seed': { type: 'string', default: '13001' },
   'learner-count': { type: 'string', default: '40' },
   model: { type: 'string' },
 } as const;

@@ -59,11 +59,14 @@ export function simulateStudy(
 
   while (answerCount < answerLimit) {
     const { mode, questionIds } = selectSession({ state, stats, lastExamEndedAt }, getNow());
-    for (const questionId of questionIds) {
-      const isCorrect = learner.answerQuestion(questionId, mode, getDay());
-      const answeredAt = getNow();
-      recordItem(state, questionId, { mode, isCorrect, answeredAt });
+    const grades = questionIds.map((questionId) => {
+      const grade = { isCorrect: learner.answerQuestion(questionId, mode, getDay()), answeredAt: getNow() };
       answerCount += 1;
+      return { questionId, ...grade };
+    });
+    const blankCount = grades.filter(({ isCorrect }) => isCorrect === null).length;
+    for (const { questionId, isCorrect, answeredAt } of grades) {
+      recordItem(state, questionId, { mode, isCorrect, answeredAt, blankCount });
       if (isCorrect === null) continue;
       // No strategy reads the given answer, so every statement is taken as true.
       const answer = { questionId, givenAnswer: isCorrect, isCorrect, answeredAt };

@@ -1,5 +1,5 @@
-import { sumBy } from '../collections';
 import { EXAM_MAX_ERROR_COUNT } from '../exam';
+import { sumNumbers } from '../math';
 
 /** Returns the probability of at most EXAM_MAX_ERROR_COUNT errors, from that of an error on each question. */
 export function computePassProbability(errorProbabilities: number[]): number {
@@ -11,5 +11,5 @@ export function computePassProbability(errorProbabilities: number[]): number {
         probability * (1 - errorProbability) + (previous[errorCount - 1] ?? 0) * errorProbability,
     );
   }
-  return sumBy(distribution, (probability) => probability);
+  return sumNumbers(distribution);
 }

@@ -2,28 +2,21 @@ import { computePassProbability } from './computePassProbability';
 import { estimateErrorRate } from './estimateErrorRate';
 import { sumBy } from '../collections';
 import { EXAM_QUESTION_COUNT } from '../exam';
-import { computeTopicCounts, getRuleRecord, type LearnerState } from '../learnerState';
+import { computeTopicCounts, getTopicEvidence, type LearnerState } from '../learnerState';
 import type { IndexedTopic, QuestionIndex } from '../questionIndex';
 import { listRiskTopics, type RiskTopic } from '../riskTopics';
 
 export type PassEstimate = { riskTopics: RiskTopic[] } & (
-  | { status: 'insufficient'; missingAnswerCount: number; requiredAnswerCount: number }
+  | { status: 'insufficient'; missingAnswerCount: number; hasAnswers: boolean }
   | { status: 'available'; probability: number; expectedErrorCount: number }
 );
 
 /** Distinct statements, which two mock exams provide. Nothing is known about a topic without them. */
-export const REQUIRED_ANSWERS_PER_TOPIC = 2;
+const REQUIRED_ANSWERS_PER_TOPIC = 2;
 
-function countRequiredAnswers({ questions }: IndexedTopic): number {
-  return Math.min(questions.length, REQUIRED_ANSWERS_PER_TOPIC);
-}
-
-function countMissingAnswers(topic: IndexedTopic, { rules }: LearnerState): number {
-  const seenCount = sumBy(
-    topic.rules,
-    ({ groupId }) => getRuleRecord(rules, groupId).evidence.statementIds.length,
-  );
-  return Math.max(countRequiredAnswers(topic) - seenCount, 0);
+function countMissingAnswers(topic: IndexedTopic, state: LearnerState): number {
+  const statementCount = new Set(getTopicEvidence(state, topic.id).recentStatementIds).size;
+  return Math.max(Math.min(topic.questions.length, REQUIRED_ANSWERS_PER_TOPIC) - statementCount, 0);
 }
 
 /** Estimates the outcome of a blueprint exam at `now`. */
@@ -34,10 +27,8 @@ export function estimatePassProbability(
 ): PassEstimate {
   const riskTopics = listRiskTopics(index.map((topic) => computeTopicCounts(topic, state.rules)));
   const missingAnswerCount = sumBy(index, (topic) => countMissingAnswers(topic, state));
-  if (missingAnswerCount > 0) {
-    const requiredAnswerCount = sumBy(index, countRequiredAnswers);
-    return { status: 'insufficient', missingAnswerCount, requiredAnswerCount, riskTopics };
-  }
+  if (missingAnswerCount > 0)
+    return { status: 'insufficient', missingAnswerCount, hasAnswers: state.rules.size > 0, riskTopics };
 
   const errorRate = estimateErrorRate(index, state, now);
   return {

@@ -9,6 +9,8 @@ export interface Observation {
   /** Null for a blank, which is an error. */
   isCorrect: boolean | null;
   answeredAt: number;
+  /** The blanks of the whole exam. */
+  blankCount: number;
 }
 
 export interface RuleEvidence {
@@ -17,7 +19,7 @@ export interface RuleEvidence {
   observationCount: number;
   correctStreak: number;
   hasError: boolean;
-  /** The counts at the last correct answer. Only these lower a risk factor, so an error never does. */
+  /** Only the practice up to the last correct answer lowers a risk factor, so an error never does. */
   lastCorrect?: { answeredAt: number; observationCount: number; statementCount: number };
 }
 
@@ -28,32 +30,34 @@ export const UNSEEN_RULE_EVIDENCE: RuleEvidence = {
   hasError: false,
 };
 
-const STREAK_DECAY = 0.92;
+const STREAK_DECAY = 0.93;
 const PRACTICE_DECAY = 0.8;
 const MAX_AGE_MS = 120 * DAY_MS;
-export function listSeenStatementIds({ statementIds, lastCorrect }: RuleEvidence): string[] {
+
+export function listPractisedIds({ statementIds, lastCorrect }: RuleEvidence): string[] {
   return statementIds.slice(0, lastCorrect?.statementCount ?? 0);
 }
 
-/** Returns five factors from 0 to 1. `seenShare` is 0 or 1 for one statement, or the mean over the rule. */
-export function computeRiskFactors(rule: RuleEvidence, seenShare: number, now: number): number[] {
-  const { answeredAt = now, observationCount = 0 } = rule.lastCorrect ?? {};
-  const difficulty = rule.hasError ? 1 : 0.5;
-  const age = clampNumber((now - answeredAt) / MAX_AGE_MS, 0, 1);
-  const streakRisk = STREAK_DECAY ** rule.correctStreak;
-  return [
-    age * difficulty,
-    PRACTICE_DECAY ** observationCount,
-    streakRisk,
-    streakRisk * difficulty,
-    streakRisk * difficulty * (1 - seenShare),
-  ];
+export const RISK_FACTOR_COUNT = 5;
+export const AGE_FACTOR_INDEX = 0;
+
+/** Each factor is from 0 to 1. `practisedShare` is 0 or 1 for one statement, or its mean over the rule. */
+export function computeRiskFactors(evidence: RuleEvidence, practisedShare: number, now: number): number[] {
+  const { answeredAt = now, observationCount = 0 } = evidence.lastCorrect ?? {};
+  const difficulty = evidence.hasError ? 1 : 0.5;
+  const ageFactor = difficulty * clampNumber((now - answeredAt) / MAX_AGE_MS, 0, 1);
+  const practiceFactor = PRACTICE_DECAY ** observationCount;
+  const streakFactor = STREAK_DECAY ** evidence.correctStreak;
+  const errorFactor = difficulty * streakFactor;
+  const newStatementFactor = errorFactor * (1 - practisedShare);
+  return [ageFactor, practiceFactor, streakFactor, errorFactor, newStatementFactor];
 }
 
-export function addRuleObservation(rule: RuleEvidence, item: Observation): RuleEvidence {
-  const statementIds = [...new Set(rule.statementIds).add(item.statementId)];
-  const observationCount = rule.observationCount + 1;
-  if (!item.isCorrect) return { ...rule, statementIds, observationCount, correctStreak: 0, hasError: true };
+export function addRuleObservation(evidence: RuleEvidence, item: Observation): RuleEvidence {
+  const statementIds = [...new Set(evidence.statementIds).add(item.statementId)];
+  const observationCount = evidence.observationCount + 1;
+  const counted = { ...evidence, statementIds, observationCount };
+  if (!item.isCorrect) return { ...counted, correctStreak: 0, hasError: true };
   const lastCorrect = { answeredAt: item.answeredAt, observationCount, statementCount: statementIds.length };
-  return { ...rule, statementIds, observationCount, correctStreak: rule.correctStreak + 1, lastCorrect };
+  return { ...counted, correctStreak: evidence.correctStreak + 1, lastCorrect };
 }

@@ -1,88 +1,102 @@
 /** What the estimate stores for each topic. A change here needs a migration that derives it again. */
-import { addDeviation, EMPTY_REGRESSION, type Regression } from './regression';
+import { addDeviations, EMPTY_REGRESSION, type Regression } from './regression';
 import {
   computeRiskFactors,
+  listPractisedIds,
   UNSEEN_RULE_EVIDENCE,
   type Observation,
   type RuleEvidence,
 } from './ruleEvidence';
 import { DAY_MS } from '../localDay';
-import { interpolateVectors, subtractVectors } from '../math';
-import type { SessionMode } from '../session';
+import { interpolateNumbers, interpolateVectors, subtractVectors } from '../math';
 
-/** One observation or a mean of them, as `[error, correctStudyAnswer, ...riskFactors]`. */
-type Sample = number[];
+/** A moving average of the observations. */
+export interface Mean {
+  errorRate: number;
+  correctStudyRate: number;
+  riskFactors: number[];
+  answeredAt?: number;
+}
 
 export interface TopicEvidence {
   observationCount: number;
-  errorStreak: number;
-  recentStatementIds: string[];
-  lastObservedAt?: number;
-  longMean: Sample;
-  shortMean: Sample;
-  /** The last exam items that were blank (1) or correct (0). */
-  blankFlags: number[];
+  longMean: Mean;
+  shortMean: Mean;
   regression: Regression;
+  errorStreak: number;
+  /** Without those of retests, which do not sample the whole topic. */
+  recentStatementIds: string[];
+  /** For each recent exam item that was not wrong: 0 if it was correct, or the weight of its blank. */
+  blankWeights: number[];
 }
 
 export const GUESS_ERROR_RATE = 0.5;
 /** Each mean starts as this many guesses, so thin evidence gives a low figure. */
 const PRIOR_COUNT = 0.4;
-const PRIOR_MEAN = [GUESS_ERROR_RATE, 0, ...computeRiskFactors(UNSEEN_RULE_EVIDENCE, 0, 0)];
-/** In observations of the topic. An exam item has more weight in the short mean than a study answer. */
-const WINDOW_SIZES = { long: 100, short: 15, shortForExam: 6, recentStatements: 10 };
-/** In the other study modes a learner can repeat a few chosen statements. */
-const RANDOM_STUDY_MODES: SessionMode[] = ['topic', 'targeted', 'retest'];
+/** In observations of the topic. An exam item moves the short mean more than a study answer. */
+const WINDOW_SIZES = { long: 100, short: 15, shortForExam: 6 };
+const RECENT_STATEMENT_COUNT = 10;
+const RECENT_EXAM_ITEM_COUNT = 15;
+/** An exam with more blanks was abandoned. All are errors, but only this many predict further blanks. */
+const MAX_BLANK_COUNT = 6;
 /** A longer run of errors describes its topic, not the risk factors, so the regression omits it. */
 const MAX_ERROR_STREAK = 3;
-/** This long after a topic's last observation, its error rate starts to return to GUESS_ERROR_RATE. */
-const RETENTION_DAYS = 30;
-const HALF_LIFE_DAYS = 365;
+/** Limits the effect of a clock that was reset to a distant year. */
+const MAX_CLOCK_SETBACK_MS = 180 * DAY_MS;
 
+const PRIOR_MEAN: Mean = {
+  errorRate: GUESS_ERROR_RATE,
+  correctStudyRate: 0,
+  riskFactors: computeRiskFactors(UNSEEN_RULE_EVIDENCE, 0, 0),
+};
 export const UNSEEN_TOPIC_EVIDENCE: TopicEvidence = {
-  observationCount: 0,
-  errorStreak: 0,
-  recentStatementIds: [],
+  observationCount: PRIOR_COUNT,
   longMean: PRIOR_MEAN,
   shortMean: PRIOR_MEAN,
-  blankFlags: [],
   regression: EMPTY_REGRESSION,
+  errorStreak: 0,
+  recentStatementIds: [],
+  blankWeights: [],
 };
 
-/** Outside exams, a chosen or a recent repetition measures only the recall of its statement. */
-export function isRepresentative(topic: TopicEvidence, rule: RuleEvidence, item: Observation): boolean {
-  if (item.mode === 'exam' || !rule.statementIds.includes(item.statementId)) return true;
-  return RANDOM_STUDY_MODES.includes(item.mode) && !topic.recentStatementIds.includes(item.statementId);
+function addBlankWeight(weights: number[], { mode, isCorrect, blankCount }: Observation): number[] {
+  if (mode !== 'exam' || isCorrect === false) return weights;
+  return [...weights, isCorrect ? 0 : Math.min(MAX_BLANK_COUNT / blankCount, 1)].slice(
+    -RECENT_EXAM_ITEM_COUNT,
+  );
 }
 
-export function applyForgetting([errorRate = 0, ...rest]: Sample, topic: TopicEvidence, now: number): Sample {
-  const idleDays = Math.max((now - (topic.lastObservedAt ?? now)) / DAY_MS - RETENTION_DAYS, 0);
-  const forgottenShare = 1 - 0.5 ** (idleDays / HALF_LIFE_DAYS);
-  return [errorRate + forgottenShare * Math.max(GUESS_ERROR_RATE - errorRate, 0), ...rest];
-}
-
-export function addTopicObservation(topic: TopicEvidence, item: Observation, risks: number[]): TopicEvidence {
+export function addTopicObservation(
+  evidence: TopicEvidence,
+  rule: RuleEvidence,
+  item: Observation,
+): TopicEvidence {
+  const isPractised = listPractisedIds(rule).includes(item.statementId);
+  const riskFactors = computeRiskFactors(rule, Number(isPractised), item.answeredAt);
   const isExam = item.mode === 'exam';
   const error = Number(!item.isCorrect);
-  const sample = [error, isExam ? 0 : 1 - error, ...risks];
-  const observationCount = topic.observationCount + 1;
-  function updateMean(mean: Sample, windowSize: number): Sample {
-    const weight = 1 / Math.min(observationCount + PRIOR_COUNT, windowSize);
-    return interpolateVectors(applyForgetting(mean, topic, item.answeredAt), sample, weight);
+  const observationCount = evidence.observationCount + 1;
+  function updateMean({ answeredAt = item.answeredAt, ...mean }: Mean, windowSize: number): Mean {
+    const share = 1 / Math.min(observationCount, windowSize);
+    return {
+      errorRate: interpolateNumbers(mean.errorRate, error, share),
+      correctStudyRate: interpolateNumbers(mean.correctStudyRate, isExam ? 0 : 1 - error, share),
+      riskFactors: interpolateVectors(mean.riskFactors, riskFactors, share),
+      answeredAt: answeredAt + share * Math.max(item.answeredAt - answeredAt, -MAX_CLOCK_SETBACK_MS),
+    };
   }
 
-  const longMean = updateMean(topic.longMean, WINDOW_SIZES.long);
-  const [errorDeviation = 0, , ...riskDeviations] = subtractVectors(sample, longMean);
-  const regression = addDeviation(topic.regression, [...riskDeviations, errorDeviation], error === 0);
-  const blankFlags = isExam && item.isCorrect !== false ? [...topic.blankFlags, error] : topic.blankFlags;
+  const longMean = updateMean(evidence.longMean, WINDOW_SIZES.long);
+  const deviations = [...subtractVectors(riskFactors, longMean.riskFactors), error - longMean.errorRate];
+  const drawnIds = item.mode === 'retest' ? [] : [item.statementId];
+  const { regression, errorStreak } = evidence;
   return {
     observationCount,
-    errorStreak: item.isCorrect ? 0 : topic.errorStreak + 1,
-    recentStatementIds: [...topic.recentStatementIds, item.statementId].slice(-WINDOW_SIZES.recentStatements),
-    lastObservedAt: item.answeredAt,
     longMean,
-    shortMean: updateMean(topic.shortMean, isExam ? WINDOW_SIZES.shortForExam : WINDOW_SIZES.short),
-    blankFlags: blankFlags.slice(-WINDOW_SIZES.short),
-    regression: topic.errorStreak < MAX_ERROR_STREAK ? regression : topic.regression,
+    shortMean: updateMean(evidence.shortMean, isExam ? WINDOW_SIZES.shortForExam : WINDOW_SIZES.short),
+    regression: errorStreak < MAX_ERROR_STREAK ? addDeviations(regression, deviations, !error) : regression,
+    errorStreak: item.isCorrect ? 0 : errorStreak + 1,
+    recentStatementIds: [...evidence.recentStatementIds, ...drawnIds].slice(-RECENT_STATEMENT_COUNT),
+    blankWeights: addBlankWeight(evidence.blankWeights, item),
   };
 }

@@ -4,16 +4,10 @@ import { questions } from './contentSchema';
 import type { Executor } from './createDatabase';
 import { sessionItems, sessions } from './progressSchema';
 import type { QuestionGrouping } from '../../domain/learnerState';
-import type { SessionMode } from '../../domain/session';
+import type { Observation } from '../../domain/readiness/ruleEvidence';
 
 /** A study answer or an item of a submitted exam. */
-export interface StoredGrade {
-  questionId: string;
-  mode: SessionMode;
-  /** Null for a blank. */
-  isCorrect: boolean | null;
-  answeredAt: number;
-}
+export type StoredGrade = Omit<Observation, 'statementId'> & { questionId: string };
 
 /** Returns the grouping of `questionIds`, or of every question, by question id. */
 export async function selectQuestionGroupings(
@@ -48,6 +42,7 @@ export function selectStoredGrades(executor: Executor): Promise<StoredGrade[]> {
       mode: sessions.mode,
       isCorrect: sessionItems.isCorrect,
       answeredAt: sql<number>`iif(${isExam}, ${sessions.endedAt}, ${sessionItems.answeredAt})`,
+      blankCount: sql<number>`sum(${sessionItems.isCorrect} is null) over (partition by ${sessionItems.sessionId})`,
     })
     .from(sessionItems)
     .innerJoin(sessions, eq(sessions.id, sessionItems.sessionId))

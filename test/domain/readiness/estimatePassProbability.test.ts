@@ -13,7 +13,12 @@ beforeEach(() => {
 
 describe('evidence threshold', () => {
   test('requires 50 answers from a new learner', () => {
-    expect(history.getEstimate()).toMatchObject({ missingAnswerCount: 50, requiredAnswerCount: 50 });
+    expect(history.getEstimate()).toMatchObject({ missingAnswerCount: 50, hasAnswers: false });
+  });
+
+  test.each(['step', 'retest'] as const)('counts no answer in %s mode', (mode) => {
+    history.recordAnswers(['t0.0.0', 't0.0.1'], true, mode);
+    expect(history.getEstimate()).toMatchObject({ missingAnswerCount: 50, hasAnswers: true });
   });
 
   test('counts every answer of an exam', () => {
@@ -37,7 +42,7 @@ describe('evidence threshold', () => {
   });
 
   test('requires no more answers than a topic has questions', () => {
-    expect(new StudyHistory([createTopic('a', [1])]).getEstimate()).toMatchObject({ requiredAnswerCount: 1 });
+    expect(new StudyHistory([createTopic('a', [1])]).getEstimate()).toMatchObject({ missingAnswerCount: 1 });
   });
 });
 
@@ -51,9 +56,9 @@ describe('180 days after ten perfect exams', () => {
     expect(history.getProbability()).toBeLessThan(0.65);
   });
 
-  test('a failed exam lowers it further', () => {
+  test('an exam with 9 errors lowers it further', () => {
     const initialProbability = history.getProbability();
-    history.recordExams(1, 6);
+    history.recordExams(1, 9);
     expect(history.getProbability()).toBeLessThan(initialProbability);
   });
 });
@@ -134,11 +139,43 @@ describe('after five exams with 4 blanks', () => {
   });
 });
 
-test('stays below 90% when three perfect exams follow step quizzes at 88%', () => {
+test('is below 10% when two exams with 6 errors follow perfect step quizzes', () => {
   const stepQuestionIds = listQuestionIds(index).filter((id) => /[01]$/.test(id));
-  for (const id of stepQuestionIds) history.recordAnswers([id], history.random() < 0.88, 'step');
-  history.recordExams(3, 0);
-  expect(history.getProbability()).toBeLessThan(0.9);
+  history.recordAnswers(stepQuestionIds, true, 'step');
+  history.recordExams(2, 6);
+  expect(history.getProbability()).toBeLessThan(0.1);
+});
+
+test.each(['step', 'rule', 'figure', 'guide', 'search', 'saved'] as const)(
+  'rises by less than 5 points when five rules of each topic are practised in %s mode',
+  (mode) => {
+    history.recordExams(5, 5);
+    const initialProbability = history.getProbability();
+    const chosenRules = index.flatMap(({ rules }) => rules.slice(0, 5));
+    history.recordAnswers(
+      chosenRules.flatMap(({ questions }) => questions.map(({ id }) => id)),
+      true,
+      mode,
+    );
+    expect(history.getProbability()).toBeLessThan(initialProbability + 0.05);
+  },
+);
+
+test('exceeds 80% when 1,400 correct study answers follow an exam that was left blank', () => {
+  history.recordExams(1, 30, null);
+  history.recordAnswers(
+    listQuestionIds(index).filter((id) => /[01]$/.test(id)),
+    true,
+  );
+  expect(history.getProbability()).toBeGreaterThan(0.8);
+});
+
+test.each([365, -365, -20_000])('stays above 90% after a perfect exam with the clock %i days off', (days) => {
+  history.recordExams(20, 1);
+  history.now += days * DAY_MS;
+  history.recordExams(1, 0);
+  history.now -= days * DAY_MS;
+  expect(history.getProbability()).toBeGreaterThan(0.9);
 });
 
 test('follows a recent improvement', () => {

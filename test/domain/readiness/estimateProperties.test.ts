@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { createExamIndex, listQuestionIds, StudyHistory } from './support/studyFixtures';
 import { createSeededRandom } from '../../../dev/createSeededRandom';
 import { createItemRecorder } from '../../../dev/simulation/createItemRecorder';
+import { DAY_MS } from '../../../domain/localDay';
 import { pickRandomItem, shuffleItems } from '../../../domain/random';
 import type { SessionMode } from '../../../domain/session';
 
@@ -17,23 +18,29 @@ interface HistoryPlan {
   seed: number;
   /** Targeted quizzes before the exams, which give the risk factors a slope. */
   quizCount?: number;
+  pauseDays?: number;
   phases: { examCount: number; errorsPerExam: number }[];
 }
 
 const plans: fc.Arbitrary<HistoryPlan> = fc.record({
   seed: fc.nat(),
   quizCount: fc.nat(50),
+  pauseDays: fc.nat(40),
   phases: fc.array(fc.record({ examCount: fc.integer({ min: 3, max: 15 }), errorsPerExam: fc.nat(7) }), {
     minLength: 1,
     maxLength: 2,
   }),
 });
 
-function createHistory({ seed, quizCount = 0, phases }: HistoryPlan, errorGrade: false | null = false) {
+function createHistory(
+  { seed, quizCount = 0, pauseDays = 0, phases }: HistoryPlan,
+  errorGrade: false | null = false,
+) {
   const history = new StudyHistory(index, recordItem);
   history.random = createSeededRandom(seed);
   history.simulateTargetedQuizzes(quizCount);
   for (const phase of phases) history.recordExams(phase.examCount, phase.errorsPerExam, errorGrade);
+  history.now += pauseDays * DAY_MS;
   return history;
 }
 

@@ -52,7 +52,9 @@ export class StudyHistory {
   ) {}
 
   recordAnswers(questionIds: string[], isCorrect: boolean | null, mode: SessionMode = 'topic') {
-    for (const id of questionIds) this.recordItem(this.state, id, { mode, isCorrect, answeredAt: this.now });
+    const blankCount = isCorrect === null ? questionIds.length : 0;
+    for (const id of questionIds)
+      this.recordItem(this.state, id, { mode, isCorrect, answeredAt: this.now, blankCount });
     if (isCorrect === false) this.wrongIds.push(...questionIds);
   }
 
