@@ -8,6 +8,14 @@ import type { StepOutline } from '../../domain/course';
 
 const { body: _body, ...outlineColumns } = getTableColumns(lessonSections);
 
+/** Needs a join with the topic's thumbnail figure. */
+export const topicSummaryColumns = {
+  id: topics.id,
+  number: topics.number,
+  title: topics.title,
+  thumbnailAssetName: figures.assetName,
+};
+
 export async function selectTopic(
   executor: Executor,
   topicId: string,
@@ -22,12 +30,7 @@ export async function selectTopic(
 
 export function selectTopicSummaries(executor: Executor): Promise<TopicSummary[]> {
   return executor
-    .select({
-      id: topics.id,
-      number: topics.number,
-      title: topics.title,
-      thumbnailAssetName: figures.assetName,
-    })
+    .select(topicSummaryColumns)
     .from(topics)
     .innerJoin(figures, eq(figures.id, topics.thumbnailFigureId))
     .orderBy(topics.number);

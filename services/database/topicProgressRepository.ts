@@ -2,6 +2,7 @@ import { count, eq, sql } from 'drizzle-orm/sql';
 
 import { figures, questions, topics } from './contentSchema';
 import type { Executor } from './createDatabase';
+import { topicSummaryColumns } from './lessonRepository';
 import { questionStats } from './progressSchema';
 import type { TopicProgress } from '../../domain/topicProgress';
 
@@ -9,10 +10,7 @@ import type { TopicProgress } from '../../domain/topicProgress';
 export function selectTopicProgress(executor: Executor): Promise<TopicProgress[]> {
   return executor
     .select({
-      id: topics.id,
-      number: topics.number,
-      title: topics.title,
-      thumbnailAssetName: figures.assetName,
+      ...topicSummaryColumns,
       questionCount: topics.questionCount,
       seenCount: count(questionStats.questionId),
       answerCount: sql<number>`total(${questionStats.timesAnswered})`,
