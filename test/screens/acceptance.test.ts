@@ -12,7 +12,7 @@ import {
   selectValues,
   suspendApp,
 } from './support/app';
-import { LARGE_TOPIC, MEDIUM_TOPIC, SMALL_TOPIC } from './support/createTables';
+import { createTables, LARGE_TOPIC, MEDIUM_TOPIC, SMALL_TOPIC } from './support/createTables';
 import { getFigureTransform, listImageUris, openFigureViewer, pinchFigure } from './support/figures';
 import {
   getButton,
@@ -42,7 +42,7 @@ import { createContentSource, type TestDevice } from '../support/createTestDevic
 
 test('acceptance check 1: empty stats', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('The device is offline.'));
-  const device = await createDevice();
+  const device = await createDevice(createTables());
   device.dependencies.preferenceStore = createMemoryPreferenceStore();
   await renderApp(device);
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createDevice, MINUTE_MS, renderApp, selectValues, suspendApp } from './support/app';
-import { LARGE_TOPIC, MEDIUM_TOPIC, SMALL_TOPIC } from './support/createTables';
+import { createTables, LARGE_TOPIC, MEDIUM_TOPIC, SMALL_TOPIC } from './support/createTables';
 import { getHeading, getTab, openTab, pressButton } from './support/interactions';
 import {
   answerQuestion,
@@ -46,6 +46,7 @@ describe('a step', () => {
   });
 
   test('has tappable glossary words', async () => {
+    device = await createDevice(createTables());
     device.tables.lessonSections[0].body = 'Resta sulla carreggiata.';
     await launchIntoFirstStep();
     fireEvent.press(screen.getByRole('link', { name: 'carreggiata' }));
@@ -53,6 +54,7 @@ describe('a step', () => {
   });
 
   test('has diagrams that are described and open the viewer', async () => {
+    device = await createDevice(createTables());
     device.tables.figures.push({
       ...device.tables.figures[0],
       id: 'diagram',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDevice, renderApp, restartApp, selectValues } from './support/app';
-import { SMALL_TOPIC } from './support/createTables';
+import { createTables, SMALL_TOPIC } from './support/createTables';
 import { getButton, getHeading, getOption, openTab, pressButton, selectOption } from './support/interactions';
 import { launchIntoExam, listAnsweredPositions, SESSION_MODES, startExam } from './support/sessions';
 import { storeTopicSession } from './support/storedProgress';
@@ -41,6 +41,7 @@ describe('the import', () => {
   });
 
   test('offers a retry after a failure, which completes it', async () => {
+    device = await createDevice(createTables());
     device.setInterceptor(failStatement(/into "questions"/));
     await renderApp(device);
     expect(getHeading('Preparazione non riuscita')).toBeOnTheScreen();
@@ -208,6 +209,7 @@ test.each([
   ['migration', /^CREATE TABLE/],
   ['read', /^select .* from "sessions" left join/s],
 ])('the cause of a failed %s is logged', async (_kind, pattern) => {
+  device = await createDevice(createTables());
   device.setInterceptor(failEveryStatement(pattern));
   await renderApp(device);
   expect(device.dependencies.logError).toHaveBeenCalledWith(

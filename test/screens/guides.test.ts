@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDevice, renderApp, selectValues, setFontScale } from './support/app';
-import { SMALL_TOPIC } from './support/createTables';
+import { createTables, SMALL_TOPIC } from './support/createTables';
 import { openTab, pressButton, selectOption } from './support/interactions';
 import { storeTopicSession } from './support/storedProgress';
 import type { TestDevice } from '../support/createTestDevice';
@@ -32,6 +32,7 @@ test.each([
   [1, 'row'],
   [2, 'column'],
 ])('at a font scale of %d, the cells of a wide table row form a %s', async (fontScale, flexDirection) => {
+  device = await createDevice(createTables());
   device.tables.guides[0].body = '| Strada | Veicolo |\n| - | - |\n| Extraurbana | Autoarticolato |';
   setFontScale(fontScale);
   await openGuide(/^Guida di prova/);
@@ -41,6 +42,7 @@ test.each([
 });
 
 test('the glossary lists the terms of the selected letter', async () => {
+  device = await createDevice(createTables());
   device.tables.glossary.push({ ...device.tables.glossary[0], term: 'abitacolo', forms: [] });
   await openGuide(/^Glossario/);
   await selectOption('C');

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { advanceClock, createDevice, renderApp, restartApp, SECOND_MS } from './support/app';
+import { createTables } from './support/createTables';
 import { listCurrentScreenImageUris } from './support/figures';
 import {
   advancePastPressGuard,
@@ -40,6 +41,7 @@ beforeEach(async () => {
 });
 
 test('a warm launch does not load the bundled tables', async () => {
+  device = await createDevice(createTables());
   const loadTablesSpy = jest.spyOn(device.dependencies.content, 'loadTables');
   await renderApp(device);
   expect(loadTablesSpy).toHaveBeenCalledTimes(1);

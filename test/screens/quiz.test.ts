@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDevice, renderApp } from './support/app';
-import { LARGE_TOPIC } from './support/createTables';
+import { createTables, LARGE_TOPIC } from './support/createTables';
 import { getButton, getHeading, getOption, pressButton, pressWithoutWaiting } from './support/interactions';
 import { answerQuestion, answerQuizQuestions, getShownQuestion, launchIntoQuiz } from './support/sessions';
 import { createOutcomes, storeTopicSession } from './support/storedProgress';
@@ -78,6 +78,7 @@ describe('a quiz', () => {
 });
 
 test('a glossary word that the statement tests is offered only after the answer', async () => {
+  device = await createDevice(createTables());
   device.tables.glossary[0].testedIn = ['10300', '10301', '10302'];
   await launchIntoQuiz(device);
   expect(screen.queryByRole('link')).toBeNull();

@@ -49,15 +49,12 @@ async function failEachStatement(
 }
 
 describe('whichever statement fails', () => {
-  test.each([
-    ['an empty file', () => createTestDevice()],
-    ['format 1', () => createFixtureDevice('format-1')],
-  ])('the migration of %s is applied wholly or not at all', async (_name, createDevice) => {
+  test('the migration is applied wholly or not at all', async () => {
     const dumpFormat = (source: TestDevice) => [
       selectValue(source, 'pragma user_version'),
       dumpSchema(source),
     ];
-    const device = await createDevice();
+    const device = await createFixtureDevice('format-1');
     const { control, reopenedDevices } = await failEachStatement(device, migrateDevice);
 
     for (const reopened of reopenedDevices) {

@@ -21,6 +21,9 @@ jest.mock('@gorhom/bottom-sheet', () => {
 // React's development build captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 6;
 
+// The preset's version is a mock function, which would record each of the scheduler's calls.
+performance.now = Date.now;
+
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 beforeEach(() => {

@@ -5,6 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { expoSpeech } from '../../../services/platform/expoSpeech';
 import type { TestDevice } from '../../support/createTestDevice';
 import { createDevice, emitAppState } from '../support/app';
+import { createTables } from '../support/createTables';
 import { getButton, getHeading, pressButton } from '../support/interactions';
 import { launchIntoQuiz } from '../support/sessions';
 
@@ -16,7 +17,7 @@ const ENGINE_FAILURE = 'La lettura non è riuscita';
 let device: TestDevice;
 
 beforeEach(async () => {
-  device = await createDevice();
+  device = await createDevice(createTables());
   device.dependencies.speech = expoSpeech;
   jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValue([{ language: 'it-IT' }]);
 });

@@ -10,13 +10,18 @@ import {
   advancePastPressGuard,
 } from './interactions';
 import { App } from '../../../App';
+import type { ContentTables } from '../../../domain/content';
+import { createImportedDevice } from '../../support/createImportedDevice';
 import { createTestDevice, type TestDevice } from '../../support/createTestDevice';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 
-export function createDevice(tables = createTables()) {
-  return createTestDevice({ tables });
+const DEFAULT_TABLES = createTables();
+
+/** The first launch imports `tables`. Without them, the device has already imported DEFAULT_TABLES. */
+export function createDevice(tables?: ContentTables) {
+  return tables ? createTestDevice({ tables }) : createImportedDevice(DEFAULT_TABLES);
 }
 
 export async function renderApp(device: TestDevice) {
@@ -24,8 +29,8 @@ export async function renderApp(device: TestDevice) {
   await advancePastPressGuard();
 }
 
-export async function launchOnNewDevice(tables = createTables()) {
-  const device = await createDevice(tables);
+export async function launchOnNewDevice() {
+  const device = await createDevice();
   await renderApp(device);
   return device;
 }

@@ -1,25 +1,14 @@
 import { createSyntheticTables } from './syntheticTables';
 import type { ContentTables } from '../../../domain/content';
 import { classifyLaunchError, launchApp, type LaunchResult } from '../../../services/launchApp';
+import { createImportedDevice } from '../../support/createImportedDevice';
 import { createContentSource, createTestDevice, type TestDevice } from '../../support/createTestDevice';
 
 export type TestApp = TestDevice & LaunchResult;
 
 const DEFAULT_TABLES = createSyntheticTables();
-/** The database file after a first launch, so that a test file migrates and imports each content only once. */
-const importedFiles = new Map<ContentTables, Uint8Array>();
-
-async function getImportedFile(tables: ContentTables) {
-  if (!importedFiles.has(tables)) {
-    const device = await createTestDevice({ tables });
-    await launchApp(device.dependencies);
-    importedFiles.set(tables, device.sqlite.export());
-  }
-  return importedFiles.get(tables)!.slice();
-}
-
 export async function launchTestApp(tables = DEFAULT_TABLES): Promise<TestApp> {
-  const device = await createTestDevice({ tables, databaseFile: await getImportedFile(tables) });
+  const device = await createImportedDevice(tables);
   return { ...device, ...(await launchApp(device.dependencies)) };
 }
 
