@@ -37,7 +37,7 @@ const PRIOR_COUNT = 0.4;
 const WINDOW_SIZES = { long: 100, short: 15, shortForExam: 6 };
 const RECENT_STATEMENT_COUNT = 10;
 const RECENT_EXAM_ITEM_COUNT = 15;
-/** An exam with more blanks was abandoned. All are errors, but only this many predict further blanks. */
+/** An exam can expire unattended, so only this many of its blanks predict further ones. All are errors. */
 const MAX_BLANK_COUNT = 6;
 /** A longer run of errors describes its topic, not the risk factors, so the regression omits it. */
 const MAX_ERROR_STREAK = 3;
