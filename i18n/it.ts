@@ -113,9 +113,9 @@ export const it = {
       examRequired: 'Conferma con le simulazioni',
       ready: 'Puoi farcela',
     },
-    expectedErrors_zero: 'Meno di 1 errore a esame (3 ammessi)',
-    expectedErrors_one: 'Circa 1 errore a esame (3 ammessi)',
-    expectedErrors_other: 'Circa {{count}} errori a esame (3 ammessi)',
+    expectedErrors_zero: 'Meno di 1 errore a esame (3\u00A0ammessi)',
+    expectedErrors_one: 'Circa 1 errore a esame (3\u00A0ammessi)',
+    expectedErrors_other: 'Circa {{count}} errori a esame (3\u00A0ammessi)',
     examRequirement:
       'Per «Puoi farcela» servono una stima di almeno 90% e 3 simulazioni superate tra le ultime 5.',
     noExams: 'Ancora nessuna simulazione',
@@ -129,7 +129,7 @@ export const it = {
     missingAnswers_one: 'Per la stima rispondi ancora a 1 domanda nuova.',
     missingAnswers_other: 'Per la stima rispondi ancora a {{count}} domande nuove.',
     missingAnswersHint:
-      'Ne servono almeno due per ogni argomento: fai prima con le simulazioni o con il quiz mirato.',
+      'Ne servono due per ogni argomento, in simulazioni, quiz mirati o quiz per argomento.',
     sheetTitle: 'La tua stima',
     explanation:
       'È la probabilità di fare al massimo 3 errori se l’esame fosse oggi, calcolata da simulazioni, quiz mirati, quiz per argomento e ricontrolli: gli altri quiz sono allenamento. Contano di più le risposte recenti. Una domanda lasciata in bianco vale come un errore. È solo una stima, non una garanzia.',
