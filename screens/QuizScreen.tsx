@@ -13,6 +13,7 @@ import { QuizQuestion } from '../components/quiz/QuizQuestion';
 import { QuizSummary } from '../components/quiz/QuizSummary';
 import { PressGuard } from '../context/PressGuardContext';
 import { isBlank, SessionUnavailableError, type SessionItem, type SessionWithItems } from '../domain/session';
+import { useSavedQuestionIds } from '../hooks/savedQuestionQueries';
 import { useSession, useSessionQuestion } from '../hooks/sessionQueries';
 import { useQuizPosition } from '../hooks/useQuizPosition';
 import { useSessionTitle } from '../hooks/useSessionTitle';
@@ -56,6 +57,8 @@ function RunningQuiz({ session, item, onSelect }: RunningQuizProps): ReactNode {
 
 function Quiz({ session }: { session: SessionWithItems }): ReactNode {
   const [position, setPosition] = useQuizPosition(session);
+  // Loaded with the quiz, so that the bookmark of the first feedback does not change after it appears.
+  useSavedQuestionIds();
   const item = session.items[position];
   if (item) return <RunningQuiz session={session} item={item} onSelect={setPosition} />;
   // A double tap on the back button must not also close the summary.
